@@ -1,0 +1,22 @@
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../../src/context.ts';
+import { runTransaction } from '../../src/db/client.ts';
+import { companies } from '../../src/db/schema/companies.ts';
+import { DESK_GRANTS, FIRST_MANAGER_GRANTS } from '../../src/modules/users/accountService.ts';
+import { seedAccount } from './accounts.ts';
+import { SAMPLE_COMPANY_ID, seedSampleCompany } from './sampleCompany.ts';
+
+/** Runs at every start. Each step adds only what the database lacks. */
+export async function seedDatabase(context: ServerContext): Promise<void> {
+  await seedAccounts(context);
+}
+
+async function seedAccounts({ db, getNow }: ServerContext): Promise<void> {
+  if ((await db.$count(companies, eq(companies.id, SAMPLE_COMPANY_ID))) > 0) return;
+  const now = getNow();
+  await runTransaction(db, async (tx) => {
+    await seedSampleCompany(tx, now);
+    await seedAccount(tx, { ...DESK_GRANTS, name: 'Nadia Okafor' }, now);
+    await seedAccount(tx, { ...FIRST_MANAGER_GRANTS, name: 'Alex Moreau' }, now);
+  });
+}

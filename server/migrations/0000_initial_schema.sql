@@ -1,0 +1,190 @@
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"concrete_age_limit_minutes" integer DEFAULT 90 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ingest_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "ingest_keys_key_hash_key" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"project_id" uuid NOT NULL,
+	"plant_id" uuid NOT NULL,
+	"grade" text NOT NULL,
+	"pour_part" text NOT NULL,
+	"ordered_m_3" numeric(6, 1) NOT NULL,
+	"slump_mm" integer NOT NULL,
+	"required_at" timestamp (3) with time zone NOT NULL,
+	"pump" boolean DEFAULT false NOT NULL,
+	"load_interval_minutes" integer,
+	"status" text DEFAULT 'planned' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tasks_code_key" UNIQUE("company_id","code"),
+	CONSTRAINT "tasks_ordered_check" CHECK ("tasks"."ordered_m_3" > 0),
+	CONSTRAINT "tasks_status_check" CHECK ("tasks"."status" in ('planned', 'active', 'completed', 'cancelled'))
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"load_m_3" numeric(4, 1) NOT NULL,
+	"status" text DEFAULT 'assigned' NOT NULL,
+	"assigned_at" timestamp (3) with time zone NOT NULL,
+	"loaded_at" timestamp (3) with time zone,
+	"departed_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"unloading_at" timestamp (3) with time zone,
+	"unloaded_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone GENERATED ALWAYS AS (case when status in ('unloaded', 'returned') then coalesce(unloaded_at, returned_at) end) STORED,
+	CONSTRAINT "trips_load_check" CHECK ("trips"."load_m_3" > 0),
+	CONSTRAINT "trips_status_check" CHECK ("trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded', 'returned', 'cancelled'))
+);
+--> statement-breakpoint
+CREATE TABLE "muted_notification_types" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	CONSTRAINT "muted_notification_types_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"insertion_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_insertion_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"message_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_type_check" CHECK ("notifications"."type" in ('service_message', 'trip_assigned', 'trip_cancelled', 'tank_alarm', 'topup_submitted', 'topup_decided'))
+);
+--> statement-breakpoint
+CREATE TABLE "plants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"customer" text DEFAULT '' NOT NULL,
+	"site_lat" double precision NOT NULL,
+	"site_lng" double precision NOT NULL,
+	"site_radius_m" integer DEFAULT 200 NOT NULL,
+	CONSTRAINT "projects_site_radius_check" CHECK ("projects"."site_radius_m" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_key" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_failures" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"last_attempt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"name" text NOT NULL,
+	"username" text NOT NULL,
+	"phone" text,
+	"phone_digits" text,
+	"password_hash" text NOT NULL,
+	"role" text NOT NULL,
+	"tank_permission" boolean DEFAULT false NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_username_key" UNIQUE("username"),
+	CONSTRAINT "users_phone_digits_key" UNIQUE("phone_digits"),
+	CONSTRAINT "users_role_check" CHECK ("users"."role" in ('manager', 'dispatcher', 'driver', 'desk')),
+	CONSTRAINT "users_company_check" CHECK ("users"."role" = 'manager' or ("users"."role" = 'desk') = ("users"."company_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "live_positions" (
+	"vehicle_id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"speed_kmh" smallint,
+	"heading_deg" smallint,
+	"ignition" boolean,
+	"source" text NOT NULL,
+	CONSTRAINT "live_positions_source_check" CHECK ("live_positions"."source" in ('tracker', 'phone'))
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"plate" text NOT NULL,
+	"tracker_id" text,
+	"capacity_m_3" numeric(4, 1) NOT NULL,
+	"plant_id" uuid NOT NULL,
+	"driver_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"service_expiry" date NOT NULL,
+	"waiting_since" timestamp (3) with time zone NOT NULL,
+	"live_position_cleared_at" timestamp (3) with time zone,
+	CONSTRAINT "vehicles_driver_key" UNIQUE("driver_id"),
+	CONSTRAINT "vehicles_plate_key" UNIQUE("company_id","plate"),
+	CONSTRAINT "vehicles_tracker_key" UNIQUE("company_id","tracker_id"),
+	CONSTRAINT "vehicles_capacity_check" CHECK ("vehicles"."capacity_m_3" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "ingest_keys" ADD CONSTRAINT "ingest_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plants" ADD CONSTRAINT "plants_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "ingest_keys_company_index" ON "ingest_keys" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "tasks_required_at_index" ON "tasks" USING btree ("company_id","required_at","id");--> statement-breakpoint
+CREATE INDEX "trips_task_index" ON "trips" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "trips_delivered_at_index" ON "trips" USING btree ("company_id","delivered_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_open_vehicle_key" ON "trips" USING btree ("vehicle_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_open_driver_key" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","insertion_order");--> statement-breakpoint
+CREATE INDEX "notifications_message_index" ON "notifications" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_company_index" ON "users" USING btree ("company_id");

@@ -1,0 +1,73 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Config } from './config.ts';
+import type { Clock, ServerContext } from './context.ts';
+import { openDatabase } from './db/client.ts';
+import { refuseUnknown } from './lib/refusal.ts';
+import { areaRoutes } from './modules/routes.ts';
+import { authenticationPlugin } from './plugins/authentication.ts';
+import { handleError } from './plugins/errors.ts';
+import { eventsPlugin } from './plugins/events/plugin.ts';
+import { healthPlugin } from './plugins/health.ts';
+import { getLoggerOptions, type LogStream } from './plugins/logging.ts';
+import { openApiPlugin } from './plugins/openApi.ts';
+import { rateLimitPlugin } from './plugins/rateLimit.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+export interface AppOptions {
+  config: Config;
+  getNow?: Clock;
+  logStream?: LogStream;
+  /** Registers plugins whose hooks must run before all others. */
+  registerFirst?: (app: FastifyInstance) => Promise<void>;
+}
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { config, getNow = () => new Date(), logStream, registerFirst } = options;
+  const app = Fastify({
+    logger: getLoggerOptions(config, logStream),
+    trustProxy: config.TRUSTED_PROXIES,
+    bodyLimit: BODY_LIMIT_BYTES,
+    exposeHeadRoutes: false,
+    frameworkErrors: handleError,
+  });
+
+  const db = openDatabase(config);
+  app.decorate('context', { config, db, getNow });
+  app.addHook('onClose', () => db.$client.end());
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw refuseUnknown('address');
+  });
+  // The app measures its clock offset from this header.
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('x-server-time', getNow().getTime());
+  });
+
+  await registerFirst?.(app);
+  await app.register(fastifyHelmet);
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: 4_096,
+    globalDecompression: false,
+  });
+  await app.register(openApiPlugin);
+  await app.register(authenticationPlugin);
+  await app.register(rateLimitPlugin);
+  await app.register(eventsPlugin);
+  await app.register(healthPlugin);
+  await app.register(areaRoutes);
+  return app;
+}

@@ -1,0 +1,50 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Config } from '../config.ts';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** Either the pool or an open transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+export const CONNECTION_TIMEOUT_MS = 3_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+// node-postgres emits a lost connection as an 'error' event, which crashes the process without a
+// listener. The affected query rejects as well, and that rejection is what gets reported.
+function ignoreConnectionError(): void {}
+
+export function openDatabase(
+  config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+): Database {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Replaces `db.transaction`, which never releases its pooled connection when BEGIN fails. */
+export async function runTransaction<Result>(
+  db: Database,
+  callback: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
+  } finally {
+    client.release();
+  }
+}
+
+/** For statements that always return a row, such as an INSERT or an aggregate. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected one row, received rowCount=0');
+  return row;
+}

@@ -1,0 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { numeric, timestamp, type AnyPgColumn } from 'drizzle-orm/pg-core';
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers column types. */
+
+/** Millisecond precision, so that a value survives a round trip through `Date` and a cursor. */
+export function defineInstant() {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
+
+export function defineDecimal(precision: number, scale: number) {
+  return numeric({ precision, scale, mode: 'number' });
+}
+
+/** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */
+export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
+  return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;
+}

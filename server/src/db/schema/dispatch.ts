@@ -1,0 +1,115 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineDecimal, defineInstant, isOneOf } from '../columns.ts';
+import { companies } from './companies.ts';
+import { plants, projects } from './sites.ts';
+import { users } from './users.ts';
+import { vehicles } from './vehicles.ts';
+
+export const TASK_STATUSES = ['planned', 'active', 'completed', 'cancelled'] as const;
+export const OPEN_TRIP_STATUSES = [
+  'assigned',
+  'loaded',
+  'departed',
+  'arrived',
+  'unloading',
+  'unloaded',
+] as const;
+export const TRIP_STATUSES = [...OPEN_TRIP_STATUSES, 'returned', 'cancelled'] as const;
+
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+export type OpenTripStatus = (typeof OPEN_TRIP_STATUSES)[number];
+export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    code: text().notNull(),
+    projectId: uuid()
+      .notNull()
+      .references(() => projects.id),
+    plantId: uuid()
+      .notNull()
+      .references(() => plants.id),
+    grade: text().notNull(),
+    pourPart: text().notNull(),
+    orderedM3: defineDecimal(6, 1).notNull(),
+    slumpMm: integer().notNull(),
+    requiredAt: defineInstant().notNull(),
+    pump: boolean().notNull().default(false),
+    loadIntervalMinutes: integer(),
+    status: text({ enum: TASK_STATUSES }).notNull().default('planned'),
+    createdAt: defineInstant().notNull(),
+  },
+  (table) => [
+    unique('tasks_code_key').on(table.companyId, table.code),
+    index('tasks_required_at_index').on(table.companyId, table.requiredAt, table.id),
+    check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
+    check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
+  ],
+);
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    taskId: uuid()
+      .notNull()
+      .references(() => tasks.id),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
+    driverId: uuid()
+      .notNull()
+      .references(() => users.id),
+    loadM3: defineDecimal(4, 1).notNull(),
+    status: text({ enum: TRIP_STATUSES }).notNull().default('assigned'),
+    assignedAt: defineInstant().notNull(),
+    loadedAt: defineInstant(),
+    departedAt: defineInstant(),
+    arrivedAt: defineInstant(),
+    unloadingAt: defineInstant(),
+    unloadedAt: defineInstant(),
+    returnedAt: defineInstant(),
+    cancelledAt: defineInstant(),
+    /** The instant that reports count a delivery at; null for a trip that is not delivered. */
+    deliveredAt: defineInstant().generatedAlwaysAs(
+      sql`case when status in ('unloaded', 'returned') then coalesce(unloaded_at, returned_at) end`,
+    ),
+  },
+  (table) => [
+    index('trips_task_index').on(table.taskId),
+    index('trips_delivered_at_index').on(table.companyId, table.deliveredAt),
+    uniqueIndex('trips_open_vehicle_key')
+      .on(table.vehicleId)
+      .where(isOneOf(table.status, OPEN_TRIP_STATUSES)),
+    uniqueIndex('trips_open_driver_key')
+      .on(table.driverId)
+      .where(isOneOf(table.status, OPEN_TRIP_STATUSES)),
+    check('trips_load_check', sql`${table.loadM3} > 0`),
+    check('trips_status_check', isOneOf(table.status, TRIP_STATUSES)),
+  ],
+);
+
+/** Written with literals, so that the planner can match it to the partial indexes above. */
+export const IS_OPEN_TRIP = isOneOf(trips.status, OPEN_TRIP_STATUSES);
+
+export type TaskRow = typeof tasks.$inferSelect;
+export type TripRow = typeof trips.$inferSelect;

@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import { check, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { companies } from './companies.ts';
+
+export const plants = pgTable(
+  'plants',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    name: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  (table) => [index('plants_company_index').on(table.companyId, table.name)],
+);
+
+export const projects = pgTable(
+  'projects',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    name: text().notNull(),
+    customer: text().notNull().default(''),
+    siteLat: doublePrecision().notNull(),
+    siteLng: doublePrecision().notNull(),
+    siteRadiusM: integer().notNull().default(200),
+  },
+  (table) => [
+    index('projects_company_index').on(table.companyId, table.name),
+    check('projects_site_radius_check', sql`${table.siteRadiusM} > 0`),
+  ],
+);
+
+export type PlantRow = typeof plants.$inferSelect;
+export type ProjectRow = typeof projects.$inferSelect;

@@ -1,0 +1,61 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Queryable } from '../db/client.ts';
+import type { Permission } from '../modules/auth/permissionRules.ts';
+
+export const NOTIFY_CHANNEL = 'drumway_events';
+
+const eventTopicSchema = z
+  .enum([
+    'resync',
+    'heartbeat',
+    'account',
+    'company',
+    'users',
+    'plants',
+    'projects',
+    'vehicles',
+    'positions',
+    'tasks',
+    'trips',
+    'tanks',
+    'topups',
+    'chat',
+    'typing',
+    'notifications',
+    'desk',
+  ])
+  .meta({ id: 'EventTopic' });
+
+/** Tells a client what to refetch. It never carries the changed data. */
+export const serverEventSchema = z
+  .object({ topic: eventTopicSchema, id: z.string().optional(), userName: z.string().optional() })
+  .meta({ id: 'ServerEvent' });
+
+export type ServerEvent = z.infer<typeof serverEventSchema>;
+export type Audience = 'desk' | `user:${string}` | `company:${string}:${Permission}`;
+
+export interface EventEnvelope {
+  event: ServerEvent;
+  audiences: Audience[];
+  excludedUserId?: string;
+}
+
+export const DESK_AUDIENCE: Audience = 'desk';
+
+export function getUserAudience(userId: string): Audience {
+  return `user:${userId}`;
+}
+
+export function getCompanyAudience(companyId: string, permission: Permission): Audience {
+  return `company:${companyId}:${permission}`;
+}
+
+/** Inside a transaction, PostgreSQL delivers the events to every server process on commit. */
+export async function publishEvents(db: Queryable, ...envelopes: EventEnvelope[]): Promise<void> {
+  if (envelopes.length === 0) return;
+  const payloads = sql.param(envelopes.map((envelope) => JSON.stringify(envelope)));
+  await db.execute(
+    sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`,
+  );
+}

@@ -1,0 +1,82 @@
+import { subDays, subSeconds } from 'date-fns';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import type { ServerContext } from '../../context.ts';
+import { runTransaction, type Queryable } from '../../db/client.ts';
+import { companies } from '../../db/schema/companies.ts';
+import { sessions, users } from '../../db/schema/users.ts';
+import { getUserAudience, publishEvents } from '../../lib/events.ts';
+import { generateSecret, hashSecret } from '../../lib/secrets.ts';
+import { getPermissions } from './permissionRules.ts';
+import type { Account, Company } from './schemas.ts';
+
+export const SESSION_IDLE_DAYS = 30;
+const ACTIVITY_RESOLUTION_SECONDS = 30;
+
+/** The authenticated caller of a request. */
+export interface Actor extends Account {
+  sessionId: string;
+}
+
+export interface CompanyActor extends Actor {
+  company: Company;
+}
+
+export async function createSession(db: Queryable, userId: string, now: Date): Promise<string> {
+  const token = generateSecret();
+  await db.insert(sessions).values({ userId, tokenHash: hashSecret(token), lastUsedAt: now });
+  return token;
+}
+
+export async function authenticateToken(
+  { db, getNow }: ServerContext,
+  token: string,
+): Promise<Actor | undefined> {
+  const now = getNow();
+  const [row] = await db
+    .select({
+      sessionId: sessions.id,
+      lastUsedAt: sessions.lastUsedAt,
+      user: users,
+      company: companies,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .where(
+      and(
+        eq(sessions.tokenHash, hashSecret(token)),
+        gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_DAYS)),
+        eq(users.active, true),
+      ),
+    );
+  if (row === undefined) return undefined;
+
+  const { lastUsedAt, ...actor } = row;
+  if (lastUsedAt < subSeconds(now, ACTIVITY_RESOLUTION_SECONDS)) {
+    await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, actor.sessionId));
+  }
+  return { ...actor, permissions: getPermissions(actor.user) };
+}
+
+/** Makes the user's sockets authenticate again, and their apps refetch the account. */
+export function publishAccountChange(db: Queryable, userId: string): Promise<void> {
+  return publishEvents(db, { event: { topic: 'account' }, audiences: [getUserAudience(userId)] });
+}
+
+export function endSession({ db }: ServerContext, actor: Actor): Promise<void> {
+  return runTransaction(db, async (tx) => {
+    await tx.delete(sessions).where(eq(sessions.id, actor.sessionId));
+    await publishAccountChange(tx, actor.user.id);
+  });
+}
+
+export async function revokeSessions(
+  db: Queryable,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  const isOtherSession =
+    exceptSessionId === undefined ? undefined : ne(sessions.id, exceptSessionId);
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
+  await publishAccountChange(db, userId);
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { OPEN_TRIP_STATUSES } from '../../db/schema/dispatch.ts';
+import { POSITION_SOURCES } from '../../db/schema/vehicles.ts';
+import { UNAVAILABLE_REASONS, VEHICLE_STATUSES } from './vehicleRules.ts';
+
+export const vehicleStatusSchema = z.enum(VEHICLE_STATUSES).meta({ id: 'VehicleStatus' });
+
+export const positionSchema = z
+  .object({
+    at: z.date(),
+    lat: z.number(),
+    lng: z.number(),
+    speedKmh: z.number().nullable(),
+    headingDeg: z.number().nullable(),
+    ignition: z.boolean().nullable(),
+    source: z.enum(POSITION_SOURCES),
+  })
+  .meta({ id: 'Position' });
+
+export const vehicleSchema = z
+  .object({
+    id: z.string(),
+    companyId: z.string(),
+    plate: z.string(),
+    trackerId: z.string().nullable(),
+    capacityM3: z.number(),
+    active: z.boolean(),
+    plantId: z.string(),
+    plantName: z.string(),
+    driverId: z.string().nullable(),
+    driver: z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() }).nullable(),
+    serviceExpiry: z.string(),
+    serviceDaysLeft: z.number().describe('0 on the expiry day, negative once expired'),
+    isServiceExpiring: z.boolean().describe('Expired, or expires within 14 days'),
+    status: vehicleStatusSchema,
+    workStatus: vehicleStatusSchema.exclude(['offline', 'inactive']).meta({ id: 'WorkStatus' }),
+    unavailableReason: z.enum(UNAVAILABLE_REASONS).meta({ id: 'UnavailableReason' }).nullable(),
+    waitingSince: z.date(),
+    lastPosition: positionSchema.nullable(),
+    openTrip: z
+      .object({ id: z.string(), taskId: z.string(), status: z.enum(OPEN_TRIP_STATUSES) })
+      .nullable(),
+  })
+  .meta({ id: 'Vehicle' });
+
+export type Position = z.infer<typeof positionSchema>;
+export type Vehicle = z.infer<typeof vehicleSchema>;

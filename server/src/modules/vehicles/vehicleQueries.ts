@@ -1,0 +1,70 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/client.ts';
+import { IS_OPEN_TRIP, trips, type OpenTripStatus } from '../../db/schema/dispatch.ts';
+import { plants } from '../../db/schema/sites.ts';
+import { users } from '../../db/schema/users.ts';
+import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
+import { getLocalDate } from '../../lib/calendar.ts';
+import type { Company } from '../auth/schemas.ts';
+import type { Vehicle } from './schemas.ts';
+import {
+  EXPIRY_WARNING_DAYS,
+  getUnavailableReason,
+  getVehicleStatus,
+  getWorkStatus,
+  type VehicleFacts,
+} from './vehicleRules.ts';
+
+interface VehicleFilter {
+  where?: SQL;
+  limit?: number;
+}
+
+/** Reads a company's vehicles in plate order, with everything derived from them, in one query. */
+export async function findVehicles(
+  db: Queryable,
+  company: Pick<Company, 'id' | 'timeZone'>,
+  now: Date,
+  filter: VehicleFilter = {},
+): Promise<Vehicle[]> {
+  const query = db
+    .select({
+      vehicle: vehicles,
+      plantName: plants.name,
+      serviceDaysLeft: sql<number>`${vehicles.serviceExpiry} - ${getLocalDate(now, company.timeZone)}::date`,
+      driver: { id: users.id, name: users.name, phone: users.phone, active: users.active },
+      lastPosition: livePositions,
+      openTrip: { id: trips.id, taskId: trips.taskId, status: trips.status },
+    })
+    .from(vehicles)
+    .innerJoin(plants, eq(plants.id, vehicles.plantId))
+    .leftJoin(users, eq(users.id, vehicles.driverId))
+    .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
+    .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
+    .where(and(eq(vehicles.companyId, company.id), filter.where))
+    .orderBy(vehicles.plate);
+  const rows = await (filter.limit === undefined ? query : query.limit(filter.limit));
+
+  return rows.map(({ vehicle, ...joined }) => {
+    const openTrip = joined.openTrip && {
+      ...joined.openTrip,
+      status: joined.openTrip.status as OpenTripStatus,
+    };
+    const facts: VehicleFacts = {
+      active: vehicle.active,
+      hasActiveDriver: joined.driver?.active ?? false,
+      lastPositionAt: joined.lastPosition?.at ?? null,
+      openTripStatus: openTrip?.status ?? null,
+      serviceDaysLeft: joined.serviceDaysLeft,
+    };
+    return {
+      ...vehicle,
+      ...joined,
+      openTrip,
+      isServiceExpiring: joined.serviceDaysLeft <= EXPIRY_WARNING_DAYS,
+      status: getVehicleStatus(facts, now),
+      workStatus: getWorkStatus(facts),
+      unavailableReason: getUnavailableReason(facts, now),
+    };
+  });
+}

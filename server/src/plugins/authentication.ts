@@ -1,0 +1,78 @@
+import type { FastifyRequest } from 'fastify';
+import fastifyPlugin from 'fastify-plugin';
+import { Refusal, refuseAccess } from '../lib/refusal.ts';
+import { hashSecret } from '../lib/secrets.ts';
+import { createIngestKeyLoader, type IngestClient } from '../modules/auth/ingestKeyLoader.ts';
+import type { Permission } from '../modules/auth/permissionRules.ts';
+import {
+  authenticateToken,
+  type Actor,
+  type CompanyActor,
+} from '../modules/auth/sessionService.ts';
+
+export type RouteAccess = Permission | 'public' | 'ingest_key';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: RouteAccess;
+  }
+  interface FastifyRequest {
+    actor: Actor | undefined;
+    ingestClient: IngestClient | undefined;
+  }
+}
+
+function getBearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+function refuseCredentials(userMessage: string): Refusal {
+  return new Refusal({ statusCode: 401, code: 'unauthorized', userMessage });
+}
+
+export function getActor(request: FastifyRequest): Actor {
+  if (request.actor === undefined)
+    throw refuseCredentials('Your session has ended. Sign in again.');
+  return request.actor;
+}
+
+export function getCompanyActor(request: FastifyRequest): CompanyActor {
+  const actor = getActor(request);
+  if (actor.company === null) throw refuseAccess();
+  return { ...actor, company: actor.company };
+}
+
+export function getIngestClient(request: FastifyRequest): IngestClient {
+  if (request.ingestClient === undefined)
+    throw refuseCredentials('This ingest key is missing, wrong or revoked.');
+  return request.ingestClient;
+}
+
+/** Enforces each route's `config.access` before its body is read. A route without one fails at startup. */
+export const authenticationPlugin = fastifyPlugin(async (app) => {
+  const ingestKeyLoader = createIngestKeyLoader(app.context.db);
+  app.decorateRequest('actor');
+  app.decorateRequest('ingestClient');
+
+  app.addHook('onRoute', (route) => {
+    if (route.config?.access === undefined) {
+      throw new Error(`Route method=${String(route.method)} url=${route.url} has no config.access`);
+    }
+  });
+
+  app.addHook<{ Params: { ingestKey?: string } }>('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === undefined || access === 'public') return;
+
+    if (access === 'ingest_key') {
+      const ingestKey = request.params.ingestKey ?? getBearerToken(request);
+      if (ingestKey) request.ingestClient = await ingestKeyLoader.load(hashSecret(ingestKey));
+      getIngestClient(request);
+      return;
+    }
+
+    const token = getBearerToken(request);
+    if (token) request.actor = await authenticateToken(app.context, token);
+    if (!getActor(request).permissions.includes(access)) throw refuseAccess();
+  });
+});

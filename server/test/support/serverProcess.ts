@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const COMPILED_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
+
+/** Starts the compiled server on loopback. `npm run build` must have run. */
+export async function startServerProcess(databaseUrl: string, environment = {}) {
+  const child = spawn(process.execPath, [COMPILED_ENTRY], {
+    env: {
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+      ACCOUNT_REQUESTS_PER_MINUTE: '100000000',
+      INGEST_REQUESTS_PER_MINUTE: '100000000',
+      ...environment,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+
+  let origin: string | undefined;
+  for await (const line of createInterface(child.stdout)) {
+    origin = /listening at (http:[^"]+)/.exec(line)?.[1];
+    if (origin) break;
+  }
+  if (!origin) throw new Error(`The server with pid=${child.pid} exited before listening`);
+  child.stdout.resume();
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    await exit;
+  }
+  return { origin, pid: child.pid!, stop };
+}
