@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, spacing, type Tone } from '../../../theme';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
+import { IconCircle } from '../display/IconCircle';
+import { TitleBlock } from '../display/TitleBlock';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Disables the row and replaces its description. */
+  disabledReason?: string | null;
+}
+
+export interface MenuRowProps extends RowProps {
+  onPress: () => void;
+  value?: string;
+  isDestructive?: boolean;
+  /** When defined, the row is announced as a radio button. */
+  isSelected?: boolean;
+  /** Replaces the chevron. `null` removes it. */
+  trailing?: ReactNode;
+}
+
+export interface SwitchRowProps extends RowProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  tone,
+  disabledReason,
+  isDestructive,
+}: RowProps & { isDestructive?: boolean }): ReactElement {
+  const enabledTone = isDestructive ? 'red' : tone;
+  const enabledColor = isDestructive ? 'danger' : 'text';
+  return (
+    <>
+      {icon && <IconCircle icon={icon} tone={disabledReason ? 'grey' : enabledTone} size={36} />}
+      <TitleBlock
+        title={label}
+        subtitle={disabledReason ?? description}
+        weight="regular"
+        color={disabledReason ? 'muted' : enabledColor}
+      />
+    </>
+  );
+}
+
+export function MenuRow({
+  onPress,
+  value,
+  isSelected,
+  trailing,
+  ...content
+}: MenuRowProps): ReactElement {
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      disabled={Boolean(content.disabledReason)}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      {value ? (
+        <AppText variant="bodySmall" color="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing === undefined ? (
+        <Icon name="chevron-forward" size={18} color={colors.faint} />
+      ) : (
+        trailing
+      )}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowContent {...content} />
+      <Switch
+        aria-label={content.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={Boolean(content.disabledReason)}
+        trackColor={{ false: colors.borderStrong, true: colors.primary }}
+        thumbColor={colors.surface}
+        ios_backgroundColor={colors.borderStrong}
+        hitSlop={spacing.md}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import {
+  colors,
+  fonts,
+  maxFontScale,
+  tones,
+  typography,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+  type Tone,
+} from '../../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** A status colour, which overrides `color`. */
+  tone?: Tone;
+  weight?: FontWeight;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  tone,
+  weight,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: tone ? tones[tone].text : colors[color], textAlign: align },
+        weight && { fontFamily: fonts[weight] },
+        style,
+      ]}
+    />
+  );
+}

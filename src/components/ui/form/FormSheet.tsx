@@ -1,0 +1,69 @@
+import { FormikProvider, type FormikValues } from 'formik';
+import type { ReactElement } from 'react';
+
+import { Overlay } from '../overlay/Overlay';
+import { SheetPanel } from '../overlay/Sheet';
+import type { FormProps } from './FormScaffold';
+import { SubmitButton } from './SubmitButton';
+import { useConfirmDiscard } from './useConfirmDiscard';
+import { useServerForm } from './useServerForm';
+
+interface FormPanelProps<Values, Output, Result> extends FormProps<Values, Output, Result> {
+  onClose: () => void;
+}
+
+function FormPanel<Values extends FormikValues, Output, Result>({
+  title,
+  subtitle,
+  submitLabel,
+  isDestructive,
+  disabledReason,
+  onClose,
+  onSuccess,
+  children,
+  ...formOptions
+}: FormPanelProps<Values, Output, Result>): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  const form = useServerForm<Values, Output, Result>({
+    ...formOptions,
+    onSuccess: (result) => {
+      onClose();
+      onSuccess?.(result);
+    },
+  });
+  const requestClose = (): void => {
+    if (form.isSubmitting) return;
+    if (form.dirty) void confirmDiscard(onClose);
+    else onClose();
+  };
+  return (
+    <FormikProvider value={form}>
+      <SheetPanel
+        title={title}
+        subtitle={subtitle}
+        onClose={requestClose}
+        footer={
+          <SubmitButton
+            submitLabel={submitLabel}
+            isDestructive={isDestructive}
+            disabledReason={disabledReason}
+          />
+        }
+      >
+        {typeof children === 'function' ? children(form) : children}
+      </SheetPanel>
+    </FormikProvider>
+  );
+}
+
+/** A short form in a sheet. It starts from `initialValues` on each opening, and closes on a save. */
+export function FormSheet<Values extends FormikValues, Output, Result>({
+  isVisible,
+  ...panelProps
+}: FormPanelProps<Values, Output, Result> & { isVisible: boolean }): ReactElement {
+  return (
+    <Overlay isVisible={isVisible}>
+      <FormPanel {...panelProps} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,61 @@
+export { AppTextInput } from './controls/AppTextInput';
+export { Button, type ButtonAction } from './controls/Button';
+export { ButtonRow } from './controls/ButtonRow';
+export { DropdownChip } from './controls/DropdownChip';
+export { ChipRow, FilterChip } from './controls/FilterChip';
+export { FloatingActionButton } from './controls/FloatingActionButton';
+export { IconButton } from './controls/IconButton';
+export { MenuRow, SwitchRow } from './controls/MenuRow';
+export type { Option } from './controls/option';
+export { SearchField } from './controls/SearchField';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { Touchable } from './controls/Touchable';
+
+export { ActionCard } from './display/ActionCard';
+export { AppText } from './display/AppText';
+export { Avatar } from './display/Avatar';
+export { Card } from './display/Card';
+export { CountBadge } from './display/CountBadge';
+export { DetailRow } from './display/DetailRow';
+export { EmptyState } from './display/EmptyState';
+export { Figure } from './display/Figure';
+export { Icon, type IconName } from './display/Icon';
+export { IconCircle } from './display/IconCircle';
+export { Notice, PermissionNotice } from './display/Notice';
+export { ProgressBar } from './display/ProgressBar';
+export { Divider, RowGroup } from './display/RowGroup';
+export { SectionHeader } from './display/SectionHeader';
+export { StatusPill } from './display/StatusPill';
+export { TitleBlock } from './display/TitleBlock';
+
+export { DateTimeBox, DateTimeField } from './form/DateTimeField';
+export { FormScaffold } from './form/FormScaffold';
+export { FormRow, FormSection } from './form/FormSection';
+export { FormSheet } from './form/FormSheet';
+export { InputFrame } from './form/InputFrame';
+export { PickerBox, PickerField } from './form/PickerField';
+export { SelectBox, SelectField } from './form/SelectField';
+export { OFFLINE_REASON, SubmitButton } from './form/SubmitButton';
+export { SwitchField } from './form/SwitchField';
+export { NumberField, PasswordField, TextBox, TextField } from './form/TextField';
+export { useFormField } from './form/useFormField';
+export { useServerForm } from './form/useServerForm';
+export { ValueBox } from './form/ValueBox';
+
+export { DashboardHeader } from './layout/DashboardHeader';
+export { Screen, ScreenFooter } from './layout/Screen';
+export { ScreenHeader } from './layout/ScreenHeader';
+export { ScreenScroll } from './layout/ScreenScroll';
+
+export { ActionMenu, ActionSheet, type SheetAction } from './overlay/ActionSheet';
+export { useConfirm } from './overlay/ConfirmProvider';
+export { OptionSheet } from './overlay/OptionSheet';
+export { Sheet, SheetHandle } from './overlay/Sheet';
+export { useSnackbar } from './overlay/SnackbarProvider';
+export { UiProvider } from './overlay/UiProvider';
+
+export { DetailScaffold, RecordLoader } from './query/DetailScaffold';
+export { ListScaffold } from './query/ListScaffold';
+export { QueryBoundary } from './query/QueryBoundary';
+export { getListItems } from './query/queryState';
+export { StaleDataNotice } from './query/StaleDataNotice';
