@@ -110,6 +110,43 @@ CREATE TABLE "projects" (
 	CONSTRAINT "projects_site_radius_check" CHECK ("projects"."site_radius_m" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "company_prices" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"package_price" numeric(10, 2) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pricing_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"currency" text NOT NULL,
+	"payment_instructions" text NOT NULL,
+	"default_package_price" numeric(10, 2),
+	CONSTRAINT "pricing_settings_singleton_check" CHECK ("pricing_settings"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "top_up_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"months" smallint NOT NULL,
+	"amount" numeric(10, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by_id" uuid NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"decided_by_id" uuid,
+	"rejection_reason" text,
+	"applied_expiry" date,
+	CONSTRAINT "top_up_orders_reference_key" UNIQUE("reference"),
+	CONSTRAINT "top_up_orders_amount_check" CHECK ("top_up_orders"."amount" > 0),
+	CONSTRAINT "top_up_orders_status_check" CHECK (case "top_up_orders"."status"
+        when 'submitted' then "top_up_orders"."decided_at" is null
+        when 'applied' then "top_up_orders"."decided_at" is not null and "top_up_orders"."applied_expiry" is not null
+        when 'rejected' then "top_up_orders"."decided_at" is not null and "top_up_orders"."rejection_reason" is not null
+        else false end)
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -186,6 +223,11 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "positions" ADD CONSTRAINT "positions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plants" ADD CONSTRAINT "plants_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_prices" ADD CONSTRAINT "company_prices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_created_by_id_users_id_fk" FOREIGN KEY ("created_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_decided_by_id_users_id_fk" FOREIGN KEY ("decided_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -202,5 +244,9 @@ CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id
 CREATE INDEX "notifications_message_index" ON "notifications" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "top_up_orders_company_index" ON "top_up_orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "top_up_orders_vehicle_index" ON "top_up_orders" USING btree ("vehicle_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "top_up_orders_status_index" ON "top_up_orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "top_up_orders_submitted_vehicle_key" ON "top_up_orders" USING btree ("vehicle_id") WHERE "top_up_orders"."status" in ('submitted');--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_index" ON "users" USING btree ("company_id");
