@@ -76,6 +76,14 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_type_check" CHECK ("notifications"."type" in ('service_message', 'trip_assigned', 'trip_cancelled', 'tank_alarm', 'topup_submitted', 'topup_decided'))
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"image" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "positions" (
 	"vehicle_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,

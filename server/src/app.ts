@@ -12,6 +12,7 @@ import { handleError } from './plugins/errors.ts';
 import { eventsPlugin } from './plugins/events/plugin.ts';
 import { healthPlugin } from './plugins/health.ts';
 import { getLoggerOptions, type LogStream } from './plugins/logging.ts';
+import { multipartPlugin } from './plugins/multipart.ts';
 import { openApiPlugin } from './plugins/openApi.ts';
 import { rateLimitPlugin } from './plugins/rateLimit.ts';
 
@@ -66,6 +67,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(openApiPlugin);
   await app.register(authenticationPlugin);
   await app.register(rateLimitPlugin);
+  await app.register(multipartPlugin);
   await app.register(eventsPlugin);
   await app.register(healthPlugin);
   await app.register(areaRoutes);

@@ -1,7 +1,8 @@
 import { errorCodes, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { getViolatedConstraint, isDatabaseUnavailable } from '../db/errors.ts';
-import { Refusal, refuseByRule, type FieldErrors } from '../lib/refusal.ts';
+import { MAX_PHOTO_MEGABYTES, refuseLargePhoto } from '../lib/photoEncoding.ts';
+import { Refusal, refuseByRule, refuseInput, type FieldErrors } from '../lib/refusal.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
@@ -25,7 +26,9 @@ function classifyError(error: FastifyError): Refusal | undefined {
       userMessage: 'That is too much to send at once. The limit is 1 MB.',
     });
   }
-  const { statusCode }: FastifyError = error;
+  const { code, statusCode }: FastifyError = error;
+  if (code === 'FST_REQ_FILE_TOO_LARGE') return refuseLargePhoto(`${MAX_PHOTO_MEGABYTES} MB`);
+  if (code === 'FST_FILES_LIMIT') return refuseInput('photo', 'Send one photo at a time.');
   if (statusCode !== undefined && statusCode < 500) {
     // A parser's own message can quote the request, so it is not passed on.
     return new Refusal({
