@@ -57,6 +57,14 @@ CREATE TABLE "trips" (
 	CONSTRAINT "trips_status_check" CHECK ("trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded', 'returned', 'cancelled'))
 );
 --> statement-breakpoint
+CREATE TABLE "installations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "installations_token_key" UNIQUE("user_id","token")
+);
+--> statement-breakpoint
 CREATE TABLE "muted_notification_types" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -74,6 +82,12 @@ CREATE TABLE "notifications" (
 	"message_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "notifications_type_check" CHECK ("notifications"."type" in ('service_message', 'trip_assigned', 'trip_cancelled', 'tank_alarm', 'topup_submitted', 'topup_decided'))
+);
+--> statement-breakpoint
+CREATE TABLE "pending_deliveries" (
+	"installation_id" uuid NOT NULL,
+	"notification_id" uuid NOT NULL,
+	CONSTRAINT "pending_deliveries_installation_id_notification_id_pk" PRIMARY KEY("installation_id","notification_id")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -116,6 +130,60 @@ CREATE TABLE "projects" (
 	"site_lng" double precision NOT NULL,
 	"site_radius_m" integer DEFAULT 200 NOT NULL,
 	CONSTRAINT "projects_site_radius_check" CHECK ("projects"."site_radius_m" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tank_calibrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tank_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"sensor_revision" integer NOT NULL,
+	"raw_t" numeric(8, 3) NOT NULL,
+	"actual_t" numeric(8, 3) NOT NULL,
+	"new_offset_t" numeric(8, 3) NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "tank_calibrations_actual_check" CHECK ("tank_calibrations"."actual_t" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tank_readings" (
+	"tank_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"sensor_revision" integer NOT NULL,
+	"raw_t" numeric(8, 3) NOT NULL,
+	"remaining_t" numeric(8, 3) NOT NULL,
+	"reference_t" numeric(8, 3) NOT NULL,
+	"cumulative_consumption_t" numeric(15, 3) NOT NULL,
+	CONSTRAINT "tank_readings_tank_id_at_pk" PRIMARY KEY("tank_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "tank_refills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tank_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"added_t" numeric(8, 3) NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "tank_refills_added_check" CHECK ("tank_refills"."added_t" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tanks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"project_id" uuid NOT NULL,
+	"material" text NOT NULL,
+	"capacity_t" numeric(5, 1) NOT NULL,
+	"offset_t" numeric(8, 3) DEFAULT 0 NOT NULL,
+	"low_alarm_pct" integer DEFAULT 15 NOT NULL,
+	"sensor_id" text,
+	"sensor_revision" integer DEFAULT 0 NOT NULL,
+	"last_reading_at" timestamp (3) with time zone,
+	"last_raw_t" numeric(8, 3),
+	"alarm" boolean DEFAULT false NOT NULL,
+	"is_alarm_armed" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "tanks_code_key" UNIQUE("company_id","code"),
+	CONSTRAINT "tanks_sensor_key" UNIQUE("company_id","sensor_id"),
+	CONSTRAINT "tanks_capacity_check" CHECK ("tanks"."capacity_t" > 0),
+	CONSTRAINT "tanks_low_alarm_check" CHECK ("tanks"."low_alarm_pct" between 0 and 100),
+	CONSTRAINT "tanks_last_reading_check" CHECK (("tanks"."last_reading_at" is null) = ("tanks"."last_raw_t" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "company_prices" (
@@ -226,11 +294,21 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "trips" ADD CONSTRAINT "trips_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installations" ADD CONSTRAINT "installations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installations" ADD CONSTRAINT "installations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plants" ADD CONSTRAINT "plants_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tank_calibrations" ADD CONSTRAINT "tank_calibrations_tank_id_tanks_id_fk" FOREIGN KEY ("tank_id") REFERENCES "public"."tanks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tank_calibrations" ADD CONSTRAINT "tank_calibrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tank_readings" ADD CONSTRAINT "tank_readings_tank_id_tanks_id_fk" FOREIGN KEY ("tank_id") REFERENCES "public"."tanks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tank_refills" ADD CONSTRAINT "tank_refills_tank_id_tanks_id_fk" FOREIGN KEY ("tank_id") REFERENCES "public"."tanks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tank_refills" ADD CONSTRAINT "tank_refills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tanks" ADD CONSTRAINT "tanks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tanks" ADD CONSTRAINT "tanks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_prices" ADD CONSTRAINT "company_prices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_up_orders" ADD CONSTRAINT "top_up_orders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,10 +326,15 @@ CREATE INDEX "trips_task_index" ON "trips" USING btree ("task_id");--> statement
 CREATE INDEX "trips_delivered_at_index" ON "trips" USING btree ("company_id","delivered_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_vehicle_key" ON "trips" USING btree ("vehicle_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_driver_key" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
+CREATE INDEX "installations_session_index" ON "installations" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","insertion_order");--> statement-breakpoint
+CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_message_index" ON "notifications" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "pending_deliveries_notification_index" ON "pending_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "tank_calibrations_tank_index" ON "tank_calibrations" USING btree ("tank_id","at","id");--> statement-breakpoint
+CREATE INDEX "tank_refills_tank_index" ON "tank_refills" USING btree ("tank_id","at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_company_index" ON "top_up_orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_vehicle_index" ON "top_up_orders" USING btree ("vehicle_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_status_index" ON "top_up_orders" USING btree ("status","created_at","id");--> statement-breakpoint

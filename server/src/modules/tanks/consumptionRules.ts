@@ -1,0 +1,74 @@
+import type { TankReadingRow } from '../../db/schema/tanks.ts';
+import { getToleranceKg, toKilograms, toTonnes } from './levelRules.ts';
+
+/** The readings that enclose a sensor error are at most this far apart. */
+export const SENSOR_ERROR_WINDOW_MS = 30 * 60_000;
+
+type RawReading = Pick<TankReadingRow, 'at' | 'rawT' | 'sensorRevision'>;
+type Consumption = Pick<TankReadingRow, 'referenceT' | 'cumulativeConsumptionT'>;
+
+/**
+ * Finds runs of readings that lie more than 10% of the capacity away from both enclosing readings,
+ * where those two agree within 10% and are within the window of each other.
+ */
+function findSensorErrors(readings: RawReading[], capacityT: number): Set<RawReading> {
+  const maxDeviationKg = toKilograms(capacityT) / 10;
+  const isFar = (first: RawReading, second: RawReading): boolean =>
+    Math.abs(toKilograms(first.rawT) - toKilograms(second.rawT)) > maxDeviationKg;
+
+  const sensorErrors = new Set<RawReading>();
+  for (const [openingIndex, opening] of readings.entries()) {
+    const run: RawReading[] = [];
+    for (let index = openingIndex + 1; ; index++) {
+      const reading = readings[index];
+      if (reading?.sensorRevision !== opening.sensorRevision) break;
+      if (reading.at.getTime() - opening.at.getTime() > SENSOR_ERROR_WINDOW_MS) break;
+      if (!isFar(reading, opening)) {
+        if (run.every((enclosed) => isFar(enclosed, reading)))
+          run.forEach((enclosed) => sensorErrors.add(enclosed));
+        break;
+      }
+      run.push(reading);
+    }
+  }
+  return sensorErrors;
+}
+
+function applyReading(previous: Consumption, rawT: number, capacityT: number): Consumption {
+  const dropKg = toKilograms(previous.referenceT) - toKilograms(rawT);
+  const isNoise = dropKg <= 0 && -dropKg <= getToleranceKg(capacityT);
+  const cumulativeKg = toKilograms(previous.cumulativeConsumptionT) + Math.max(dropKg, 0);
+  return {
+    referenceT: isNoise ? previous.referenceT : rawT,
+    cumulativeConsumptionT: toTonnes(cumulativeKg),
+  };
+}
+
+/**
+ * Computes the reference level and cumulative consumption of each of `readings`, which continue
+ * `precedingReadings`. Both are in time order, and `precedingReadings` must cover
+ * `SENSOR_ERROR_WINDOW_MS` before the first of `readings`.
+ */
+export function accumulateConsumption<Reading extends RawReading>(
+  precedingReadings: (RawReading & Consumption)[],
+  readings: Reading[],
+  capacityT: number,
+): (Reading & Consumption)[] {
+  const sensorErrors = findSensorErrors([...precedingReadings, ...readings], capacityT);
+  let previous = precedingReadings.at(-1);
+
+  function getConsumption(reading: RawReading): Consumption {
+    const cumulativeConsumptionT = previous?.cumulativeConsumptionT ?? 0;
+    if (previous?.sensorRevision !== reading.sensorRevision)
+      return { referenceT: reading.rawT, cumulativeConsumptionT };
+    if (sensorErrors.has(reading))
+      return { referenceT: previous.referenceT, cumulativeConsumptionT };
+    return applyReading(previous, reading.rawT, capacityT);
+  }
+
+  return readings.map((reading) => {
+    const result = { ...reading, ...getConsumption(reading) };
+    previous = result;
+    return result;
+  });
+}
