@@ -331,8 +331,8 @@ CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id
 CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_message_index" ON "notifications" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "pending_deliveries_notification_index" ON "pending_deliveries" USING btree ("notification_id");--> statement-breakpoint
-CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id","name");--> statement-breakpoint
-CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "tank_calibrations_tank_index" ON "tank_calibrations" USING btree ("tank_id","at","id");--> statement-breakpoint
 CREATE INDEX "tank_refills_tank_index" ON "tank_refills" USING btree ("tank_id","at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_company_index" ON "top_up_orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -340,4 +340,4 @@ CREATE INDEX "top_up_orders_vehicle_index" ON "top_up_orders" USING btree ("vehi
 CREATE INDEX "top_up_orders_status_index" ON "top_up_orders" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "top_up_orders_submitted_vehicle_key" ON "top_up_orders" USING btree ("vehicle_id") WHERE "top_up_orders"."status" in ('submitted');--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "users_company_index" ON "users" USING btree ("company_id");
+CREATE INDEX "users_company_index" ON "users" USING btree ("company_id",lower("name"),"id");

@@ -13,7 +13,7 @@ export const plants = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
   },
-  (table) => [index('plants_company_index').on(table.companyId, table.name)],
+  (table) => [index('plants_company_index').on(table.companyId)],
 );
 
 export const projects = pgTable(
@@ -30,7 +30,7 @@ export const projects = pgTable(
     siteRadiusM: integer().notNull().default(200),
   },
   (table) => [
-    index('projects_company_index').on(table.companyId, table.name),
+    index('projects_company_index').on(table.companyId, sql`lower(${table.name})`, table.id),
     check('projects_site_radius_check', sql`${table.siteRadiusM} > 0`),
   ],
 );

@@ -24,7 +24,7 @@ export const users = pgTable(
     createdAt: defineInstant().notNull(),
   },
   (table) => [
-    index('users_company_index').on(table.companyId),
+    index('users_company_index').on(table.companyId, sql`lower(${table.name})`, table.id),
     check('users_role_check', isOneOf(table.role, ROLES)),
     check(
       'users_company_check',

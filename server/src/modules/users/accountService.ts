@@ -22,6 +22,11 @@ export const translateUserConflicts = translateConstraintErrors({
     refuseByRule('phone_taken', 'Another account already uses that phone number.', 'phone'),
 });
 
+/** Passes null and undefined through, so that an update clears or keeps the column with `phone`. */
+export function getPhoneDigits(phone: string | null | undefined): string | null | undefined {
+  return phone && extractDigits(phone);
+}
+
 export async function insertAccount(
   db: Queryable,
   account: NewAccount,
@@ -34,7 +39,7 @@ export async function insertAccount(
     .values({
       ...profile,
       ...grants,
-      phoneDigits: profile.phone ? extractDigits(profile.phone) : null,
+      phoneDigits: getPhoneDigits(profile.phone),
       passwordHash: await hashPassword(password),
       createdAt: now,
     })

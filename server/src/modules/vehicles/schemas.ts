@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { OPEN_TRIP_STATUSES } from '../../db/schema/dispatch.ts';
 import { POSITION_SOURCES } from '../../db/schema/vehicles.ts';
+import { createPageSchema, pageQuerySchema } from '../../lib/pagination.ts';
+import {
+  createCodeSchema,
+  createQuantitySchema,
+  createTextSchema,
+  idSchema,
+  searchSchema,
+} from '../../lib/schemas.ts';
 import { UNAVAILABLE_REASONS, VEHICLE_STATUSES } from './vehicleRules.ts';
 
 export const vehicleStatusSchema = z.enum(VEHICLE_STATUSES).meta({ id: 'VehicleStatus' });
@@ -28,7 +36,14 @@ export const vehicleSchema = z
     plantId: z.string(),
     plantName: z.string(),
     driverId: z.string().nullable(),
-    driver: z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() }).nullable(),
+    driver: z
+      .object({
+        id: z.string(),
+        name: z.string(),
+        phone: z.string().nullable(),
+        active: z.boolean(),
+      })
+      .nullable(),
     serviceExpiry: z.string(),
     serviceDaysLeft: z.number().describe('0 on the expiry day, negative once expired'),
     isServiceExpiring: z.boolean().describe('Expired, or expires within 14 days'),
@@ -43,5 +58,44 @@ export const vehicleSchema = z
   })
   .meta({ id: 'Vehicle' });
 
+const vehicleGroupSchema = z
+  .enum(['all', 'active', 'on_trip', 'offline', 'expiring', 'inactive'])
+  .meta({ id: 'VehicleGroup' });
+
+export const vehicleQuerySchema = pageQuerySchema.extend({
+  search: searchSchema.describe('Matches the plate, the tracker id or the driver’s name'),
+  group: vehicleGroupSchema.default('all'),
+});
+
+export const vehiclePageSchema = createPageSchema(vehicleSchema)
+  .extend({
+    counts: z.record(vehicleGroupSchema, z.number()).describe('Matches of `search` in each group'),
+  })
+  .meta({ id: 'VehiclePage' });
+
+const vehicleFieldsSchema = z.object({
+  plate: createCodeSchema(20),
+  capacityM3: createQuantitySchema(100, 'm³'),
+  plantId: idSchema,
+  driverId: idSchema.nullish(),
+  trackerId: createTextSchema(64)
+    .transform((trackerId) => trackerId || null)
+    .nullish(),
+});
+
+export const newVehicleSchema = vehicleFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .meta({ id: 'NewVehicle' });
+
+export const vehicleChangesSchema = vehicleFieldsSchema
+  .extend({ active: z.boolean() })
+  .partial()
+  .meta({ id: 'VehicleChanges' });
+
+export type VehicleGroup = z.infer<typeof vehicleGroupSchema>;
+export type VehicleQuery = z.infer<typeof vehicleQuerySchema>;
+export type VehiclePage = z.infer<typeof vehiclePageSchema>;
+export type NewVehicle = z.infer<typeof newVehicleSchema>;
+export type VehicleChanges = z.infer<typeof vehicleChangesSchema>;
 export type Position = z.infer<typeof positionSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;

@@ -5,6 +5,7 @@ import { plants } from '../../db/schema/sites.ts';
 import { users } from '../../db/schema/users.ts';
 import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
 import { getLocalDate } from '../../lib/calendar.ts';
+import { requireFound } from '../../lib/refusal.ts';
 import type { Company } from '../auth/schemas.ts';
 import type { Vehicle } from './schemas.ts';
 import {
@@ -67,4 +68,16 @@ export async function findVehicles(
       unavailableReason: getUnavailableReason(facts, now),
     };
   });
+}
+
+export async function requireVehicle(
+  db: Queryable,
+  company: Pick<Company, 'id' | 'timeZone'>,
+  now: Date,
+  vehicleId: string,
+): Promise<Vehicle> {
+  return requireFound(
+    await findVehicles(db, company, now, { where: eq(vehicles.id, vehicleId) }),
+    'truck',
+  );
 }

@@ -22,6 +22,7 @@ export type WorkStatus = Exclude<VehicleStatus, 'offline' | 'inactive'>;
 export type UnavailableReason = (typeof UNAVAILABLE_REASONS)[number];
 
 export const OFFLINE_AFTER_MS = 5 * 60_000;
+export const INITIAL_SERVICE_DAYS = 30;
 export const EXPIRY_WARNING_DAYS = 14;
 
 const WORK_STATUS_BY_TRIP_STATUS: Record<OpenTripStatus, WorkStatus> = {
@@ -63,4 +64,15 @@ export function getUnavailableReason(facts: VehicleFacts, now: Date): Unavailabl
   if (facts.serviceDaysLeft < 0) return 'service_expired';
   if (isOffline(facts, now)) return 'offline';
   return facts.hasActiveDriver ? null : 'no_driver';
+}
+
+interface PositionSource {
+  trackerId: string | null;
+  driverId: string | null;
+}
+
+/** A vehicle is located by its tracker or, without one, by its driver's phone. */
+export function isPositionSourceChanged(before: PositionSource, after: PositionSource): boolean {
+  if (before.trackerId !== after.trackerId) return true;
+  return after.trackerId === null && before.driverId !== after.driverId;
 }
