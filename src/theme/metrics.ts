@@ -35,6 +35,7 @@ export const shadows = {
 } as const;
 
 export const durationsMs = {
+  toggle: 150,
   overlay: 220,
   progress: 400,
 } as const;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, spacing, type Tone } from '../../../theme';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { IconCircle } from '../display/IconCircle';
 import { TitleBlock } from '../display/TitleBlock';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
 interface RowProps {
@@ -85,21 +86,22 @@ export function MenuRow({
   );
 }
 
+/** The whole row is the switch, so that it is an easy target in gloves. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const isDisabled = Boolean(content.disabledReason);
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      aria-checked={value}
+      accessibilityHint={content.disabledReason ?? content.description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={Boolean(content.disabledReason)}
-        trackColor={{ false: colors.borderStrong, true: colors.primary }}
-        thumbColor={colors.surface}
-        ios_backgroundColor={colors.borderStrong}
-        hitSlop={spacing.md}
-      />
-    </View>
+      <SwitchIndicator isOn={value} isDisabled={isDisabled} />
+    </Touchable>
   );
 }
 

@@ -43,6 +43,7 @@ export function EmptyState({
           {...action}
           size={isCompact ? 'small' : 'medium'}
           variant={isCompact ? 'secondary' : 'primary'}
+          style={styles.action}
         />
       )}
     </View>
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   full: { flexGrow: 1, gap: spacing.xl, paddingBottom: spacing.xxl },
+  action: { minWidth: 160 },
   text: { gap: 6, maxWidth: 320 },
 });

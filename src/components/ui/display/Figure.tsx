@@ -41,7 +41,7 @@ export function Figure({
         ) : null}
       </AppText>
       {label ? (
-        <AppText variant={size === 'small' ? 'small' : 'caption'} color="muted">
+        <AppText variant="small" color="muted">
           {label}
         </AppText>
       ) : null}

@@ -21,7 +21,11 @@ export function IconCircle({
   const { text, tint } = tones[tone];
   return (
     <Circle size={size} color={isSolid ? text : tint}>
-      <Icon name={icon} size={Math.round(size * 0.52)} color={isSolid ? colors.onPrimary : text} />
+      <Icon
+        name={icon}
+        size={Math.round(size * (icon === 'mixer-truck' ? 0.62 : 0.52))}
+        color={isSolid ? colors.onPrimary : text}
+      />
     </Circle>
   );
 }

@@ -18,6 +18,9 @@ import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useServerForm, type ServerFormOptions } from './useServerForm';
 
+/** Keeps the title of the section in view above its first field. */
+const ERROR_SCROLL_MARGIN = 72;
+
 export interface FormProps<Values, Output, Result>
   extends ServerFormOptions<Values, Output, Result>, SubmitButtonProps {
   title: string;
@@ -68,7 +71,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
     const content = contentRef.current;
     if (form.isSubmitting || !content || invalidFrames.size === 0) return;
     void Promise.all([...invalidFrames].map((frame) => measureTop(frame, content))).then((tops) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.xxl) }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ERROR_SCROLL_MARGIN) }),
     );
   }, [form.isSubmitting, form.submitCount, invalidFrames]);
 

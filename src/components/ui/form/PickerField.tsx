@@ -49,7 +49,12 @@ function WheelPanel<Value extends OptionValue>({
         itemStyle={styles.wheelItem}
       >
         {options.map((option) => (
-          <Picker.Item key={option.value} label={option.label} value={option.value} />
+          <Picker.Item
+            key={option.value}
+            label={option.label}
+            value={option.value}
+            color={colors.text}
+          />
         ))}
       </Picker>
     </SheetPanel>
@@ -103,9 +108,16 @@ function DialogPicker<Value extends OptionValue>(
           onValueChange={selectValue}
           style={[StyleSheet.absoluteFill, styles.unseen]}
         >
-          {text === undefined && <Picker.Item label={placeholder} value="" enabled={false} />}
+          {text === undefined && (
+            <Picker.Item label={placeholder} value="" color={colors.muted} enabled={false} />
+          )}
           {options.map((option) => (
-            <Picker.Item key={option.value} label={option.label} value={option.value} />
+            <Picker.Item
+              key={option.value}
+              label={option.label}
+              value={option.value}
+              color={colors.text}
+            />
           ))}
         </Picker>
       </View>
@@ -134,5 +146,5 @@ export function PickerField<Value extends OptionValue>({
 const styles = StyleSheet.create({
   wheelItem: { color: colors.text, fontFamily: fonts.regular, fontSize: 20 },
   // Not 0, because TalkBack skips a fully transparent view.
-  unseen: { opacity: 0.01 },
+  unseen: { opacity: 0.01, color: colors.transparent },
 });

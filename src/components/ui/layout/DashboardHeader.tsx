@@ -2,13 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, radii, spacing } from '../../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
+import { Icon } from '../display/Icon';
+
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 export interface HeaderStat {
   value: string | number;
@@ -38,8 +41,13 @@ function StatTile({ value, label, onPress }: HeaderStat): ReactElement {
         {value}
       </AppText>
       <AppText variant="small" color="onPrimary">
-        {onPress ? `${label}\u00A0›` : label}
+        {label}
       </AppText>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={14} color={colors.onPrimary} />
+        </View>
+      )}
     </>
   );
   return onPress ? (
@@ -65,6 +73,8 @@ export function DashboardHeader({
 }: DashboardHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatarSpace = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const heading = (
     <>
       <AppText
@@ -95,7 +105,7 @@ export function DashboardHeader({
       {isFocused && <StatusBar style="light" />}
       <View>
         <View style={styles.row}>
-          {avatarName ? <Avatar name={avatarName} size={48} isInverse /> : null}
+          {avatarName && hasAvatarSpace ? <Avatar name={avatarName} size={48} isInverse /> : null}
           <View style={styles.text}>
             <AppText variant="bodySmall" color="onPrimary" numberOfLines={1}>
               {overline}
@@ -127,12 +137,14 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  chevron: { position: 'absolute', top: spacing.lg, right: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '28%',
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     paddingVertical: 10,
     borderRadius: radii.button,
     backgroundColor: colors.onPrimaryFill,

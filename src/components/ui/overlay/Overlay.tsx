@@ -6,6 +6,7 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
   useSyncExternalStore,
   type ReactElement,
@@ -20,10 +21,17 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { useRequiredContext } from '../../../context/useRequiredContext';
 import { colors, durationsMs } from '../../../theme';
 
-/** Reports an open overlay to `UiProvider`, and returns the function that reports it closed. */
-export const RegisterOverlayContext = createContext<() => () => void>(() => () => undefined);
+interface OverlayStack {
+  topOverlayId: string | undefined;
+  /** Returns the function that removes `overlayId` again. */
+  pushOverlay: (overlayId: string) => () => void;
+}
+
+export const OverlayStackContext = createContext<OverlayStack | null>(null);
+OverlayStackContext.displayName = 'OverlayStackContext';
 
 const IsOverlayOpenContext = createContext(false);
 
@@ -63,23 +71,33 @@ export function Overlay({
 }): ReactElement | null {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
-  const registerOverlay = use(RegisterOverlayContext);
+  const overlayId = useId();
+  const { topOverlayId, pushOverlay } = useRequiredContext(OverlayStackContext);
   const isOpen = useIsOwnerFocused() && isVisible;
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    if (!isMounted) return undefined;
+    if (!isOpen) return undefined;
     Keyboard.dismiss();
-    if (isOpen) return registerOverlay();
+    return pushOverlay(overlayId);
+  }, [isOpen, overlayId, pushOverlay]);
+
+  useEffect(() => {
+    if (isOpen || !isMounted) return undefined;
     const timer = setTimeout(() => setIsMounted(false), durationsMs.overlay);
     return () => clearTimeout(timer);
-  }, [isMounted, isOpen, registerOverlay]);
+  }, [isMounted, isOpen]);
 
   if (!isMounted) return null;
+  // The host renders an unkeyed array: without `key`, closing one overlay remounts those above it.
   return (
     <Portal>
-      <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+      <View
+        key={overlayId}
+        aria-hidden={topOverlayId !== overlayId}
+        style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
+      >
         <NavigationContext value={navigation}>
           <NavigationRouteContext value={route}>
             <IsOverlayOpenContext value={isOpen}>
@@ -132,6 +150,7 @@ export function Backdrop({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
 });

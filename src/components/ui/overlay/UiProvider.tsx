@@ -1,31 +1,33 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmProvider } from './ConfirmProvider';
-import { RegisterOverlayContext } from './Overlay';
+import { OverlayStackContext } from './Overlay';
 import { SnackbarProvider } from './SnackbarProvider';
 
 /** Hosts sheets, dialogs and the snackbar. Mount it under every provider that their content uses. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
-  const [openOverlayCount, setOpenOverlayCount] = useState(0);
-  const registerOverlay = useCallback(() => {
-    setOpenOverlayCount((count) => count + 1);
-    return (): void => setOpenOverlayCount((count) => count - 1);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const pushOverlay = useCallback((overlayId: string) => {
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return (): void => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, []);
+  const topOverlayId = overlayIds.at(-1);
+  const overlayStack = useMemo(() => ({ topOverlayId, pushOverlay }), [topOverlayId, pushOverlay]);
 
   return (
     <PortalProvider shouldAddRootHost={false}>
-      <RegisterOverlayContext value={registerOverlay}>
+      <OverlayStackContext value={overlayStack}>
         <SnackbarProvider>
           <ConfirmProvider>
-            <View aria-hidden={openOverlayCount > 0} collapsable={false} style={styles.app}>
+            <View aria-hidden={topOverlayId !== undefined} collapsable={false} style={styles.app}>
               {children}
             </View>
             <PortalHost name="root" />
           </ConfirmProvider>
         </SnackbarProvider>
-      </RegisterOverlayContext>
+      </OverlayStackContext>
     </PortalProvider>
   );
 }
