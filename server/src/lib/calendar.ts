@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, addMonths, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
 // A calendar date is a `YYYY-MM-DD` string. Such strings sort and compare in date order.
 const DATE_FORMAT = 'yyyy-MM-dd';
@@ -11,6 +11,11 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return format(addDays(parseISO(date, IN_UTC), dayCount), DATE_FORMAT);
+}
+
+/** A day that the resulting month lacks becomes its last day: 31 January + 1 is 28 February. */
+export function addCalendarMonths(date: string, monthCount: number): string {
+  return format(addMonths(parseISO(date, IN_UTC), monthCount), DATE_FORMAT);
 }
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {

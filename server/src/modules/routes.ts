@@ -8,6 +8,9 @@ import { driverRoutes } from './users/driverRoutes.ts';
 import { profileRoutes } from './users/profileRoutes.ts';
 import { userRoutes } from './users/userRoutes.ts';
 import { vehicleRoutes } from './vehicles/routes.ts';
+import { reportRoutes } from './reports/routes.ts';
+import { pricingRoutes } from './topups/pricingRoutes.ts';
+import { topUpRoutes } from './topups/routes.ts';
 
 export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(authRoutes);
@@ -19,4 +22,7 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(companyRoutes);
   await app.register(ingestKeyRoutes);
   await app.register(vehicleRoutes);
+  await app.register(topUpRoutes);
+  await app.register(pricingRoutes);
+  await app.register(reportRoutes);
 };

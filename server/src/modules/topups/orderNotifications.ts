@@ -1,0 +1,55 @@
+import { format, parseISO } from 'date-fns';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.ts';
+import { users } from '../../db/schema/users.ts';
+import { DESK_AUDIENCE, getCompanyAudience, publishEvents } from '../../lib/events.ts';
+import type { Actor } from '../auth/sessionService.ts';
+import { notifyUsers } from '../notifications/notificationService.ts';
+import type { TopUpOrder } from './schemas.ts';
+
+function describeStep(order: TopUpOrder): { title: string; body: string } {
+  const { plate, months, status, newExpiry } = order;
+  if (status === 'submitted') {
+    const duration = months === 1 ? '1 month' : `${months} months`;
+    return {
+      title: `Top-up order from ${order.companyName}`,
+      body: `${duration} ordered for ${plate}. Reference ${order.reference}.`,
+    };
+  }
+  if (newExpiry === null) {
+    return {
+      title: 'Top-up rejected',
+      body: `The order for ${plate} was rejected: ${order.rejectionReason}`,
+    };
+  }
+  return {
+    title: 'Top-up applied',
+    body: `Payment received. ${plate} has service until ${format(parseISO(newExpiry), 'd MMM yyyy')}.`,
+  };
+}
+
+/** Reports the order's latest step: in the company's chat, as a notification and as an event. */
+export async function publishOrderStep(
+  tx: Transaction,
+  actor: Actor,
+  order: TopUpOrder,
+  now: Date,
+): Promise<void> {
+  const { title, body } = describeStep(order);
+  const isSubmission = order.status === 'submitted';
+  const recipientConditions: [SQL, ...SQL[]] = isSubmission
+    ? [eq(users.role, 'desk')]
+    : [eq(users.role, 'manager'), eq(users.companyId, order.companyId)];
+
+  await notifyUsers(tx, recipientConditions, {
+    type: isSubmission ? 'topup_submitted' : 'topup_decided',
+    title,
+    body,
+    subjectId: order.id,
+    createdAt: now,
+  });
+  await publishEvents(tx, {
+    event: { topic: 'topups', id: order.id },
+    audiences: [DESK_AUDIENCE, getCompanyAudience(order.companyId, 'view_topups')],
+  });
+}
