@@ -52,6 +52,7 @@ export const vehicleSchema = z
     unavailableReason: z.enum(UNAVAILABLE_REASONS).meta({ id: 'UnavailableReason' }).nullable(),
     waitingSince: z.date(),
     lastPosition: positionSchema.nullable(),
+    offlineAt: z.date().nullable().describe('It is offline after this time, unless a fix arrives'),
     openTrip: z
       .object({ id: z.string(), taskId: z.string(), status: z.enum(OPEN_TRIP_STATUSES) })
       .nullable(),

@@ -10,6 +10,7 @@ import type { Company } from '../auth/schemas.ts';
 import type { Vehicle } from './schemas.ts';
 import {
   EXPIRY_WARNING_DAYS,
+  getOfflineAt,
   getUnavailableReason,
   getVehicleStatus,
   getWorkStatus,
@@ -64,6 +65,7 @@ export async function findVehicles(
       openTrip,
       isServiceExpiring: joined.serviceDaysLeft <= EXPIRY_WARNING_DAYS,
       status: getVehicleStatus(facts, now),
+      offlineAt: getOfflineAt(facts),
       workStatus: getWorkStatus(facts),
       unavailableReason: getUnavailableReason(facts, now),
     };

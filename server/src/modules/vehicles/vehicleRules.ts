@@ -48,8 +48,13 @@ export function getWorkStatus({ openTripStatus }: VehicleFacts): WorkStatus {
   return openTripStatus === null ? 'idle' : WORK_STATUS_BY_TRIP_STATUS[openTripStatus];
 }
 
-function isOffline({ lastPositionAt }: VehicleFacts, now: Date): boolean {
-  return lastPositionAt !== null && now.getTime() - lastPositionAt.getTime() > OFFLINE_AFTER_MS;
+export function getOfflineAt({ lastPositionAt }: VehicleFacts): Date | null {
+  return lastPositionAt && new Date(lastPositionAt.getTime() + OFFLINE_AFTER_MS);
+}
+
+function isOffline(facts: VehicleFacts, now: Date): boolean {
+  const offlineAt = getOfflineAt(facts);
+  return offlineAt !== null && now > offlineAt;
 }
 
 export function getVehicleStatus(facts: VehicleFacts, now: Date): VehicleStatus {
