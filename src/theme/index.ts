@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './map';
 export * from './metrics';
 export * from './typography';

@@ -31,6 +31,7 @@ export const sizes = {
 export const shadows = {
   card: '0 2px 8px rgba(17, 24, 39, 0.06)',
   raised: '0 4px 20px rgba(17, 24, 39, 0.16)',
+  marker: '0 1px 3px rgba(17, 24, 39, 0.28)',
   floating: '0 6px 16px rgba(0, 119, 182, 0.35)',
 } as const;
 

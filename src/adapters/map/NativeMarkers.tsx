@@ -1,0 +1,84 @@
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { Marker, type LatLng } from 'react-native-maps';
+
+import {
+  ClusterView,
+  getClusterName,
+  getMarkerHeight,
+  getMarkerZIndex,
+  MarkerView,
+  PIN_SIZE,
+} from '../../components/map/MarkerView';
+import type { MapMarker } from '../../types/map';
+
+const DRAW_TIMEOUT_MS = 500;
+
+/** Android redraws a tracked marker on every frame, so it is tracked only after `appearance` changes. */
+function useViewTracking(appearance: string | number): boolean {
+  const [drawnAppearance, setDrawnAppearance] = useState<string | number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnAppearance(appearance), DRAW_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [appearance]);
+  return drawnAppearance !== appearance;
+}
+
+interface NativeMarkerProps {
+  marker: MapMarker;
+  /** The clustering library reads `coordinate` and `cluster` from each direct child of the map. */
+  coordinate: LatLng;
+  cluster: boolean;
+}
+
+function hasSameMarker(previous: NativeMarkerProps, next: NativeMarkerProps): boolean {
+  const fields = Object.keys({ ...previous.marker, ...next.marker }) as (keyof MapMarker)[];
+  return fields.every((field) => previous.marker[field] === next.marker[field]);
+}
+
+export const NativeMarker = memo(function NativeMarker({
+  marker,
+  coordinate,
+}: NativeMarkerProps): ReactElement {
+  const { icon, tone, label, shape, isSelected } = marker;
+  const isTracked = useViewTracking([icon, tone, label, shape, isSelected].join());
+  const height = getMarkerHeight(marker);
+  return (
+    <Marker
+      identifier={marker.id}
+      accessibilityLabel={marker.name}
+      coordinate={coordinate}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+      anchor={{ x: 0.5, y: PIN_SIZE / 2 / height }}
+      centerOffset={{ x: 0, y: (height - PIN_SIZE) / 2 }}
+      zIndex={getMarkerZIndex(marker)}
+      tracksViewChanges={isTracked}
+    >
+      <MarkerView marker={marker} />
+    </Marker>
+  );
+}, hasSameMarker);
+
+interface NativeClusterProps extends LatLng {
+  identifier: string;
+  markerCount: number;
+}
+
+export const NativeCluster = memo(function NativeCluster({
+  identifier,
+  markerCount,
+  ...coordinate
+}: NativeClusterProps): ReactElement {
+  const isTracked = useViewTracking(markerCount);
+  return (
+    <Marker
+      identifier={identifier}
+      accessibilityLabel={getClusterName(markerCount)}
+      coordinate={coordinate}
+      anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={1}
+      tracksViewChanges={isTracked}
+    >
+      <ClusterView markerCount={markerCount} />
+    </Marker>
+  );
+});
