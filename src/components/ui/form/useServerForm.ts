@@ -45,9 +45,10 @@ export function useServerForm<Values extends FormikValues, Output, Result>({
     if (saved) notifySuccess(saved.result);
   }, [saved]);
 
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     initialValues,
     validationSchema,
+    validateOnChange: false,
     onSubmit: async (values, { setStatus, resetForm }) => {
       setStatus(undefined);
       try {
@@ -64,4 +65,13 @@ export function useServerForm<Values extends FormikValues, Output, Result>({
       }
     },
   });
+
+  // Formik's validateOnChange sees stale values when one handler sets two fields.
+  const { values, validateForm } = form;
+  const hasInput = form.dirty || form.submitCount > 0;
+  useEffect(() => {
+    if (hasInput) void validateForm(values);
+  }, [hasInput, values, validateForm]);
+
+  return form;
 }

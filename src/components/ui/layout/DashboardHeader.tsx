@@ -75,11 +75,12 @@ export function DashboardHeader({
   const isFocused = useIsFocused();
   const { width, fontScale } = useWindowDimensions();
   const hasAvatarSpace = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const inlineTitleVariant = hasAvatarSpace ? 'title' : 'section';
   const heading = (
     <>
       <AppText
         role="heading"
-        variant={avatarName ? 'title' : 'figure'}
+        variant={avatarName ? inlineTitleVariant : 'figure'}
         color="onPrimary"
         numberOfLines={2}
       >

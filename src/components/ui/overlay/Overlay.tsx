@@ -75,7 +75,12 @@ export function Overlay({
   const { topOverlayId, pushOverlay } = useRequiredContext(OverlayStackContext);
   const isOpen = useIsOwnerFocused() && isVisible;
   const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) setIsMounted(true);
+  // Each opening mounts fresh content, also one that interrupts the exit animation.
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
+  if (isOpen !== opening.isOpen) {
+    setOpening({ isOpen, count: opening.count + Number(isOpen) });
+    setIsMounted(true);
+  }
 
   useEffect(() => {
     if (!isOpen) return undefined;
@@ -92,9 +97,9 @@ export function Overlay({
   if (!isMounted) return null;
   // The host renders an unkeyed array: without `key`, closing one overlay remounts those above it.
   return (
-    <Portal>
+    <Portal key={opening.count}>
       <View
-        key={overlayId}
+        key={`${overlayId}-${opening.count}`}
         aria-hidden={topOverlayId !== overlayId}
         style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
       >
