@@ -2,8 +2,10 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes.ts';
 import { companyRoutes } from './companies/companyRoutes.ts';
 import { ingestKeyRoutes } from './companies/ingestKeyRoutes.ts';
+import { notificationRoutes } from './notifications/routes.ts';
 import { plantRoutes } from './sites/plantRoutes.ts';
 import { projectRoutes } from './sites/projectRoutes.ts';
+import { tankRoutes } from './tanks/routes.ts';
 import { driverRoutes } from './users/driverRoutes.ts';
 import { profileRoutes } from './users/profileRoutes.ts';
 import { userRoutes } from './users/userRoutes.ts';
@@ -14,6 +16,7 @@ import { topUpRoutes } from './topups/routes.ts';
 
 export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(authRoutes);
+  await app.register(notificationRoutes);
   await app.register(userRoutes);
   await app.register(driverRoutes);
   await app.register(profileRoutes);
@@ -25,4 +28,5 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(topUpRoutes);
   await app.register(pricingRoutes);
   await app.register(reportRoutes);
+  await app.register(tankRoutes);
 };

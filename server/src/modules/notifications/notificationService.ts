@@ -1,12 +1,21 @@
-import { and, eq, notExists, type SQL } from 'drizzle-orm';
+import { subDays } from 'date-fns';
+import { and, desc, eq, lt, notExists, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { ServerContext } from '../../context.ts';
 import type { Queryable } from '../../db/client.ts';
 import {
+  installations,
   mutedNotificationTypes,
   notifications,
+  pendingDeliveries,
   type NotificationType,
 } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
 import { getUserAudience, publishEvents, type EventEnvelope } from '../../lib/events.ts';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../../lib/pagination.ts';
+import type { AccountNotification } from './schemas.ts';
+
+const RETENTION_DAYS = 30;
 
 interface NotificationContent {
   type: NotificationType;
@@ -41,10 +50,51 @@ export async function notifyUsers(
     .where(and(...userConditions, eq(users.active, true), notExists(mutedType)));
   if (recipients.length === 0) return;
 
-  await tx.insert(notifications).values(recipients.map(({ userId }) => ({ ...content, userId })));
+  const inserted = tx.$with('inserted').as(
+    tx
+      .insert(notifications)
+      .values(recipients.map(({ userId }) => ({ ...content, userId })))
+      .returning({ id: notifications.id, userId: notifications.userId }),
+  );
+  await tx
+    .with(inserted)
+    .insert(pendingDeliveries)
+    .select(
+      tx
+        .select({ installationId: installations.id, notificationId: inserted.id })
+        .from(inserted)
+        .innerJoin(installations, eq(installations.userId, inserted.userId)),
+    );
   const envelopes = recipients.map(({ userId }): EventEnvelope => ({
     event: { topic: 'notifications' },
     audiences: [getUserAudience(userId)],
   }));
   await publishEvents(tx, ...envelopes);
+}
+
+/** Newest first. */
+export async function listNotifications(
+  { db }: ServerContext,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AccountNotification>> {
+  const sortKey = decodeCursor(cursor, z.tuple([z.int()]));
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        sortKey && lt(notifications.insertionOrder, sortKey[0]),
+      ),
+    )
+    .orderBy(desc(notifications.insertionOrder))
+    .limit(limit + 1);
+  return buildPage(rows, limit, (row) => [row.insertionOrder]);
+}
+
+export async function deleteExpiredNotifications({ db, getNow }: ServerContext): Promise<void> {
+  await db
+    .delete(notifications)
+    .where(lt(notifications.createdAt, subDays(getNow(), RETENTION_DAYS)));
 }

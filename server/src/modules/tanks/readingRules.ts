@@ -24,7 +24,7 @@ export function getDiscardReason(reading: SensorReading, now: Date): DiscardReas
 }
 
 /** Sorts by time. Of several readings with one time, the last in `readings` remains. */
-export function mergeByTime<Reading extends SensorReading>(readings: Reading[]): Reading[] {
+export function mergeByTime<Reading extends { at: Date }>(readings: Reading[]): Reading[] {
   const readingsByTime = new Map(readings.map((reading) => [reading.at.getTime(), reading]));
   return [...readingsByTime.values()].sort(
     (first, second) => first.at.getTime() - second.at.getTime(),

@@ -60,8 +60,8 @@ export const newTankSchema = tankFieldsSchema
 export const tankChangesSchema = tankFieldsSchema.partial().meta({ id: 'TankChanges' });
 
 export const tankListQuerySchema = pageQuerySchema.extend({
-  filter: z.enum(['alarm', 'no_signal']).optional(),
-  query: searchSchema,
+  group: z.enum(['all', 'alarm', 'no_signal']).default('all'),
+  search: searchSchema,
 });
 
 export const tankPageSchema = createPageSchema(tankSchema)

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { getSingleRow, type Queryable } from '../../db/client.ts';
 import { projects } from '../../db/schema/sites.ts';
 import { tankRefills, tanks, type TankRow } from '../../db/schema/tanks.ts';
+import { countWhere } from '../../db/statements.ts';
 import { buildPage, decodeCursor } from '../../lib/pagination.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import { createTextSchema } from '../../lib/schemas.ts';
@@ -91,8 +92,8 @@ export async function countTanks(
     await db
       .select({
         all: count(),
-        alarm: sql`count(*) filter (where ${tanks.alarm})`.mapWith(Number),
-        noSignal: sql`count(*) filter (where ${hasNoSignal(now)})`.mapWith(Number),
+        alarm: countWhere(eq(tanks.alarm, true)),
+        noSignal: countWhere(hasNoSignal(now)),
       })
       .from(tanks)
       .innerJoin(projects, eq(projects.id, tanks.projectId))
@@ -107,25 +108,25 @@ function isAfterSortKey([alarm, code]: z.infer<typeof sortKeySchema>): SQL | und
 export async function listTanks(
   { db, getNow }: ServerContext,
   companyId: string,
-  { filter, query, cursor, limit }: TankListQuery,
+  { group, search, cursor, limit }: TankListQuery,
 ): Promise<TankPage> {
   const now = getNow();
   const sortKey = decodeCursor(cursor, sortKeySchema);
-  const matchesQuery = matchText(query, [
+  const matchesSearch = matchText(search, [
     tanks.code,
     tanks.material,
     tanks.sensorId,
     projects.name,
   ]);
-  const filterConditions = { alarm: eq(tanks.alarm, true), no_signal: hasNoSignal(now) };
-  const where = and(
-    matchesQuery,
-    filter && filterConditions[filter],
-    sortKey && isAfterSortKey(sortKey),
-  );
+  const groupConditions = {
+    all: undefined,
+    alarm: eq(tanks.alarm, true),
+    no_signal: hasNoSignal(now),
+  };
+  const where = and(matchesSearch, groupConditions[group], sortKey && isAfterSortKey(sortKey));
   const [rows, counts] = await Promise.all([
     findTanks(db, companyId, now, { where, limit: limit + 1 }),
-    countTanks(db, companyId, now, matchesQuery),
+    countTanks(db, companyId, now, matchesSearch),
   ]);
   return { ...buildPage(rows, limit, (tank) => [tank.alarm, tank.code]), counts };
 }

@@ -1,0 +1,49 @@
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context.ts';
+import {
+  mutedNotificationTypes,
+  NOTIFICATION_TYPES,
+  type NotificationType,
+} from '../../db/schema/notifications.ts';
+import type { Permission } from '../auth/permissionRules.ts';
+import type { Actor } from '../auth/sessionService.ts';
+import type { NotificationPreferences } from './schemas.ts';
+
+const RECIPIENT_PERMISSIONS: Record<NotificationType, Permission> = {
+  service_message: 'chat',
+  trip_assigned: 'drive',
+  trip_cancelled: 'drive',
+  tank_alarm: 'operate_tanks',
+  topup_submitted: 'desk',
+  topup_decided: 'top_up',
+};
+
+/** Lists only the types that the account can receive. */
+export async function getPreferences(
+  { db }: ServerContext,
+  { user, permissions }: Actor,
+): Promise<NotificationPreferences> {
+  const mutedRows = await db
+    .select()
+    .from(mutedNotificationTypes)
+    .where(eq(mutedNotificationTypes.userId, user.id));
+  const items = NOTIFICATION_TYPES.filter((type) =>
+    permissions.includes(RECIPIENT_PERMISSIONS[type]),
+  ).map((type) => ({ type, isEnabled: !mutedRows.some((row) => row.type === type) }));
+  return { items };
+}
+
+export async function setPreference(
+  { db }: ServerContext,
+  userId: string,
+  type: NotificationType,
+  isEnabled: boolean,
+): Promise<void> {
+  if (isEnabled) {
+    await db
+      .delete(mutedNotificationTypes)
+      .where(and(eq(mutedNotificationTypes.userId, userId), eq(mutedNotificationTypes.type, type)));
+  } else {
+    await db.insert(mutedNotificationTypes).values({ userId, type }).onConflictDoNothing();
+  }
+}

@@ -1,0 +1,124 @@
+import { isDeepStrictEqual } from 'node:util';
+import { subMilliseconds } from 'date-fns';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/client.ts';
+import {
+  tankCalibrations,
+  tankReadings,
+  tanks,
+  type TankReadingRow,
+  type TankRow,
+} from '../../db/schema/tanks.ts';
+import { groupBy } from '../../lib/groupBy.ts';
+import { accumulateConsumption, SENSOR_ERROR_WINDOW_MS } from './consumptionRules.ts';
+import { getRemainingT } from './levelRules.ts';
+import { mergeByTime, type SensorReading } from './readingRules.ts';
+
+/** A locked tank and its incoming readings: at least one, in time order. */
+export interface TankBatch {
+  tank: TankRow;
+  readings: SensorReading[];
+}
+
+type OffsetChange = Pick<typeof tankCalibrations.$inferSelect, 'tankId' | 'at' | 'newOffsetT'>;
+
+/** A new reading can turn the readings of one window before it into sensor errors, or back. */
+function getLastUnaffectedTime({ readings }: TankBatch): Date {
+  return subMilliseconds(
+    Math.min(...readings.map(({ at }) => at.getTime())),
+    SENSOR_ERROR_WINDOW_MS,
+  );
+}
+
+/** Reads the affected readings, the window before them, and the one reading before that window. */
+async function findStoredReadings(tx: Queryable, batches: TankBatch[]): Promise<TankReadingRow[]> {
+  const tankIds = sql.param(batches.map(({ tank }) => tank.id));
+  const windowStarts = sql.param(
+    batches.map((batch) => subMilliseconds(getLastUnaffectedTime(batch), SENSOR_ERROR_WINDOW_MS)),
+  );
+  const storedReadings = tx
+    .select()
+    .from(tankReadings)
+    .where(
+      sql`${tankReadings.tankId} = batch.tank_id and ${tankReadings.at} >= coalesce((
+        select max(earlier.at) from ${tankReadings} as earlier
+        where earlier.tank_id = batch.tank_id and earlier.at <= batch.window_start
+      ), batch.window_start)`,
+    )
+    .orderBy(tankReadings.at)
+    .as('stored');
+  const rows = await tx
+    .select()
+    .from(
+      sql`unnest(${tankIds}::uuid[], ${windowStarts}::timestamptz[]) as batch(tank_id, window_start)`,
+    )
+    .crossJoinLateral(storedReadings);
+  return rows.map(({ stored }) => stored);
+}
+
+/** The calibrations of each tank's current sensor, newest first. */
+function findOffsetChanges(tx: Queryable, batches: TankBatch[]): Promise<OffsetChange[]> {
+  const { tankId, at, newOffsetT, sensorRevision } = tankCalibrations;
+  return tx
+    .select({ tankId, at, newOffsetT })
+    .from(tankCalibrations)
+    .innerJoin(tanks, and(eq(tanks.id, tankId), eq(tanks.sensorRevision, sensorRevision)))
+    .where(
+      inArray(
+        tankId,
+        batches.map(({ tank }) => tank.id),
+      ),
+    )
+    .orderBy(desc(at));
+}
+
+function buildChangedRows(
+  batch: TankBatch,
+  storedRows: TankReadingRow[],
+  offsetChanges: OffsetChange[],
+): TankReadingRow[] {
+  const { id: tankId, sensorRevision, capacityT } = batch.tank;
+  const incomingRows = batch.readings.map(({ at, rawT }) => {
+    const offsetT = offsetChanges.find((change) => change.at <= at)?.newOffsetT ?? 0;
+    return {
+      tankId,
+      at,
+      sensorRevision,
+      rawT,
+      remainingT: getRemainingT(rawT, { offsetT, capacityT }),
+    };
+  });
+  const lastUnaffectedTime = getLastUnaffectedTime(batch);
+  const precedingRows = mergeByTime(storedRows.filter((row) => row.at <= lastUnaffectedTime));
+  const affectedRows = storedRows.filter((row) => row.at > lastUnaffectedTime);
+  const storedRowsByTime = new Map(affectedRows.map((row) => [row.at.getTime(), row]));
+  return accumulateConsumption(
+    precedingRows,
+    mergeByTime([...affectedRows, ...incomingRows]),
+    capacityT,
+  ).filter((row) => !isDeepStrictEqual(row, storedRowsByTime.get(row.at.getTime())));
+}
+
+/** Stores the readings, and recomputes the consumption of every stored reading that they affect. */
+export async function storeReadings(tx: Queryable, batches: TankBatch[]): Promise<void> {
+  const storedRows = groupBy(await findStoredReadings(tx, batches), (row) => row.tankId);
+  const offsetChanges = groupBy(await findOffsetChanges(tx, batches), (row) => row.tankId);
+  const changedRows = batches.flatMap((batch) =>
+    buildChangedRows(
+      batch,
+      storedRows.get(batch.tank.id) ?? [],
+      offsetChanges.get(batch.tank.id) ?? [],
+    ),
+  );
+  await tx.execute(sql`
+    insert into ${tankReadings}
+      (tank_id, at, sensor_revision, raw_t, remaining_t, reference_t, cumulative_consumption_t)
+    select * from json_to_recordset(${JSON.stringify(changedRows)}) as reading(
+      "tankId" uuid, at timestamptz, "sensorRevision" integer, "rawT" numeric,
+      "remainingT" numeric, "referenceT" numeric, "cumulativeConsumptionT" numeric)
+    on conflict (tank_id, at) do update set
+      sensor_revision = excluded.sensor_revision, raw_t = excluded.raw_t,
+      remaining_t = excluded.remaining_t, reference_t = excluded.reference_t,
+      cumulative_consumption_t = excluded.cumulative_consumption_t
+  `);
+}
