@@ -16,6 +16,13 @@ CREATE TABLE "ingest_keys" (
 	CONSTRAINT "ingest_keys_key_hash_key" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "task_code_counters" (
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"last_number" integer NOT NULL,
+	CONSTRAINT "task_code_counters_company_id_date_pk" PRIMARY KEY("company_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -52,6 +59,11 @@ CREATE TABLE "trips" (
 	"unloaded_at" timestamp (3) with time zone,
 	"returned_at" timestamp (3) with time zone,
 	"cancelled_at" timestamp (3) with time zone,
+	"stage_authors" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"cancel_reason" text,
+	"seen_at" timestamp (3) with time zone,
+	"refused_unloaded_at" timestamp (3) with time zone,
+	"signature_photo_id" uuid,
 	"delivered_at" timestamp (3) with time zone GENERATED ALWAYS AS (case when status in ('unloaded', 'returned') then coalesce(unloaded_at, returned_at) end) STORED,
 	CONSTRAINT "trips_load_check" CHECK ("trips"."load_m_3" > 0),
 	CONSTRAINT "trips_status_check" CHECK ("trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded', 'returned', 'cancelled'))
@@ -287,6 +299,7 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "ingest_keys" ADD CONSTRAINT "ingest_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_code_counters" ADD CONSTRAINT "task_code_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +307,7 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "trips" ADD CONSTRAINT "trips_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_signature_photo_id_photos_id_fk" FOREIGN KEY ("signature_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "installations" ADD CONSTRAINT "installations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "installations" ADD CONSTRAINT "installations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,7 +336,14 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_plant_id_plants_id_fk" FOREIGN K
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ingest_keys_company_index" ON "ingest_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "tasks_required_at_index" ON "tasks" USING btree ("company_id","required_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_status_index" ON "tasks" USING btree ("company_id","status","required_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_project_index" ON "tasks" USING btree ("project_id","required_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_grade_index" ON "tasks" USING btree ("company_id","grade");--> statement-breakpoint
 CREATE INDEX "trips_task_index" ON "trips" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "trips_company_index" ON "trips" USING btree ("company_id","assigned_at","id");--> statement-breakpoint
+CREATE INDEX "trips_driver_index" ON "trips" USING btree ("driver_id","assigned_at","id");--> statement-breakpoint
+CREATE INDEX "trips_refused_unloaded_index" ON "trips" USING btree ("company_id") WHERE "trips"."refused_unloaded_at" is not null;--> statement-breakpoint
+CREATE INDEX "trips_signature_photo_index" ON "trips" USING btree ("signature_photo_id") WHERE "trips"."signature_photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "trips_delivered_at_index" ON "trips" USING btree ("company_id","delivered_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_vehicle_key" ON "trips" USING btree ("vehicle_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_driver_key" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint

@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes.ts';
 import { companyRoutes } from './companies/companyRoutes.ts';
 import { ingestKeyRoutes } from './companies/ingestKeyRoutes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
+import { dispatchRoutes } from './dispatch/routes.ts';
 import { plantRoutes } from './sites/plantRoutes.ts';
 import { projectRoutes } from './sites/projectRoutes.ts';
 import { tankRoutes } from './tanks/routes.ts';
@@ -25,6 +26,7 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(companyRoutes);
   await app.register(ingestKeyRoutes);
   await app.register(vehicleRoutes);
+  await app.register(dispatchRoutes);
   await app.register(topUpRoutes);
   await app.register(pricingRoutes);
   await app.register(reportRoutes);

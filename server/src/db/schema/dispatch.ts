@@ -2,9 +2,12 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   index,
   integer,
+  jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uniqueIndex,
@@ -12,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineDecimal, defineInstant, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
+import { photos } from './photos.ts';
 import { plants, projects } from './sites.ts';
 import { users } from './users.ts';
 import { vehicles } from './vehicles.ts';
@@ -26,10 +30,17 @@ export const OPEN_TRIP_STATUSES = [
   'unloaded',
 ] as const;
 export const TRIP_STATUSES = [...OPEN_TRIP_STATUSES, 'returned', 'cancelled'] as const;
+export const STAGE_SOURCES = ['driver', 'office', 'geofence'] as const;
 
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type OpenTripStatus = (typeof OPEN_TRIP_STATUSES)[number];
 export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+/** Who or what set a trip's status. `userName` is null for a geofence. */
+export interface StageAuthor {
+  source: (typeof STAGE_SOURCES)[number];
+  userName: string | null;
+}
 
 export const tasks = pgTable(
   'tasks',
@@ -58,9 +69,25 @@ export const tasks = pgTable(
   (table) => [
     unique('tasks_code_key').on(table.companyId, table.code),
     index('tasks_required_at_index').on(table.companyId, table.requiredAt, table.id),
+    index('tasks_status_index').on(table.companyId, table.status, table.requiredAt, table.id),
+    index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
+    index('tasks_grade_index').on(table.companyId, table.grade),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
     check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
   ],
+);
+
+/** The last number that a task code of each required date has used. */
+export const taskCodeCounters = pgTable(
+  'task_code_counters',
+  {
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    date: date().notNull(),
+    lastNumber: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.date] })],
 );
 
 export const trips = pgTable(
@@ -89,6 +116,13 @@ export const trips = pgTable(
     unloadedAt: defineInstant(),
     returnedAt: defineInstant(),
     cancelledAt: defineInstant(),
+    stageAuthors: jsonb().$type<Partial<Record<TripStatus, StageAuthor>>>().notNull().default({}),
+    cancelReason: text(),
+    /** When the driver's app first showed the trip with its current load. */
+    seenAt: defineInstant(),
+    /** The time of an Unloaded that reached the cancelled trip, until a dispatcher reviews it. */
+    refusedUnloadedAt: defineInstant(),
+    signaturePhotoId: uuid().references(() => photos.id),
     /** The instant that reports count a delivery at; null for a trip that is not delivered. */
     deliveredAt: defineInstant().generatedAlwaysAs(
       sql`case when status in ('unloaded', 'returned') then coalesce(unloaded_at, returned_at) end`,
@@ -96,6 +130,14 @@ export const trips = pgTable(
   },
   (table) => [
     index('trips_task_index').on(table.taskId),
+    index('trips_company_index').on(table.companyId, table.assignedAt, table.id),
+    index('trips_driver_index').on(table.driverId, table.assignedAt, table.id),
+    index('trips_refused_unloaded_index')
+      .on(table.companyId)
+      .where(sql`${table.refusedUnloadedAt} is not null`),
+    index('trips_signature_photo_index')
+      .on(table.signaturePhotoId)
+      .where(sql`${table.signaturePhotoId} is not null`),
     index('trips_delivered_at_index').on(table.companyId, table.deliveredAt),
     uniqueIndex('trips_open_vehicle_key')
       .on(table.vehicleId)

@@ -1,0 +1,79 @@
+import { startOfSecond } from 'date-fns';
+import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.ts';
+import {
+  IS_OPEN_TRIP,
+  tasks,
+  trips,
+  type StageAuthor,
+  type TripRow,
+} from '../../db/schema/dispatch.ts';
+import { positions } from '../../db/schema/positions.ts';
+import { plants, projects } from '../../db/schema/sites.ts';
+import { publishTripEvents } from './events.ts';
+import { findGeofenceTransitions, type Fix, type PlantLocation } from './geofenceRules.ts';
+import { SITE_COLUMNS } from './trips/tripQueries.ts';
+import { releaseVehicle, saveStage } from './trips/tripWrites.ts';
+
+const GEOFENCE_AUTHOR: StageAuthor = { source: 'geofence', userName: null };
+
+const AWAITS_GEOFENCE = or(
+  and(isNotNull(trips.departedAt), isNull(trips.arrivedAt)),
+  eq(trips.status, 'unloaded'),
+);
+
+const RETURN_PLANTS = sql<PlantLocation[]>`coalesce((
+  select json_agg(json_build_object('id', ${plants.id}, 'lat', ${plants.lat}, 'lng', ${plants.lng}))
+  from ${plants} where ${plants.companyId} = ${trips.companyId} and ${trips.status} = 'unloaded'
+), '[]')`;
+
+export interface VehicleFix extends Fix {
+  vehicleId: string;
+}
+
+/**
+ * Sets Arrived and Returned from fixes of any companies, in one query when no stage changes.
+ * The caller holds the vehicles' locks. Neither stage changes a task's volumes, so no task is locked.
+ */
+export async function applyGeofences(
+  tx: Transaction,
+  fixes: VehicleFix[],
+  now: Date,
+): Promise<void> {
+  if (fixes.length === 0) return;
+  const vehicleIds = sql.param([...new Set(fixes.map((fix) => fix.vehicleId))]);
+  const candidates = await tx
+    .select({ trip: trips, site: SITE_COLUMNS, plants: RETURN_PLANTS })
+    .from(trips)
+    .innerJoin(tasks, eq(tasks.id, trips.taskId))
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(
+      and(sql`${trips.vehicleId} = any(${vehicleIds}::uuid[])`, IS_OPEN_TRIP, AWAITS_GEOFENCE),
+    );
+
+  const changedTrips: TripRow[] = [];
+  for (const { trip, ...geofences } of candidates) {
+    const vehicleFixes = fixes.filter((fix) => fix.vehicleId === trip.vehicleId);
+    let savedTrip = trip;
+    for (const transition of findGeofenceTransitions(trip, geofences, vehicleFixes)) {
+      savedTrip = await saveStage(tx, savedTrip, { ...transition, author: GEOFENCE_AUTHOR }, now);
+      if (transition.stage === 'returned') await releaseVehicle(tx, savedTrip, transition.plantId);
+    }
+    if (savedTrip !== trip) changedTrips.push(savedTrip);
+  }
+  await publishTripEvents(tx, changedTrips);
+}
+
+/** A queued Departed or Unloaded can reach the server after the fixes that followed it. */
+export async function reapplyGeofences(
+  tx: Transaction,
+  vehicleId: string,
+  since: Date,
+  now: Date,
+): Promise<void> {
+  const storedFixes = await tx
+    .select()
+    .from(positions)
+    .where(and(eq(positions.vehicleId, vehicleId), gte(positions.at, startOfSecond(since))));
+  await applyGeofences(tx, storedFixes, now);
+}

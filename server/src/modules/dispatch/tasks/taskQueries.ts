@@ -1,0 +1,99 @@
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { getSingleRow, type Queryable } from '../../../db/client.ts';
+import { isOneOf } from '../../../db/columns.ts';
+import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
+import { plants, projects } from '../../../db/schema/sites.ts';
+import { countWhere } from '../../../db/statements.ts';
+import { requireFound } from '../../../lib/refusal.ts';
+import { findTravelTimes } from '../travelTimeQueries.ts';
+import { listStagesFrom } from '../trips/stageRules.ts';
+import type { Task } from './schemas.ts';
+import { deriveTaskFields, isTaskOpen, type TripTotals } from './taskRules.ts';
+
+const IS_PRODUCED = isOneOf(trips.status, listStagesFrom('loaded'));
+const HAS_ARRIVED = isOneOf(trips.status, listStagesFrom('arrived'));
+const IS_DELIVERED = isOneOf(trips.status, listStagesFrom('unloaded'));
+
+function sumLoads(condition: SQL): SQL<number> {
+  return sql`coalesce(sum(${trips.loadM3}) filter (where ${condition}), 0)`.mapWith(Number);
+}
+
+const tripTotals = new QueryBuilder({ casing: 'snake_case' })
+  .select({
+    sentM3: sumLoads(sql`true`).as('sent_m3'),
+    producedM3: sumLoads(IS_PRODUCED).as('produced_m3'),
+    deliveredM3: sumLoads(IS_DELIVERED).as('delivered_m3'),
+    notLoadedTripCount: countWhere(eq(trips.status, 'assigned')).as('not_loaded_trip_count'),
+    openTripCount: countWhere(IS_OPEN_TRIP).as('open_trip_count'),
+    arrivedTripCount: countWhere(HAS_ARRIVED).as('arrived_trip_count'),
+    lastLoadedAt:
+      sql`max(coalesce(${trips.loadedAt}, ${trips.assignedAt})) filter (where ${IS_PRODUCED})`
+        .mapWith(trips.loadedAt)
+        .as('last_loaded_at'),
+  })
+  .from(trips)
+  .where(and(eq(trips.taskId, tasks.id), ne(trips.status, 'cancelled')))
+  .as('trip_totals');
+
+const TRIP_TOTAL_COLUMNS = {
+  sentM3: tripTotals.sentM3,
+  producedM3: tripTotals.producedM3,
+  deliveredM3: tripTotals.deliveredM3,
+  notLoadedTripCount: tripTotals.notLoadedTripCount,
+  openTripCount: tripTotals.openTripCount,
+  arrivedTripCount: tripTotals.arrivedTripCount,
+  lastLoadedAt: tripTotals.lastLoadedAt,
+};
+
+interface TaskSelection {
+  where: SQL | undefined;
+  orderBy?: SQL[];
+  limit?: number;
+}
+
+export async function getTripTotals(db: Queryable, taskId: string): Promise<TripTotals> {
+  return getSingleRow(
+    await db
+      .select(TRIP_TOTAL_COLUMNS)
+      .from(tasks)
+      .crossJoinLateral(tripTotals)
+      .where(eq(tasks.id, taskId)),
+  );
+}
+
+/** Reads a company's tasks with everything derived from them, in at most two queries. */
+export async function findTasks(
+  db: Queryable,
+  companyId: string,
+  { where, orderBy = [], limit }: TaskSelection,
+): Promise<Task[]> {
+  const query = db
+    .select({
+      task: tasks,
+      names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
+      totals: TRIP_TOTAL_COLUMNS,
+    })
+    .from(tasks)
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .innerJoin(plants, eq(plants.id, tasks.plantId))
+    .crossJoinLateral(tripTotals)
+    .where(and(eq(tasks.companyId, companyId), where))
+    .orderBy(...orderBy);
+  const rows = await (limit === undefined ? query : query.limit(limit));
+
+  const unstartedTasks = rows
+    .filter(({ task, totals }) => isTaskOpen(task) && totals.producedM3 === 0)
+    .map(({ task }) => task);
+  const getTravelMs = await findTravelTimes(db, unstartedTasks);
+  return rows.map(({ task, names, totals }) => ({
+    ...task,
+    ...names,
+    ...totals,
+    ...deriveTaskFields(task, totals, getTravelMs(task)),
+  }));
+}
+
+export async function getTask(db: Queryable, companyId: string, taskId: string): Promise<Task> {
+  return requireFound(await findTasks(db, companyId, { where: eq(tasks.id, taskId) }), 'task');
+}
