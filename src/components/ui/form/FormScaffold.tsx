@@ -38,6 +38,17 @@ function measureTop(view: View, container: View): Promise<number> {
   return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
 }
 
+/** A child of the form, so that its effects release the guard before the form's onSuccess runs. */
+function DiscardGuard({ isEdited }: { isEdited: boolean }): null {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  usePreventRemove(
+    isEdited,
+    ({ data }) => void confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+  return null;
+}
+
 /** A form screen. Without `onSuccess`, it goes back after a save. */
 export function FormScaffold<Values extends FormikValues, Output, Result>({
   title,
@@ -52,7 +63,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
 }: FormScaffoldProps<Values, Output, Result>): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const confirmDiscard = useConfirmDiscard();
+
   const form = useServerForm({
     ...formOptions,
     onSuccess: formOptions.onSuccess ?? (() => navigation.goBack()),
@@ -61,11 +72,6 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
   const contentRef = useRef<View>(null);
   const [invalidFrames] = useState(() => new Set<View>());
   const [footerHeight, setFooterHeight] = useState(0);
-
-  usePreventRemove(
-    form.dirty,
-    ({ data }) => void confirmDiscard(() => navigation.dispatch(data.action)),
-  );
 
   useEffect(() => {
     const content = contentRef.current;
@@ -79,6 +85,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
   const coveredHeight = Math.max(0, footerHeight - insets.bottom);
   return (
     <FormikProvider value={form}>
+      <DiscardGuard isEdited={form.dirty} />
       <Screen>
         {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />}
         <KeyboardAwareScrollView
