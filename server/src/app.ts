@@ -39,6 +39,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: config.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     exposeHeadRoutes: false,
+    // Trackers append "/?id=…" to the address that they are given.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: handleError,
   });
 

@@ -9,6 +9,7 @@ import { projectRoutes } from './sites/projectRoutes.ts';
 import { tankRoutes } from './tanks/routes.ts';
 import { driverRoutes } from './users/driverRoutes.ts';
 import { profileRoutes } from './users/profileRoutes.ts';
+import { trackingRoutes } from './tracking/routes.ts';
 import { userRoutes } from './users/userRoutes.ts';
 import { vehicleRoutes } from './vehicles/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
@@ -27,6 +28,7 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(ingestKeyRoutes);
   await app.register(vehicleRoutes);
   await app.register(dispatchRoutes);
+  await app.register(trackingRoutes);
   await app.register(topUpRoutes);
   await app.register(pricingRoutes);
   await app.register(reportRoutes);
