@@ -4,11 +4,13 @@ import { runTransaction } from '../../src/db/client.ts';
 import { companies } from '../../src/db/schema/companies.ts';
 import { DESK_GRANTS, FIRST_MANAGER_GRANTS } from '../../src/modules/users/accountService.ts';
 import { seedAccount } from './accounts.ts';
+import { seedDispatch } from './dispatch/seedDispatch.ts';
 import { SAMPLE_COMPANY_ID, seedSampleCompany } from './sampleCompany.ts';
 
 /** Runs at every start. Each step adds only what the database lacks. */
 export async function seedDatabase(context: ServerContext): Promise<void> {
   await seedAccounts(context);
+  await seedDispatch(context);
 }
 
 async function seedAccounts({ db, getNow }: ServerContext): Promise<void> {
