@@ -124,6 +124,16 @@ describe('reading orders', () => {
     expect(response.body.items).toEqual([order]);
   });
 
+  it('finds and counts an order by its reference', async () => {
+    const fixture = await createPricedCompany(server);
+    const order = (await fixture.submitOrder()).body;
+    await submitOrders(fixture, 1);
+    const query = `search=${order.reference.toLowerCase()}`;
+
+    expect((await fixture.desk.get(`/topups?${query}`)).body.items).toEqual([order]);
+    expect((await fixture.desk.get(`/topups/counts?${query}`)).body.submitted).toBe(1);
+  });
+
   it('counts a company’s orders by status', async () => {
     const fixture = await createPricedCompany(server);
     const [id] = await submitOrders(fixture, 3);

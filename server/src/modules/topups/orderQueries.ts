@@ -11,6 +11,7 @@ import { getLocalDate } from '../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
 import { refuseUnknown, requireFound } from '../../lib/refusal.ts';
 import { idSchema, instantSchema } from '../../lib/schemas.ts';
+import { matchText } from '../../lib/search.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { getPricing } from './pricingService.ts';
 import type { TopUpCounts, TopUpOrder, TopUpQuery } from './schemas.ts';
@@ -18,6 +19,7 @@ import { getExtendedExpiry, getOrderHistory } from './topUpRules.ts';
 
 const creators = alias(users, 'creators');
 const deciders = alias(users, 'deciders');
+const SEARCHED_COLUMNS = [topUpOrders.reference, vehicles.plate, companies.name];
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 interface OrderFilter {
@@ -107,7 +109,7 @@ export async function getServiceExpiry(
 export async function listOrders(
   { db, getNow }: ServerContext,
   actor: Actor,
-  { vehicleId, status, limit, cursor }: TopUpQuery,
+  { vehicleId, status, search, limit, cursor }: TopUpQuery,
 ): Promise<Page<TopUpOrder>> {
   if (vehicleId && actor.company) {
     // Refuses another company's vehicle instead of listing nothing.
@@ -119,6 +121,7 @@ export async function listOrders(
     matchVisibleOrders(actor),
     vehicleId ? eq(topUpOrders.vehicleId, vehicleId) : undefined,
     status && eq(topUpOrders.status, status),
+    matchText(search, SEARCHED_COLUMNS),
     sortKey &&
       sql`(${topUpOrders.createdAt}, ${topUpOrders.id}) ${isOldestFirst ? sql`>` : sql`<`} ${sortKey}`,
   );
@@ -126,11 +129,18 @@ export async function listOrders(
   return buildPage(orders, limit, (order) => [order.createdAt, order.id]);
 }
 
-export async function countOrders(db: Queryable, actor: Actor): Promise<TopUpCounts> {
+export async function countOrders(
+  db: Queryable,
+  actor: Actor,
+  search?: string,
+): Promise<TopUpCounts> {
   const rows = await db
     .select({ status: topUpOrders.status, orderCount: count() })
     .from(topUpOrders)
-    .where(matchVisibleOrders(actor))
+    // PostgreSQL skips a left join whose columns are unused, as they are without `search`.
+    .leftJoin(companies, eq(companies.id, topUpOrders.companyId))
+    .leftJoin(vehicles, eq(vehicles.id, topUpOrders.vehicleId))
+    .where(and(matchVisibleOrders(actor), matchText(search, SEARCHED_COLUMNS)))
     .groupBy(topUpOrders.status);
   const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.orderCount]));
   return { submitted: 0, applied: 0, rejected: 0, ...countsByStatus };

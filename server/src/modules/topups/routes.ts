@@ -35,9 +35,13 @@ export const topUpRoutes: FastifyPluginAsyncZod = async (app) => {
     '/topups/counts',
     {
       config: { access: 'view_topups' },
-      schema: { operationId: 'countTopUpOrders', response: { 200: topUpCountsSchema } },
+      schema: {
+        operationId: 'countTopUpOrders',
+        querystring: topUpQuerySchema.pick({ search: true }),
+        response: { 200: topUpCountsSchema },
+      },
     },
-    (request) => countOrders(context.db, getActor(request)),
+    (request) => countOrders(context.db, getActor(request), request.query.search),
   );
 
   app.get(

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { TOP_UP_STATUSES } from '../../db/schema/topups.ts';
 import { pageQuerySchema } from '../../lib/pagination.ts';
-import { createRequiredTextSchema, createTextSchema, idSchema } from '../../lib/schemas.ts';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  searchSchema,
+} from '../../lib/schemas.ts';
 import { MAX_PACKAGE_PRICE, PACKAGE_MONTHS } from './topUpRules.ts';
 
 export const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -38,6 +43,7 @@ export const topUpOrderSchema = z
 export const topUpQuerySchema = pageQuerySchema.extend({
   vehicleId: idSchema.optional(),
   status: topUpStatusSchema.optional(),
+  search: searchSchema,
 });
 
 export const topUpCountsSchema = z
