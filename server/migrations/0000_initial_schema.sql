@@ -1,3 +1,52 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"assignee_id" uuid,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"last_activity_at" timestamp (3) with time zone NOT NULL,
+	"answered_sequence" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	CONSTRAINT "conversations_status_check" CHECK ("conversations"."status" in ('open', 'resolved'))
+);
+--> statement-breakpoint
+CREATE TABLE "read_cursors" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_desk" boolean NOT NULL,
+	"sequence" integer NOT NULL,
+	CONSTRAINT "read_cursors_company_id_user_id_pk" PRIMARY KEY("company_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "service_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"insertion_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "service_messages_insertion_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from_desk" boolean NOT NULL,
+	"is_private" boolean DEFAULT false NOT NULL,
+	"text" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
+	"reply_to_id" uuid,
+	"reference_type" text,
+	"reference_id" uuid,
+	"target_id" uuid,
+	"assignee_id" uuid,
+	"rating" smallint,
+	"reply_delay_seconds" integer,
+	"is_removed" boolean DEFAULT false NOT NULL,
+	"is_countable" boolean GENERATED ALWAYS AS (kind in ('message', 'topup') and not is_private and not is_removed) STORED NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "service_messages_sequence_key" UNIQUE("company_id","sequence"),
+	CONSTRAINT "service_messages_kind_check" CHECK ("service_messages"."kind" in ('message', 'topup', 'removal', 'assignment', 'resolution', 'reopening', 'rating')),
+	CONSTRAINT "service_messages_reference_check" CHECK ("service_messages"."reference_type" in ('vehicle', 'task', 'tank', 'topup')),
+	CONSTRAINT "service_messages_private_check" CHECK ("service_messages"."from_desk" or not "service_messages"."is_private"),
+	CONSTRAINT "service_messages_rating_check" CHECK ("service_messages"."rating" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -14,6 +63,20 @@ CREATE TABLE "ingest_keys" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "ingest_keys_key_hash_key" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "desk_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"time_zone" text NOT NULL,
+	"opening_hours" jsonb NOT NULL,
+	CONSTRAINT "desk_settings_singleton_check" CHECK ("desk_settings"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shortcut" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "saved_replies_shortcut_key" UNIQUE("shortcut")
 );
 --> statement-breakpoint
 CREATE TABLE "task_code_counters" (
@@ -298,6 +361,16 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "vehicles_capacity_check" CHECK ("vehicles"."capacity_m_3" > 0)
 );
 --> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_cursors" ADD CONSTRAINT "read_cursors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_cursors" ADD CONSTRAINT "read_cursors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_company_id_conversations_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."conversations"("company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_reply_to_id_service_messages_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."service_messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_target_id_service_messages_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."service_messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_messages" ADD CONSTRAINT "service_messages_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ingest_keys" ADD CONSTRAINT "ingest_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_code_counters" ADD CONSTRAINT "task_code_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +407,14 @@ ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_vehicle_id_vehicles_
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "service_messages_insertion_index" ON "service_messages" USING btree ("insertion_order");--> statement-breakpoint
+CREATE INDEX "service_messages_search_index" ON "service_messages" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
+CREATE INDEX "service_messages_countable_index" ON "service_messages" USING btree ("company_id","from_desk","sequence") WHERE "service_messages"."is_countable";--> statement-breakpoint
+CREATE INDEX "service_messages_outcome_index" ON "service_messages" USING btree ("company_id","kind","sequence") WHERE "service_messages"."kind" in ('resolution', 'rating');--> statement-breakpoint
+CREATE INDEX "service_messages_reference_index" ON "service_messages" USING btree ("reference_id") WHERE "service_messages"."reference_id" is not null;--> statement-breakpoint
+CREATE INDEX "service_messages_photo_index" ON "service_messages" USING btree ("photo_id") WHERE "service_messages"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "service_messages_reply_delay_index" ON "service_messages" USING btree ("at") WHERE "service_messages"."reply_delay_seconds" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "service_messages_target_key" ON "service_messages" USING btree ("target_id") WHERE "service_messages"."target_id" is not null;--> statement-breakpoint
 CREATE INDEX "ingest_keys_company_index" ON "ingest_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "tasks_required_at_index" ON "tasks" USING btree ("company_id","required_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_status_index" ON "tasks" USING btree ("company_id","status","required_at","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes.ts';
+import { chatRoutes } from './chat/routes.ts';
 import { companyRoutes } from './companies/companyRoutes.ts';
 import { ingestKeyRoutes } from './companies/ingestKeyRoutes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
@@ -29,6 +30,7 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(vehicleRoutes);
   await app.register(dispatchRoutes);
   await app.register(trackingRoutes);
+  await app.register(chatRoutes);
   await app.register(topUpRoutes);
   await app.register(pricingRoutes);
   await app.register(reportRoutes);

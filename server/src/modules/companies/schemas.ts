@@ -4,7 +4,7 @@ import { createIntegerSchema, createTextSchema, idSchema, nameSchema } from '../
 import { plantFieldsSchema } from '../sites/schemas.ts';
 import { normalizeTimeZone } from './timeZoneRules.ts';
 
-const timeZoneSchema = createTextSchema(64)
+export const timeZoneSchema = createTextSchema(64)
   .transform(normalizeTimeZone)
   .pipe(z.string({ error: 'Choose a time zone from the list, such as Europe/Berlin.' }));
 

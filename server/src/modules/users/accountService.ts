@@ -6,7 +6,7 @@ import { extractDigits } from '../auth/identifierRules.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import type { NewAccount } from './schemas.ts';
 
-type AccountGrants = Pick<UserRow, 'companyId' | 'role' | 'tankPermission'>;
+export type AccountGrants = Pick<UserRow, 'companyId' | 'role' | 'tankPermission'>;
 
 export const FIRST_MANAGER_GRANTS: AccountGrants = {
   companyId: null,

@@ -1,0 +1,87 @@
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../../context.ts';
+import { runTransaction, type Queryable } from '../../../db/client.ts';
+import { conversations } from '../../../db/schema/chat.ts';
+import { users } from '../../../db/schema/users.ts';
+import { createOnce, type Creation } from '../../../lib/idempotency.ts';
+import { buildNamePage, isAfterNameCursor } from '../../../lib/nameOrder.ts';
+import type { Page } from '../../../lib/pagination.ts';
+import { refuseAccess, refuseByRule, requireFound } from '../../../lib/refusal.ts';
+import { matchText } from '../../../lib/search.ts';
+import type { User } from '../../auth/schemas.ts';
+import { revokeSessions } from '../../auth/sessionService.ts';
+import { insertAccount, type AccountGrants } from '../../users/accountService.ts';
+import type { NewAccount } from '../../users/schemas.ts';
+import { findUsers } from '../../users/userQueries.ts';
+import { publishDeskChange } from './deskEvents.ts';
+import type { DeskListQuery } from './schemas.ts';
+
+/** The role implies a null `companyId`. Stating it lets a query use that column's index. */
+export const IS_DESK_USER = sql`(${isNull(users.companyId)} and ${eq(users.role, 'desk')})`;
+/** A first manager who has not set up a company yet. */
+export const IS_PENDING_MANAGER = sql`(${isNull(users.companyId)} and ${eq(users.role, 'manager')})`;
+
+export async function listAccounts(
+  db: Queryable,
+  scope: SQL,
+  { search, limit, cursor }: DeskListQuery,
+): Promise<Page<User>> {
+  const isListed = and(
+    scope,
+    matchText(search, [users.name, users.username]),
+    isAfterNameCursor(users, cursor),
+  );
+  return buildNamePage(await findUsers(db, isListed, limit + 1), limit);
+}
+
+export function createAccount(
+  { db, getNow }: ServerContext,
+  account: NewAccount,
+  grants: AccountGrants,
+): Promise<Creation<User>> {
+  return createOnce(db, account.id, {
+    find: async (tx, id) =>
+      (await findUsers(tx, and(eq(users.id, id), eq(users.role, grants.role))))[0],
+    insert: async (tx, id) => {
+      await insertAccount(tx, { ...account, id }, grants, getNow());
+      await publishDeskChange(tx);
+    },
+  });
+}
+
+/** Deactivation signs the account out and returns its conversations to Unassigned. */
+export function setDeskAccountActive(
+  { db }: ServerContext,
+  actorId: string,
+  accountId: string,
+  active: boolean,
+): Promise<User> {
+  return runTransaction(db, async (tx) => {
+    // Locking all desk accounts keeps two of them from deactivating each other and leaving none.
+    const accounts = await tx
+      .select()
+      .from(users)
+      .where(IS_DESK_USER)
+      .orderBy(users.id)
+      .for('no key update');
+    const account = requireFound(
+      accounts.filter(({ id }) => id === accountId),
+      'desk account',
+    );
+    if (!accounts.find(({ id }) => id === actorId)?.active) throw refuseAccess();
+    if (accountId === actorId && !active) {
+      throw refuseByRule('own_account', 'You can’t deactivate your own account. Ask a colleague.');
+    }
+
+    await tx.update(users).set({ active }).where(eq(users.id, accountId));
+    if (!active) {
+      await revokeSessions(tx, accountId);
+      await tx
+        .update(conversations)
+        .set({ assigneeId: null })
+        .where(eq(conversations.assigneeId, accountId));
+    }
+    await publishDeskChange(tx);
+    return { ...account, active };
+  });
+}

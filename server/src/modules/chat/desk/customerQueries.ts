@@ -1,0 +1,109 @@
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../../context.ts';
+import type { Database } from '../../../db/client.ts';
+import { serviceMessages } from '../../../db/schema/chat.ts';
+import { companies } from '../../../db/schema/companies.ts';
+import { topUpOrders } from '../../../db/schema/topups.ts';
+import { users } from '../../../db/schema/users.ts';
+import { vehicles } from '../../../db/schema/vehicles.ts';
+import { buildNamePage, getNameOrder, isAfterNameCursor } from '../../../lib/nameOrder.ts';
+import type { Page } from '../../../lib/pagination.ts';
+import { requireFound } from '../../../lib/refusal.ts';
+import { matchText } from '../../../lib/search.ts';
+import { getCompanyScope } from '../../users/userQueries.ts';
+import { findVehicles } from '../../vehicles/vehicleQueries.ts';
+import { IS_SUBMITTED_TOP_UP } from './inboxQueries.ts';
+import type { Customer, CustomerSummary, DeskListQuery, Rating } from './schemas.ts';
+
+const RECENT_RATING_COUNT = 5;
+const IS_ACTIVE_VEHICLE = eq(vehicles.active, true);
+
+async function findRecentRatings(
+  db: Database,
+  companyIds: string[],
+): Promise<(Rating & { companyId: string })[]> {
+  const recentRatings = db
+    .select({ id: serviceMessages.id })
+    .from(serviceMessages)
+    .where(and(eq(serviceMessages.companyId, companies.id), eq(serviceMessages.kind, 'rating')))
+    .orderBy(desc(serviceMessages.sequence))
+    .limit(RECENT_RATING_COUNT)
+    .as('recent_ratings');
+  return db
+    .select({
+      companyId: companies.id,
+      id: serviceMessages.id,
+      rating: sql<number>`${serviceMessages.rating}`,
+      comment: serviceMessages.text,
+      userName: users.name,
+      at: serviceMessages.at,
+    })
+    .from(companies)
+    .crossJoinLateral(recentRatings)
+    .innerJoin(serviceMessages, eq(serviceMessages.id, recentRatings.id))
+    .innerJoin(users, eq(users.id, serviceMessages.userId))
+    .where(inArray(companies.id, companyIds))
+    .orderBy(desc(serviceMessages.sequence));
+}
+
+async function findCustomers(
+  db: Database,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Customer[]> {
+  const rows = await db
+    .select({
+      ...getTableColumns(companies),
+      vehicleCount: db.$count(
+        vehicles,
+        and(eq(vehicles.companyId, companies.id), IS_ACTIVE_VEHICLE),
+      ),
+    })
+    .from(companies)
+    .where(where)
+    .orderBy(getNameOrder(companies))
+    .limit(limit);
+  const ratings = await findRecentRatings(
+    db,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) => ({
+    ...row,
+    recentRatings: ratings.filter(({ companyId }) => companyId === row.id),
+  }));
+}
+
+export async function listCustomers(
+  db: Database,
+  { search, limit, cursor }: DeskListQuery,
+): Promise<Page<Customer>> {
+  const isListed = and(matchText(search, [companies.name]), isAfterNameCursor(companies, cursor));
+  return buildNamePage(await findCustomers(db, isListed, limit + 1), limit);
+}
+
+/** Counts and contacts only: the desk sees nothing else of a company's operations. */
+export async function getCustomerSummary(
+  { db, getNow }: ServerContext,
+  companyId: string,
+): Promise<CustomerSummary> {
+  const customer = requireFound(
+    await findCustomers(db, eq(companies.id, companyId), 1),
+    'customer',
+  );
+  const [fleet, submittedTopUpCount, managers] = await Promise.all([
+    findVehicles(db, customer, getNow(), { where: IS_ACTIVE_VEHICLE }),
+    db.$count(topUpOrders, and(eq(topUpOrders.companyId, companyId), IS_SUBMITTED_TOP_UP)),
+    db
+      .select()
+      .from(users)
+      .where(and(getCompanyScope(companyId, 'manager'), eq(users.active, true)))
+      .orderBy(getNameOrder(users)),
+  ]);
+  return {
+    ...customer,
+    offlineVehicleCount: fleet.filter(({ status }) => status === 'offline').length,
+    expiredVehicleCount: fleet.filter(({ serviceDaysLeft }) => serviceDaysLeft < 0).length,
+    submittedTopUpCount,
+    managers,
+  };
+}

@@ -1,0 +1,76 @@
+import { eq } from 'drizzle-orm';
+import { getSingleRow, type Transaction } from '../../db/client.ts';
+import { conversations, serviceMessages, type ConversationRow } from '../../db/schema/chat.ts';
+import {
+  DESK_AUDIENCE,
+  getCompanyAudience,
+  publishEvents,
+  type Audience,
+} from '../../lib/events.ts';
+import { getNextSequence, type ConversationChanges } from './conversationRules.ts';
+import { foldSearchText } from './searchRules.ts';
+
+export type NewEntry = Omit<
+  typeof serviceMessages.$inferInsert,
+  'companyId' | 'sequence' | 'searchText'
+>;
+
+export function getConversationAudiences(companyId: string, isPrivate = false): Audience[] {
+  return isPrivate ? [DESK_AUDIENCE] : [DESK_AUDIENCE, getCompanyAudience(companyId, 'chat')];
+}
+
+/** Creates the conversation if needed. Holding its lock until commit makes sequences commit in order. */
+export async function lockConversation(
+  tx: Transaction,
+  companyId: string,
+  now: Date,
+): Promise<ConversationRow> {
+  const rows = await tx
+    .insert(conversations)
+    .values({ companyId, lastActivityAt: now })
+    .onConflictDoUpdate({
+      target: conversations.companyId,
+      set: { lastSequence: conversations.lastSequence },
+    })
+    .returning();
+  return getSingleRow(rows);
+}
+
+/** `conversation` must be the result of `lockConversation`, with no entry appended since. */
+export async function appendEntry(
+  tx: Transaction,
+  conversation: ConversationRow,
+  entry: NewEntry,
+  changes: ConversationChanges = {},
+): Promise<void> {
+  const { companyId } = conversation;
+  const sequence = getNextSequence(conversation);
+  await tx
+    .insert(serviceMessages)
+    .values({ ...entry, companyId, sequence, searchText: foldSearchText(entry.text ?? '') });
+  await tx
+    .update(conversations)
+    .set({ ...changes, lastSequence: sequence, lastActivityAt: entry.at })
+    .where(eq(conversations.companyId, companyId));
+  await publishEvents(tx, {
+    event: { topic: 'chat', id: companyId },
+    audiences: getConversationAudiences(companyId, entry.isPrivate),
+  });
+}
+
+interface TopUpStep extends Pick<NewEntry, 'userId' | 'fromDesk' | 'at'> {
+  companyId: string;
+  orderId: string;
+  text: string;
+}
+
+/** Shows a step of a top-up order in the company's chat. It notifies nobody and awaits no reply. */
+export async function appendTopUpEntry(tx: Transaction, step: TopUpStep): Promise<void> {
+  const { companyId, orderId, ...entry } = step;
+  await appendEntry(tx, await lockConversation(tx, companyId, step.at), {
+    ...entry,
+    kind: 'topup',
+    referenceType: 'topup',
+    referenceId: orderId,
+  });
+}

@@ -1,0 +1,50 @@
+import { eq, not, type SQL } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { serviceMessages } from '../../db/schema/chat.ts';
+import { companies } from '../../db/schema/companies.ts';
+import { refuseInput, refuseUnknown, requireFound } from '../../lib/refusal.ts';
+import { getActor } from '../../plugins/authentication.ts';
+
+/** An account on one side of one company's conversation. */
+export interface Participant {
+  companyId: string;
+  companyName: string;
+  userId: string;
+  userName: string;
+  isDesk: boolean;
+}
+
+/** `companyId` is undefined when the desk reads across all conversations. */
+export type ReadScope =
+  { isDesk: true; companyId?: string } | Pick<Participant, 'isDesk' | 'companyId'>;
+
+type ChatRequest = FastifyRequest<{ Querystring: { companyId?: string } }>;
+
+/** A customer's conversation comes from the token, and the desk's from the query's `companyId`. */
+export async function resolveParticipant(request: ChatRequest): Promise<Participant> {
+  const { db } = request.server.context;
+  const { user, company: ownCompany } = getActor(request);
+  const companyId = request.query.companyId ?? ownCompany?.id;
+  if (companyId === undefined) throw refuseInput('companyId', 'Choose a customer.');
+
+  const isDesk = user.role === 'desk';
+  const company = isDesk
+    ? requireFound(await db.select().from(companies).where(eq(companies.id, companyId)), 'customer')
+    : ownCompany;
+  if (company?.id !== companyId) throw refuseUnknown('conversation');
+  return { companyId, companyName: company.name, userId: user.id, userName: user.name, isDesk };
+}
+
+/** Like `resolveParticipant`, for routes in which the desk may omit `companyId`. */
+export async function resolveReadScope(request: ChatRequest): Promise<ReadScope> {
+  const isDesk = getActor(request).user.role === 'desk';
+  return isDesk && request.query.companyId === undefined ? { isDesk } : resolveParticipant(request);
+}
+
+/** Every read of the log on behalf of an account applies these conditions. They keep notes private. */
+export function getVisibilityConditions({ companyId, isDesk }: ReadScope): SQL[] {
+  return [
+    ...(companyId === undefined ? [] : [eq(serviceMessages.companyId, companyId)]),
+    ...(isDesk ? [] : [not(serviceMessages.isPrivate)]),
+  ];
+}
