@@ -6,11 +6,13 @@ import { DESK_GRANTS, FIRST_MANAGER_GRANTS } from '../../src/modules/users/accou
 import { seedAccount } from './accounts.ts';
 import { seedDispatch } from './dispatch/seedDispatch.ts';
 import { SAMPLE_COMPANY_ID, seedSampleCompany } from './sampleCompany.ts';
+import { seedTopUps } from './topUps.ts';
 
 /** Runs at every start. Each step adds only what the database lacks. */
 export async function seedDatabase(context: ServerContext): Promise<void> {
   await seedAccounts(context);
   await seedDispatch(context);
+  await seedTopUps(context);
 }
 
 async function seedAccounts({ db, getNow }: ServerContext): Promise<void> {

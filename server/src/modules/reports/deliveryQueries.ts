@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, lt, sum } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt, sum, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { tasks, trips } from '../../db/schema/dispatch.ts';
 import { projects } from '../../db/schema/sites.ts';
@@ -9,30 +9,16 @@ interface Interval {
   end: Date;
 }
 
-/** Summing per task first means that the joins see each task once, instead of each trip. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers subquery types.
-function selectTaskTotals(db: Queryable, companyId: string, { start, end }: Interval) {
-  const taskTotals = db
-    .select({
-      taskId: trips.taskId,
-      deliveredM3: sum(trips.loadM3).as('task_delivered_m3'),
-      tripCount: count().as('task_trip_count'),
-    })
-    .from(trips)
-    .where(
-      and(
-        eq(trips.companyId, companyId),
-        gte(trips.deliveredAt, start),
-        lt(trips.deliveredAt, end),
-      ),
-    )
-    .groupBy(trips.taskId)
-    .as('task_totals');
-  const sums = {
-    deliveredM3: sum(taskTotals.deliveredM3).mapWith(Number),
-    tripCount: sum(taskTotals.tripCount).mapWith(Number),
-  };
-  return { taskTotals, sums };
+const TOTALS = { deliveredM3: sum(trips.loadM3).mapWith(Number), tripCount: count() };
+
+function matchDeliveries(companyId: string, { start, end }: Interval): SQL | undefined {
+  return and(
+    eq(trips.companyId, companyId),
+    gte(trips.deliveredAt, start),
+    lt(trips.deliveredAt, end),
+    // Implied by the trip's company, but it lets the join skip the tasks of other companies.
+    eq(tasks.companyId, companyId),
+  );
 }
 
 export function findProjectTotals(
@@ -40,14 +26,14 @@ export function findProjectTotals(
   companyId: string,
   interval: Interval,
 ): Promise<ProjectReport['items']> {
-  const { taskTotals, sums } = selectTaskTotals(db, companyId, interval);
   return db
-    .select({ projectId: projects.id, name: projects.name, customer: projects.customer, ...sums })
-    .from(taskTotals)
-    .innerJoin(tasks, eq(tasks.id, taskTotals.taskId))
+    .select({ projectId: projects.id, name: projects.name, customer: projects.customer, ...TOTALS })
+    .from(trips)
+    .innerJoin(tasks, eq(tasks.id, trips.taskId))
     .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(matchDeliveries(companyId, interval))
     .groupBy(projects.id)
-    .orderBy(desc(sums.deliveredM3), projects.name);
+    .orderBy(desc(TOTALS.deliveredM3), projects.name);
 }
 
 export function findGradeTotals(
@@ -55,11 +41,11 @@ export function findGradeTotals(
   companyId: string,
   interval: Interval,
 ): Promise<GradeReport['items']> {
-  const { taskTotals, sums } = selectTaskTotals(db, companyId, interval);
   return db
-    .select({ grade: tasks.grade, ...sums })
-    .from(taskTotals)
-    .innerJoin(tasks, eq(tasks.id, taskTotals.taskId))
+    .select({ grade: tasks.grade, ...TOTALS })
+    .from(trips)
+    .innerJoin(tasks, eq(tasks.id, trips.taskId))
+    .where(matchDeliveries(companyId, interval))
     .groupBy(tasks.grade)
-    .orderBy(desc(sums.deliveredM3), tasks.grade);
+    .orderBy(desc(TOTALS.deliveredM3), tasks.grade);
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
 import { DESK_AUDIENCE, getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import type { Actor } from '../auth/sessionService.ts';
+import { appendTopUpEntry } from '../chat/logService.ts';
 import { notifyUsers } from '../notifications/notificationService.ts';
 import type { TopUpOrder } from './schemas.ts';
 
@@ -41,6 +42,14 @@ export async function publishOrderStep(
     ? [eq(users.role, 'desk')]
     : [eq(users.role, 'manager'), eq(users.companyId, order.companyId)];
 
+  await appendTopUpEntry(tx, {
+    companyId: order.companyId,
+    orderId: order.id,
+    userId: actor.user.id,
+    fromDesk: !isSubmission,
+    text: body,
+    at: now,
+  });
   await notifyUsers(tx, recipientConditions, {
     type: isSubmission ? 'topup_submitted' : 'topup_decided',
     title,

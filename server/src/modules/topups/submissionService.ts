@@ -19,7 +19,7 @@ import { getExtendedExpiry, getPackageAmount, PACKAGE_MONTHS } from './topUpRule
 const REFERENCE_ALPHABET = '23456789CDFGHJKMNPRTVWXY';
 const REFERENCE_LENGTH = 6;
 
-function generateReference(): string {
+export function generateReference(): string {
   const characters = Array.from({ length: REFERENCE_LENGTH }, () =>
     REFERENCE_ALPHABET.charAt(randomInt(REFERENCE_ALPHABET.length)),
   );
