@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes.ts';
 import { chatRoutes } from './chat/routes.ts';
 import { companyRoutes } from './companies/companyRoutes.ts';
 import { ingestKeyRoutes } from './companies/ingestKeyRoutes.ts';
+import { homeRoutes } from './home/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { dispatchRoutes } from './dispatch/routes.ts';
 import { plantRoutes } from './sites/plantRoutes.ts';
@@ -35,4 +36,5 @@ export const areaRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(pricingRoutes);
   await app.register(reportRoutes);
   await app.register(tankRoutes);
+  await app.register(homeRoutes);
 };
