@@ -10,15 +10,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstant, isOneOf } from '../columns.ts';
-import { POSITION_SOURCES, vehicles } from './vehicles.ts';
+import { POSITION_SOURCES } from './vehicles.ts';
 
 /** Every accepted fix. The primary key stores a repeat once and orders a vehicle's track. */
 export const positions = pgTable(
   'positions',
   {
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id),
+    // No foreign key, whose check per row is a quarter of an insert: the writer holds the vehicle's
+    // row lock, and vehicles are never deleted.
+    vehicleId: uuid().notNull(),
     at: defineInstant().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),

@@ -10,6 +10,7 @@ import {
 } from '../../db/schema/dispatch.ts';
 import { positions } from '../../db/schema/positions.ts';
 import { plants, projects } from '../../db/schema/sites.ts';
+import { groupBy } from '../../lib/groupBy.ts';
 import { publishTripEvents } from './events.ts';
 import { findGeofenceTransitions, type Fix, type PlantLocation } from './geofenceRules.ts';
 import { SITE_COLUMNS } from './trips/tripQueries.ts';
@@ -41,7 +42,8 @@ export async function applyGeofences(
   now: Date,
 ): Promise<void> {
   if (fixes.length === 0) return;
-  const vehicleIds = sql.param([...new Set(fixes.map((fix) => fix.vehicleId))]);
+  const fixesByVehicle = groupBy(fixes, (fix) => fix.vehicleId);
+  const vehicleIds = sql.param([...fixesByVehicle.keys()]);
   const candidates = await tx
     .select({ trip: trips, site: SITE_COLUMNS, plants: RETURN_PLANTS })
     .from(trips)
@@ -53,7 +55,7 @@ export async function applyGeofences(
 
   const changedTrips: TripRow[] = [];
   for (const { trip, ...geofences } of candidates) {
-    const vehicleFixes = fixes.filter((fix) => fix.vehicleId === trip.vehicleId);
+    const vehicleFixes = fixesByVehicle.get(trip.vehicleId) ?? [];
     let savedTrip = trip;
     for (const transition of findGeofenceTransitions(trip, geofences, vehicleFixes)) {
       savedTrip = await saveStage(tx, savedTrip, { ...transition, author: GEOFENCE_AUTHOR }, now);
