@@ -76,6 +76,8 @@ export interface PhotoGateway {
   deleteCopy(name: string): Promise<void>;
   appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>;
   share(photo: RemotePhoto): Promise<void>;
+  /** Deletes the photos that were downloaded for display or sharing. */
+  clearCache(): Promise<void>;
 }
 
 /** Everything that differs between the phone, the browser preview and the tests. */

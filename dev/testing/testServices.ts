@@ -1,0 +1,84 @@
+import { cleanup } from '@testing-library/react-native';
+
+import { createServices, type Services } from '../../src/services/createServices';
+import type { Session } from '../../src/services/session/session';
+import type { Account } from '../../src/types/api';
+import type { AppDependencies } from '../../src/types/dependencies';
+import { addAuthRoutes } from '../fakes/api/authRoutes';
+import { FakeApi } from '../fakes/api/fakeApi';
+import { FakeDateTimeInput } from '../fakes/FakeDateTimeInput';
+import { FakeDeviceMonitor } from '../fakes/fakeDeviceMonitor';
+import { FakePhotoGateway } from '../fakes/fakePhotoGateway';
+import { createFakeTokenStore } from '../fakes/fakeTokenStore';
+import { MemoryStorage } from '../fakes/memoryStorage';
+import { buildAccount } from './factories/accounts';
+
+export interface TestDependencies extends AppDependencies {
+  api: FakeApi;
+  device: FakeDeviceMonitor;
+  storage: MemoryStorage;
+  photos: FakePhotoGateway;
+}
+
+export interface TestSessionOptions {
+  api?: FakeApi;
+  /** A manager by default. */
+  account?: Account;
+  dependencies?: Partial<TestDependencies>;
+}
+
+export interface TestSession {
+  api: FakeApi;
+  dependencies: TestDependencies;
+  services: Services;
+  session: Session;
+}
+
+const startedSessions: Session[] = [];
+
+afterEach(async () => {
+  cleanup();
+  await Promise.all(startedSessions.splice(0).map((session) => session.end('unauthorized')));
+});
+
+export function createTestDependencies(api = new FakeApi()): TestDependencies {
+  return {
+    api,
+    apiUrl: 'https://api.drumway.test',
+    appVersion: '1.0.0',
+    httpAdapter: api.httpAdapter,
+    openSocket: api.openSocket,
+    device: new FakeDeviceMonitor(),
+    tokenStore: createFakeTokenStore(new MemoryStorage()),
+    storage: new MemoryStorage(),
+    photos: new FakePhotoGateway(),
+    DateTimeInput: FakeDateTimeInput,
+  };
+}
+
+/** Creates the services, as a launch of the app does. Their sessions end after the test. */
+export function createTestServices(dependencies: AppDependencies): Services {
+  const services = createServices(dependencies);
+  services.sessionManager.onStart((session) => startedSessions.push(session));
+  return services;
+}
+
+export async function startTestSession({
+  api = new FakeApi(),
+  account = buildAccount(),
+  dependencies: overrides,
+}: TestSessionOptions = {}): Promise<TestSession> {
+  addAuthRoutes(api, account);
+  const dependencies = { ...createTestDependencies(api), ...overrides };
+  const services = createTestServices(dependencies);
+  await services.sessionManager.signIn({ identifier: account.user.username, password: 'any' });
+  const session = await services.sessionManager.restore();
+  if (!session) throw new Error('The test session ended as soon as it started');
+  return { api, dependencies, services, session };
+}
+
+/** Turns the device's network off or on. Wrap it in `act` while a screen is rendered. */
+export function setOnline({ api, device }: TestDependencies, isOnline: boolean): void {
+  api.isReachable = isOnline;
+  device.isConnected.set(isOnline);
+}

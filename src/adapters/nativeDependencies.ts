@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+
+import type { AppDependencies } from '../types/dependencies';
+import { getBuildSettings } from './buildSettings';
+import { deviceMonitor } from './deviceMonitor';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { nativePhotoGateway } from './nativePhotoGateway';
+import { openWebSocket } from './openWebSocket';
+import { secureTokenStore } from './secureTokenStore';
+
+export const nativeDependencies: AppDependencies = {
+  ...getBuildSettings(),
+  // Unlike fetch, XMLHttpRequest uploads `{ uri }` form parts and reports progress.
+  httpAdapter: getAdapter('xhr'),
+  openSocket: openWebSocket,
+  device: deviceMonitor,
+  tokenStore: secureTokenStore,
+  storage: AsyncStorage,
+  photos: nativePhotoGateway,
+  DateTimeInput: NativeDateTimeInput,
+};

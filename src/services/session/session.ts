@@ -1,0 +1,145 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryObserver,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type { Account } from '../../types/api';
+import type { AppDependencies, Unsubscribe } from '../../types/dependencies';
+import type { SessionEndReason } from '../../types/session';
+import { createStore, type Store } from '../../utils/store';
+import { ApiClient } from '../api/apiClient';
+import type { Connectivity } from '../api/connectivity';
+import { EventStream } from '../api/eventStream';
+import type { ServerClock } from '../api/serverClock';
+import { fetchAccount } from '../authApi';
+import { Outbox } from '../outbox/outbox';
+import { outboxKinds } from '../outbox/outboxKinds';
+import { OutboxRepository } from '../outbox/outboxRepository';
+import { createQueryClient } from '../query/createQueryClient';
+import { QueryInvalidator } from '../query/queryInvalidator';
+import { QueryPersister } from '../query/queryPersister';
+import { AccountStorage } from './accountStorage';
+import { DraftStore } from './draftStore';
+import { saveAccount } from './storedSession';
+
+const ACCOUNT_QUERY_KEY = ['account'];
+
+export interface SessionOptions {
+  dependencies: AppDependencies;
+  clock: ServerClock;
+  connectivity: Connectivity;
+  token: string;
+  account: Account;
+  onUnauthorized: () => void;
+}
+
+type EndListener = (reason: SessionEndReason) => void | Promise<void>;
+
+/** Everything that belongs to one signed-in account. It needs no React tree. */
+export class Session {
+  readonly userId: string;
+  readonly account: Store<Account>;
+  readonly client: ApiClient;
+  readonly events: EventStream;
+  readonly queryClient: QueryClient;
+  readonly invalidator: QueryInvalidator;
+  /** Erased on sign-out, and kept when the token is refused. */
+  readonly storage: AccountStorage;
+  readonly drafts: DraftStore;
+  readonly outbox: Outbox;
+  private readonly outboxRepository: OutboxRepository;
+  private readonly persister: QueryPersister;
+  private readonly endListeners: EndListener[] = [];
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(options: SessionOptions) {
+    const { dependencies, account, clock } = options;
+    this.userId = account.user.id;
+    this.account = createStore(account);
+    this.client = new ApiClient(options);
+    this.events = new EventStream(options);
+    this.queryClient = createQueryClient((topics) => this.invalidator.invalidateTopics(topics));
+    this.invalidator = new QueryInvalidator(this.queryClient);
+    this.storage = new AccountStorage(dependencies.storage, this.userId);
+    this.drafts = new DraftStore(this.storage);
+    this.persister = new QueryPersister(this.queryClient, this.storage, dependencies.appVersion);
+    this.outboxRepository = new OutboxRepository(this.storage, dependencies.photos, this.userId);
+    this.outbox = new Outbox({
+      kinds: outboxKinds,
+      repository: this.outboxRepository,
+      clock,
+      sendContext: { client: this.client, queryClient: this.queryClient },
+      persistResults: () => this.persister.flush(),
+    });
+  }
+
+  /** Loads the stored data and starts synchronizing. It does not wait for the network. */
+  async start(): Promise<void> {
+    await Promise.all([this.persister.restore(), this.drafts.restore(), this.outbox.restore()]);
+    this.subscriptions = [
+      this.persister.start(),
+      this.observeAccount(),
+      this.events.subscribe((event) => {
+        if (event.topic === 'resync') this.invalidator.invalidateAll();
+        else this.invalidator.invalidateTopics([event.topic]);
+      }),
+      this.events.start(),
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) void this.outbox.flush();
+      }),
+      focusManager.subscribe((isFocused) => {
+        // Timers stop in the background, so nothing may be left waiting for one.
+        if (!isFocused) this.outbox.releaseHeldEntries();
+        void this.outbox.flush();
+        void this.persister.flush();
+      }),
+    ];
+    void this.outbox.flush();
+  }
+
+  /** Fetches the account again, after a write that changed the user or the company. */
+  refreshAccount(): Promise<void> {
+    return this.queryClient.refetchQueries({ queryKey: ACCOUNT_QUERY_KEY, exact: true });
+  }
+
+  /** Removes every cached query except the account's. */
+  discardCachedData(): void {
+    this.queryClient.removeQueries({ predicate: (query) => query.queryKey !== ACCOUNT_QUERY_KEY });
+  }
+
+  /** Adds a listener that is awaited when the session ends. On sign-out the token is still valid. */
+  onEnd(listener: EndListener): void {
+    this.endListeners.push(listener);
+  }
+
+  async end(reason: SessionEndReason): Promise<void> {
+    const outboxStopped = this.outbox.stop();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.invalidator.stop();
+    await Promise.allSettled([
+      outboxStopped,
+      ...this.endListeners.map(async (listener) => listener(reason)),
+    ]);
+  }
+
+  async eraseData(): Promise<void> {
+    await this.storage.erase();
+    await this.outboxRepository.deletePhotosExcept([]);
+  }
+
+  private observeAccount(): Unsubscribe {
+    const observer = new QueryObserver(this.queryClient, {
+      queryKey: ACCOUNT_QUERY_KEY,
+      queryFn: () => fetchAccount(this.client),
+      initialData: this.account.get(),
+      meta: { topics: ['account', 'company'], persist: false },
+    });
+    return observer.subscribe(({ data: account }) => {
+      if (!account || account === this.account.get()) return;
+      this.account.set(account);
+      saveAccount(this.storage, account).catch(console.warn);
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export interface ChatReferenceParam {
+  type: 'vehicle' | 'task' | 'tank' | 'topup';
+  id: string;
+}
+
+/** Every route of every stack. An edit screen without an id creates the entity. */
+export type RouteParams = {
+  SignIn: undefined;
+  CompanySetup: undefined;
+  Settings: undefined;
+
+  Home: undefined;
+  Tasks: undefined;
+  TaskDetail: { taskId: string };
+  TaskEdit: { taskId?: string } | undefined;
+  TripDetail: { tripId: string };
+  DispatchBoard: undefined;
+
+  LiveMap: { vehicleId?: string } | undefined;
+  VehicleTrack: { vehicleId: string };
+
+  Vehicles: undefined;
+  VehicleDetail: { vehicleId: string };
+  VehicleEdit: { vehicleId?: string } | undefined;
+  People: undefined;
+  PersonEdit: { userId?: string } | undefined;
+  Projects: undefined;
+  ProjectEdit: { projectId?: string } | undefined;
+  Plants: undefined;
+  PlantEdit: { plantId?: string } | undefined;
+
+  Tanks: undefined;
+  TankDetail: { tankId: string };
+  TankEdit: { tankId?: string } | undefined;
+  Reports: undefined;
+
+  TopUps: undefined;
+  TopUpCreate: { vehicleId?: string } | undefined;
+  TopUpDetail: { orderId: string };
+
+  ServiceChat: { reference?: ChatReferenceParam } | undefined;
+
+  CurrentTrip: undefined;
+  DriverTrips: undefined;
+
+  DeskInbox: undefined;
+  DeskConversation: { companyId: string };
+  DeskTopUps: undefined;
+  DeskCustomers: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}

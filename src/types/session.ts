@@ -1,0 +1,2 @@
+/** `unauthorized` means that the server refused the token. */
+export type SessionEndReason = 'sign_out' | 'unauthorized';
