@@ -48,7 +48,7 @@ export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenScroll } from './layout/ScreenScroll';
 
 export { ActionMenu, ActionSheet, type SheetAction } from './overlay/ActionSheet';
-export { useConfirm } from './overlay/ConfirmProvider';
+export { useConfirm, type ConfirmOptions } from './overlay/ConfirmProvider';
 export { OptionSheet } from './overlay/OptionSheet';
 export { Sheet, SheetHandle } from './overlay/Sheet';
 export { useSnackbar } from './overlay/SnackbarProvider';
