@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import { registerRootComponent } from 'expo';
+
+import { App } from '../App';
+import { version } from '../package.json';
+import { openWebSocket } from '../src/adapters/openWebSocket';
+import { createServices } from '../src/services/createServices';
+import type { AppDependencies } from '../src/types/dependencies';
+import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
+import { browserDeviceMonitor } from './fakes/browserDeviceMonitor';
+import { browserPhotoGateway } from './fakes/browserPhotoGateway';
+import { createFakeTokenStore } from './fakes/fakeTokenStore';
+
+// The query parameter lets one export of the preview run against any server.
+const apiUrl =
+  new URLSearchParams(location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL, or open the preview with ?apiUrl=');
+
+const dependencies: AppDependencies = {
+  apiUrl,
+  appVersion: version,
+  httpAdapter: getAdapter('xhr'),
+  openSocket: openWebSocket,
+  device: browserDeviceMonitor,
+  tokenStore: createFakeTokenStore(AsyncStorage),
+  storage: AsyncStorage,
+  photos: browserPhotoGateway,
+  DateTimeInput: BrowserDateTimeInput,
+};
+const services = createServices(dependencies);
+
+registerRootComponent(() => <App dependencies={dependencies} services={services} />);
