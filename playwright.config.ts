@@ -42,10 +42,10 @@ export default defineConfig({
     },
     {
       name: 'Preview',
-      command: `npx tsx e2e/support/exportPreview.ts && npx expo serve --port ${previewPort} dev`,
+      command: `npx tsx e2e/support/exportPreview.ts && npx expo serve --port ${previewPort} dev/dist`,
       env: { EXPO_OFFLINE: '1' },
       url: previewUrl,
-      timeout: 600_000,
+      timeout: 300_000,
     },
   ],
 });
