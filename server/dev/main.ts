@@ -4,6 +4,7 @@ import { loadConfig } from '../src/config.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { serveApp } from '../src/serve.ts';
 import { createDatabase, hasDatabase } from './databases.ts';
+import { registerDeskEcho } from './deskEcho.ts';
 import { allowPreviewOrigin } from './previewAccess.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
 
@@ -14,6 +15,7 @@ await runCommand(async () => {
 
   const app = await buildApp({ config, registerFirst: allowPreviewOrigin });
   await seedDatabase(app.context);
+  await registerDeskEcho(app);
   await serveApp(app);
   console.log(`The API is ready on port ${config.PORT}.`);
 });

@@ -4,6 +4,7 @@ import { runTransaction } from '../../src/db/client.ts';
 import { companies } from '../../src/db/schema/companies.ts';
 import { DESK_GRANTS, FIRST_MANAGER_GRANTS } from '../../src/modules/users/accountService.ts';
 import { seedAccount } from './accounts.ts';
+import { seedChat } from './chat/seedChat.ts';
 import { seedDispatch } from './dispatch/seedDispatch.ts';
 import { SAMPLE_COMPANY_ID, seedSampleCompany } from './sampleCompany.ts';
 import { seedTopUps } from './topUps.ts';
@@ -13,6 +14,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
   await seedAccounts(context);
   await seedDispatch(context);
   await seedTopUps(context);
+  await seedChat(context);
 }
 
 async function seedAccounts({ db, getNow }: ServerContext): Promise<void> {

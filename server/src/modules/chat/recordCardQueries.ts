@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { getSingleRow, type Queryable } from '../../db/client.ts';
 import {
   serviceMessages,
@@ -6,12 +6,12 @@ import {
   type ServiceMessageRow,
 } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
-import { tasks, trips } from '../../db/schema/dispatch.ts';
-import { projects } from '../../db/schema/sites.ts';
+import { tasks } from '../../db/schema/dispatch.ts';
 import { tanks } from '../../db/schema/tanks.ts';
 import { topUpOrders } from '../../db/schema/topups.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { requireFound } from '../../lib/refusal.ts';
+import { findTasks } from '../dispatch/tasks/taskQueries.ts';
 import { findTanks } from '../tanks/tankQueries.ts';
 import { findVehicles } from '../vehicles/vehicleQueries.ts';
 import type { Participant } from './participant.ts';
@@ -38,19 +38,8 @@ const CARD_FINDERS: Record<ReferenceType, CardFinder> = {
   },
 
   async task(db, companyId, ids) {
-    const rows = await db
-      .select({
-        task: tasks,
-        projectName: projects.name,
-        deliveredM3: sql`(select coalesce(sum(${trips.loadM3}), 0) from ${trips}
-          where ${trips.taskId} = ${tasks.id} and ${trips.deliveredAt} is not null)`.mapWith(
-          Number,
-        ),
-      })
-      .from(tasks)
-      .innerJoin(projects, eq(projects.id, tasks.projectId))
-      .where(and(eq(tasks.companyId, companyId), inArray(tasks.id, ids)));
-    return rows.map(({ task, ...joined }) => ({ ...task, ...joined, type: 'task' }));
+    const rows = await findTasks(db, companyId, { where: inArray(tasks.id, ids) });
+    return rows.map((row) => ({ ...row, type: 'task' }));
   },
 
   async tank(db, companyId, ids, now) {
