@@ -11,6 +11,7 @@ import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
 import { browserDeviceMonitor } from './fakes/browserDeviceMonitor';
 import { browserPhotoGateway } from './fakes/browserPhotoGateway';
 import { createFakeTokenStore } from './fakes/fakeTokenStore';
+import { SchematicMapSurface } from './fakes/map/SchematicMapSurface';
 
 // The query parameter lets one export of the preview run against any server.
 const apiUrl =
@@ -27,6 +28,7 @@ const dependencies: AppDependencies = {
   storage: AsyncStorage,
   photos: browserPhotoGateway,
   DateTimeInput: BrowserDateTimeInput,
+  MapSurface: SchematicMapSurface,
 };
 const services = createServices(dependencies);
 

@@ -10,6 +10,7 @@ import { FakeDateTimeInput } from '../fakes/FakeDateTimeInput';
 import { FakeDeviceMonitor } from '../fakes/fakeDeviceMonitor';
 import { FakePhotoGateway } from '../fakes/fakePhotoGateway';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
+import { SchematicMapSurface } from '../fakes/map/SchematicMapSurface';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { buildAccount } from './factories/accounts';
 
@@ -53,6 +54,7 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
     storage: new MemoryStorage(),
     photos: new FakePhotoGateway(),
     DateTimeInput: FakeDateTimeInput,
+    MapSurface: SchematicMapSurface,
   };
 }
 

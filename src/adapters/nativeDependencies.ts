@@ -4,6 +4,7 @@ import { getAdapter } from 'axios';
 import type { AppDependencies } from '../types/dependencies';
 import { getBuildSettings } from './buildSettings';
 import { deviceMonitor } from './deviceMonitor';
+import { NativeMapSurface } from './map/NativeMapSurface';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativePhotoGateway } from './nativePhotoGateway';
 import { openWebSocket } from './openWebSocket';
@@ -19,4 +20,5 @@ export const nativeDependencies: AppDependencies = {
   storage: AsyncStorage,
   photos: nativePhotoGateway,
   DateTimeInput: NativeDateTimeInput,
+  MapSurface: NativeMapSurface,
 };

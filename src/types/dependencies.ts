@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { MapSurfaceProps } from './map';
+
 export type Unsubscribe = () => void;
 
 /** Encrypted storage for one value, readable by background tasks while the device is locked. */
@@ -91,4 +93,5 @@ export interface AppDependencies {
   storage: KeyValueStorage;
   photos: PhotoGateway;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  MapSurface: ComponentType<MapSurfaceProps>;
 }
