@@ -10,6 +10,7 @@ import type { AppDependencies } from '../src/types/dependencies';
 import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
 import { browserDeviceMonitor } from './fakes/browserDeviceMonitor';
 import { browserPhotoGateway } from './fakes/browserPhotoGateway';
+import { downloadPdfSource } from './fakes/downloadPdfSource';
 import { createFakeTokenStore } from './fakes/fakeTokenStore';
 import { SchematicMapSurface } from './fakes/map/SchematicMapSurface';
 
@@ -27,6 +28,7 @@ const dependencies: AppDependencies = {
   tokenStore: createFakeTokenStore(AsyncStorage),
   storage: AsyncStorage,
   photos: browserPhotoGateway,
+  sharePdf: downloadPdfSource,
   DateTimeInput: BrowserDateTimeInput,
   MapSurface: SchematicMapSurface,
 };

@@ -53,6 +53,7 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
     tokenStore: createFakeTokenStore(new MemoryStorage()),
     storage: new MemoryStorage(),
     photos: new FakePhotoGateway(),
+    sharePdf: jest.fn(async () => undefined),
     DateTimeInput: FakeDateTimeInput,
     MapSurface: SchematicMapSurface,
   };

@@ -9,6 +9,7 @@ import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativePhotoGateway } from './nativePhotoGateway';
 import { openWebSocket } from './openWebSocket';
 import { secureTokenStore } from './secureTokenStore';
+import { sharePdf } from './sharePdf';
 
 export const nativeDependencies: AppDependencies = {
   ...getBuildSettings(),
@@ -19,6 +20,7 @@ export const nativeDependencies: AppDependencies = {
   tokenStore: secureTokenStore,
   storage: AsyncStorage,
   photos: nativePhotoGateway,
+  sharePdf,
   DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,
 };

@@ -46,3 +46,9 @@ export const gradients = {
   header: [colors.primary, colors.deep],
   signIn: ['#00A0CE', colors.primary, colors.deep],
 } as const;
+
+/** A chart's bars, from base to tip, for its first and second series. */
+export const seriesGradients = [
+  [colors.primary, colors.accent],
+  [tones.green.text, '#10B981'],
+] as const;

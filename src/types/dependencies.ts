@@ -82,6 +82,13 @@ export interface PhotoGateway {
   clearCache(): Promise<void>;
 }
 
+export interface PdfDocument {
+  fileName: string;
+  /** Its `@page` rule must agree with `page`. */
+  html: string;
+  page: { widthPt: number; heightPt: number; marginPt: number };
+}
+
 /** Everything that differs between the phone, the browser preview and the tests. */
 export interface AppDependencies {
   apiUrl: string;
@@ -92,6 +99,8 @@ export interface AppDependencies {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   photos: PhotoGateway;
+  /** Prints the document to a file, and opens the share sheet. */
+  sharePdf: (document: PdfDocument) => Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapSurface: ComponentType<MapSurfaceProps>;
 }

@@ -48,6 +48,7 @@ export type RouteParams = {
   DeskInbox: undefined;
   DeskConversation: { companyId: string };
   DeskTopUps: undefined;
+  Prices: undefined;
   DeskCustomers: undefined;
 };
 

@@ -1,4 +1,10 @@
-import { formatCount, formatMoney, formatTonnes, formatVolume } from './numberFormat';
+import {
+  formatCount,
+  formatFixedNumber,
+  formatMoney,
+  formatTonnes,
+  formatVolume,
+} from './numberFormat';
 
 test('groups thousands and drops trailing zeros', () => {
   expect(formatVolume(1204.5)).toBe('1,204.5 m³');
@@ -17,4 +23,12 @@ test.each([
   [1, '1 truck'],
 ])('formats a count of %d as %s', (count, expected) => {
   expect(formatCount(count, 'truck')).toBe(expected);
+});
+
+test('keeps the fraction of an amount in a currency without minor units', () => {
+  expect(formatMoney(10.5, 'JPY')).toBe('¥10.50');
+});
+
+test('pads a fixed number to its decimal places', () => {
+  expect(formatFixedNumber(1204.5, 2)).toBe('1,204.50');
 });

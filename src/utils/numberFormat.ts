@@ -10,6 +10,12 @@ export function formatNumber(value: number, maximumFractionDigits = 2): string {
   return formatter.format(value).replace(/^-0$/, '0');
 }
 
+/** "1,204.0": with exactly `decimalPlaces` decimals, so that a column of figures aligns. */
+export function formatFixedNumber(value: number, decimalPlaces: number): string {
+  const [integerPart, fraction = ''] = formatNumber(value, decimalPlaces).split('.');
+  return `${integerPart}.${fraction.padEnd(decimalPlaces, '0')}`;
+}
+
 /** "12.5 m³". */
 export function formatVolume(volumeM3: number): string {
   return `${formatNumber(volumeM3)} m³`;
@@ -22,7 +28,9 @@ export function formatTonnes(massT: number): string {
 
 /** "$1,200.00", for an ISO 4217 `currency` code. */
 export function formatMoney(amount: number, currency: string): string {
-  return new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(amount);
+  // A currency without minor units, such as JPY, would otherwise round a fractional amount.
+  const digits = Number.isInteger(amount) ? {} : { minimumFractionDigits: 2 };
+  return new Intl.NumberFormat('en-US', { style: 'currency', currency, ...digits }).format(amount);
 }
 
 /** "1 truck" or "3 trucks". */

@@ -1,0 +1,36 @@
+import { useId, type ReactElement } from 'react';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { seriesGradients } from '../../theme';
+
+const CORNER_RADIUS = 6;
+
+interface BarProps {
+  seriesIndex: number;
+  direction: 'up' | 'right';
+  width: number | `${number}%`;
+  height: number;
+}
+
+export function Bar({ seriesIndex, direction, width, height }: BarProps): ReactElement {
+  const gradientId = useId();
+  const [baseColor, tipColor] = seriesGradients[seriesIndex] ?? seriesGradients[0];
+  const isColumn = direction === 'up';
+  return (
+    <Svg width="100%" height={height}>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={isColumn ? 1 : 0} x2={isColumn ? 0 : 1} y2={0}>
+          <Stop offset={0} stopColor={baseColor} />
+          <Stop offset={1} stopColor={tipColor} />
+        </LinearGradient>
+      </Defs>
+      {/* A column's lower corners lie outside the viewport, so that it sits flat on the axis. */}
+      <Rect
+        width={width}
+        height={isColumn ? height + CORNER_RADIUS : height}
+        rx={isColumn ? CORNER_RADIUS : height / 2}
+        fill={`url(#${gradientId})`}
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, seriesGradients, spacing } from '../../theme';
+import { formatNumber } from '../../utils/numberFormat';
+import type { ReportView } from '../../utils/reports/reportView';
+import { AppText, Card, Figure } from '../ui';
+import { BarChart } from './BarChart';
+
+export function ReportSummary({ view }: { view: ReportView }): ReactElement {
+  const hasLegend = view.series.length > 1;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.figures}>
+        {view.series.map(({ label, total }, index) => (
+          <View key={label} style={styles.figure}>
+            <View style={styles.label}>
+              {hasLegend && (
+                <View style={[styles.swatch, { backgroundColor: seriesGradients[index]?.[0] }]} />
+              )}
+              <AppText variant="caption" color="muted">
+                {label}
+              </AppText>
+            </View>
+            <Figure value={formatNumber(total)} unit={view.unit} />
+          </View>
+        ))}
+        {!hasLegend && (
+          <AppText variant="caption" color="muted">
+            {view.summary}
+          </AppText>
+        )}
+      </View>
+      <BarChart view={view} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  figure: { flexGrow: 1 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 10, height: 10, borderRadius: radii.pill },
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import * as Yup from 'yup';
+
+import { useConfirmPayment, useRejectTopUp } from '../../hooks/topups/useTopUps';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { TopUpOrder } from '../../types/api';
+import { formatCount, formatMoney } from '../../utils/numberFormat';
+import { getErrorMessage } from '../../utils/requestError';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  FormSheet,
+  OFFLINE_REASON,
+  TextField,
+  useConfirm,
+  useSnackbar,
+} from '../ui';
+
+const rejectionSchema = Yup.object({
+  reason: Yup.string().trim().required('Say why the order is rejected'),
+});
+
+interface DecisionButtonsProps {
+  order: TopUpOrder;
+  size?: 'small' | 'medium';
+}
+
+/** The desk's actions on a submitted order. */
+export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactElement {
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const snackbar = useSnackbar();
+  const confirmPayment = useConfirmPayment();
+  const rejectOrder = useRejectTopUp(order.id);
+  const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false);
+  const amount = formatMoney(order.amount, order.currency);
+
+  const markPaid = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: `Mark ${amount} as paid?`,
+      message: `${order.companyName} gets ${formatCount(order.months, 'month')} of service for ${order.plate}, under reference ${order.reference}. This can’t be undone.`,
+      confirmLabel: 'Mark paid',
+    });
+    if (!isConfirmed) return;
+    try {
+      await confirmPayment.mutateAsync(order.id);
+      snackbar.showSuccess(`Service extended for ${order.plate}`);
+    } catch (error) {
+      snackbar.showError(getErrorMessage(error));
+    }
+  };
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label="Reject"
+          aria-label={`Reject ${order.reference}`}
+          variant="secondary"
+          tone="red"
+          size={size}
+          isDisabled={!isOnline || confirmPayment.isPending}
+          onPress={() => setIsRejectSheetOpen(true)}
+        />
+        <Button
+          label="Mark paid"
+          aria-label={`Mark paid ${order.reference}`}
+          size={size}
+          isDisabled={!isOnline}
+          isLoading={confirmPayment.isPending}
+          onPress={() => void markPaid()}
+        />
+      </ButtonRow>
+      {!isOnline && (
+        <AppText variant="caption" color="muted" align="center">
+          {OFFLINE_REASON}
+        </AppText>
+      )}
+      <FormSheet
+        isVisible={isRejectSheetOpen}
+        title="Reject order"
+        subtitle={`${order.companyName} · ${order.plate} · ${amount}`}
+        initialValues={{ reason: '' }}
+        validationSchema={rejectionSchema}
+        submitLabel="Reject order"
+        isDestructive
+        successMessage="Order rejected"
+        onSubmit={({ reason }) => rejectOrder.mutateAsync(reason)}
+        onClose={() => setIsRejectSheetOpen(false)}
+      >
+        <TextField
+          name="reason"
+          label="Reason"
+          hint="The customer reads this in the order and in the chat."
+          multiline
+          autoFocus
+        />
+      </FormSheet>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { useTopUpOrders } from '../../hooks/topups/useTopUps';
+import { Button, Card, EmptyState, SectionHeader } from '../ui';
+import { OrderCard } from './OrderCard';
+import { SectionPlaceholder } from './SectionPlaceholder';
+
+const ORDERS_PER_PAGE = 5;
+
+export function VehicleTopUps({ vehicleId }: { vehicleId: string }): ReactElement {
+  const query = useTopUpOrders({ vehicleId, limit: ORDERS_PER_PAGE });
+  return (
+    <>
+      <SectionHeader title="Top-up history" />
+      {query.data === undefined && <SectionPlaceholder query={query} />}
+      {query.data?.length === 0 && (
+        <Card>
+          <EmptyState
+            isCompact
+            icon="card-outline"
+            title="No top-ups yet"
+            hint="Orders for this truck will be listed here."
+          />
+        </Card>
+      )}
+      {query.data?.map((order) => (
+        <OrderCard key={order.id} order={order} titleField="months" />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier top-ups"
+          variant="text"
+          size="small"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

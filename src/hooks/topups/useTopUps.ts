@@ -1,0 +1,92 @@
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApiClient } from '../../context/session';
+import type { ApiClient } from '../../services/api/apiClient';
+import {
+  confirmTopUpPayment,
+  fetchTopUpCounts,
+  fetchTopUpOrder,
+  fetchTopUpOrders,
+  fetchTopUpQuote,
+  rejectTopUpOrder,
+  submitTopUpOrder,
+  type TopUpFilter,
+} from '../../services/topUpsApi';
+import type { NewTopUpOrderInput, TopUpCounts, TopUpOrder, TopUpQuote } from '../../types/api';
+import { useScreenListQuery, useScreenQuery } from '../useScreenQuery';
+
+type OrderMutation<Input> = UseMutationResult<TopUpOrder, Error, Input>;
+
+function getOrderKey(orderId: string): string[] {
+  return ['topups', 'order', orderId];
+}
+
+export function useTopUpOrders(filter: TopUpFilter): UseInfiniteQueryResult<TopUpOrder[]> {
+  const client = useApiClient();
+  return useScreenListQuery({
+    queryKey: ['topups', 'list', filter],
+    fetchPage: (cursor) => fetchTopUpOrders(client, filter, cursor),
+    placeholderData: filter.search ? keepPreviousData : undefined,
+    meta: { topics: ['topups'], persist: !filter.search },
+  });
+}
+
+export function useTopUpCounts(search?: string): UseQueryResult<TopUpCounts> {
+  const client = useApiClient();
+  return useScreenQuery({
+    queryKey: ['topups', 'counts', search],
+    queryFn: () => fetchTopUpCounts(client, search),
+    placeholderData: keepPreviousData,
+    meta: { topics: ['topups'], persist: !search },
+  });
+}
+
+export function useTopUpOrder(orderId: string): UseQueryResult<TopUpOrder> {
+  const client = useApiClient();
+  return useScreenQuery({
+    queryKey: getOrderKey(orderId),
+    queryFn: () => fetchTopUpOrder(client, orderId),
+    meta: { topics: ['topups'] },
+  });
+}
+
+export function useTopUpQuote(vehicleId: string): UseQueryResult<TopUpQuote> {
+  const client = useApiClient();
+  return useScreenQuery({
+    queryKey: ['topups', 'quote', vehicleId],
+    queryFn: vehicleId ? () => fetchTopUpQuote(client, vehicleId) : skipToken,
+    meta: { topics: ['topups'], persist: false },
+  });
+}
+
+function useOrderMutation<Input>(
+  sendRequest: (client: ApiClient, input: Input) => Promise<TopUpOrder>,
+): OrderMutation<Input> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => sendRequest(client, input),
+    onSuccess: (order) => queryClient.setQueryData(getOrderKey(order.id), order),
+    meta: { topics: ['topups'] },
+  });
+}
+
+export function useSubmitTopUp(): OrderMutation<NewTopUpOrderInput> {
+  return useOrderMutation(submitTopUpOrder);
+}
+
+export function useConfirmPayment(): OrderMutation<string> {
+  return useOrderMutation(confirmTopUpPayment);
+}
+
+export function useRejectTopUp(orderId: string): OrderMutation<string> {
+  return useOrderMutation((client, reason) => rejectTopUpOrder(client, orderId, reason));
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+
+import { DecisionButtons } from '../../components/topups/DecisionButtons';
+import { OrderCard } from '../../components/topups/OrderCard';
+import { OrderStatusChips, type ListedStatus } from '../../components/topups/OrderStatusChips';
+import { IconButton, ListScaffold } from '../../components/ui';
+import { useTopUpCounts, useTopUpOrders } from '../../hooks/topups/useTopUps';
+import type { ScreenProps } from '../../types/navigation';
+
+const emptyStates = {
+  submitted: {
+    icon: 'checkmark-done',
+    title: 'No payments to confirm',
+    hint: 'You’re notified when a customer orders a top-up.',
+  },
+  applied: {
+    icon: 'card-outline',
+    title: 'No applied orders',
+    hint: 'Orders that you mark paid are kept here.',
+  },
+  rejected: {
+    icon: 'card-outline',
+    title: 'No rejected orders',
+    hint: 'Orders that you reject are kept here.',
+  },
+} as const;
+
+export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): ReactElement {
+  const [status, setStatus] = useState<ListedStatus>('submitted');
+  const [searchText, setSearchText] = useState('');
+  const search = searchText.trim() || undefined;
+  const query = useTopUpOrders({ status, search });
+  const counts = useTopUpCounts(search).data;
+
+  return (
+    <ListScaffold
+      title="Top-ups"
+      subtitle={status === 'submitted' ? 'Oldest first' : 'Newest first'}
+      headerActions={
+        <IconButton
+          icon="pricetag-outline"
+          label="Prices"
+          onPress={() => navigation.navigate('Prices')}
+        />
+      }
+      search={{
+        value: searchText,
+        onChange: setSearchText,
+        placeholder: 'Reference, customer or plate',
+      }}
+      filters={<OrderStatusChips counts={counts} status={status} onChange={setStatus} />}
+      query={query}
+      getItemKey={(order) => order.id}
+      renderItem={(order) => (
+        <OrderCard
+          order={order}
+          titleField="companyName"
+          actions={
+            // The key stops a recycled row from handing its open sheet to another order.
+            order.status === 'submitted' && (
+              <DecisionButtons key={order.id} order={order} size="small" />
+            )
+          }
+        />
+      )}
+      empty={emptyStates[status]}
+    />
+  );
+}
