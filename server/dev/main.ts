@@ -7,6 +7,7 @@ import { createDatabase, hasDatabase } from './databases.ts';
 import { registerDeskEcho } from './deskEcho.ts';
 import { allowPreviewOrigin } from './previewAccess.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
+import { registerSensorSimulator } from './simulator/sensorSimulator.ts';
 
 await runCommand(async () => {
   const config = loadConfig(process.env);
@@ -16,6 +17,7 @@ await runCommand(async () => {
   const app = await buildApp({ config, registerFirst: allowPreviewOrigin });
   await seedDatabase(app.context);
   await registerDeskEcho(app);
+  await registerSensorSimulator(app);
   await serveApp(app);
   console.log(`The API is ready on port ${config.PORT}.`);
 });

@@ -6,6 +6,7 @@ import { DESK_GRANTS, FIRST_MANAGER_GRANTS } from '../../src/modules/users/accou
 import { seedAccount } from './accounts.ts';
 import { seedChat } from './chat/seedChat.ts';
 import { seedDispatch } from './dispatch/seedDispatch.ts';
+import { seedTanks } from './sampleTanks.ts';
 import { SAMPLE_COMPANY_ID, seedSampleCompany } from './sampleCompany.ts';
 import { seedTopUps } from './topUps.ts';
 
@@ -15,6 +16,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
   await seedDispatch(context);
   await seedTopUps(context);
   await seedChat(context);
+  await seedTanks(context);
 }
 
 async function seedAccounts({ db, getNow }: ServerContext): Promise<void> {

@@ -60,7 +60,7 @@ export const newTankSchema = tankFieldsSchema
 export const tankChangesSchema = tankFieldsSchema.partial().meta({ id: 'TankChanges' });
 
 export const tankListQuerySchema = pageQuerySchema.extend({
-  group: z.enum(['all', 'alarm', 'no_signal']).default('all'),
+  group: z.enum(['all', 'alarm', 'no_signal']).meta({ id: 'TankGroup' }).default('all'),
   search: searchSchema,
 });
 
