@@ -4,6 +4,7 @@ import { parseRecord, serializeRecord } from '../../utils/versionedRecord';
 const STORAGE_KEY = 'clockOffsetMs';
 const FORMAT_VERSION = 1;
 const MAX_ROUND_TRIP_MS = 5_000;
+const TOLERANCE_MS = 20;
 
 /** The server's time, estimated from the device clock and a measured offset. */
 export class ServerClock {
@@ -33,7 +34,7 @@ export class ServerClock {
 
     // The offset changes only when a sample contradicts it, so latency does not jitter the clock.
     const sampleOffsetMs = serverTimeMs - (sentAtMs + roundTripMs / 2);
-    if (Math.abs(sampleOffsetMs - this.offsetMs) <= roundTripMs / 2) return;
+    if (Math.abs(sampleOffsetMs - this.offsetMs) <= roundTripMs / 2 + TOLERANCE_MS) return;
 
     this.offsetMs = Math.round(sampleOffsetMs);
     this.storage
