@@ -5,7 +5,7 @@ import { vehicles } from '../../db/schema/vehicles.ts';
 import { getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import type { CompanyActor } from '../auth/sessionService.ts';
-import { clearLivePosition } from '../vehicles/livePositionService.ts';
+import { clearLivePosition } from '../../db/livePositions.ts';
 import type { IngestLoader } from './ingestLoader.ts';
 import type { IngestResult, LocationSharing, PhoneBatch } from './schemas.ts';
 import { getPhoneDiscardReason } from './senderRules.ts';

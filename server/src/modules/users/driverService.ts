@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { IS_OPEN_TRIP, trips } from '../../db/schema/dispatch.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
-import { clearLivePosition } from '../vehicles/livePositionService.ts';
+import { clearLivePosition } from '../../db/livePositions.ts';
 
 /** Locks the driver's vehicle first, so that no trip can be assigned before the transaction ends. */
 export async function checkForOpenTrip(tx: Transaction, driverId: string): Promise<boolean> {

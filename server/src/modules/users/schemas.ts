@@ -90,7 +90,13 @@ export const userQuerySchema = driverQuerySchema.extend({ role: companyRoleSchem
 export const userPageSchema = createPageSchema(companyUserSchema)
   .extend({
     counts: z
-      .record(z.enum(['all', ...companyRoleSchema.options, 'inactive']), z.number())
+      .object({
+        all: z.number(),
+        manager: z.number(),
+        dispatcher: z.number(),
+        driver: z.number(),
+        inactive: z.number(),
+      })
       .describe('Matches of `search`; a role’s count has only active users'),
   })
   .meta({ id: 'UserPage' });

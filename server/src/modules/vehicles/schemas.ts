@@ -59,9 +59,16 @@ export const vehicleSchema = z
   })
   .meta({ id: 'Vehicle' });
 
-const vehicleGroupSchema = z
-  .enum(['all', 'active', 'on_trip', 'offline', 'expiring', 'inactive'])
-  .meta({ id: 'VehicleGroup' });
+const vehicleCountsSchema = z.object({
+  all: z.number(),
+  active: z.number(),
+  on_trip: z.number(),
+  offline: z.number(),
+  expiring: z.number(),
+  inactive: z.number(),
+});
+
+const vehicleGroupSchema = vehicleCountsSchema.keyof().meta({ id: 'VehicleGroup' });
 
 export const vehicleQuerySchema = pageQuerySchema.extend({
   search: searchSchema.describe('Matches the plate, the tracker id or the driver’s name'),
@@ -70,7 +77,7 @@ export const vehicleQuerySchema = pageQuerySchema.extend({
 
 export const vehiclePageSchema = createPageSchema(vehicleSchema)
   .extend({
-    counts: z.record(vehicleGroupSchema, z.number()).describe('Matches of `search` in each group'),
+    counts: vehicleCountsSchema.describe('Matches of `search` in each group'),
   })
   .meta({ id: 'VehiclePage' });
 

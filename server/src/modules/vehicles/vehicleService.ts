@@ -13,7 +13,7 @@ import type { Company } from '../auth/schemas.ts';
 import { requirePlant } from '../sites/plantService.ts';
 import { checkForOpenTrip, unassignDriver } from '../users/driverService.ts';
 import { getCompanyScope, requireUser } from '../users/userQueries.ts';
-import { clearLivePosition } from './livePositionService.ts';
+import { clearLivePosition } from '../../db/livePositions.ts';
 import type { NewVehicle, Vehicle, VehicleChanges } from './schemas.ts';
 import { findVehicles, requireVehicle } from './vehicleQueries.ts';
 import { INITIAL_SERVICE_DAYS, isPositionSourceChanged } from './vehicleRules.ts';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/client.ts';
-import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
+import type { Transaction } from './client.ts';
+import { livePositions, vehicles } from './schema/vehicles.ts';
 
 /** The vehicle then reads "No location yet" instead of going offline, and stays assignable. */
 export async function clearLivePosition(
