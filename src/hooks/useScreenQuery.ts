@@ -28,26 +28,32 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-type ListQueryOptions<Item> = Omit<
-  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | undefined>,
-  'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
-> & { fetchPage: (cursor: string | undefined) => Promise<Page<Item>> };
+type PagesQueryOptions<Result, Data> = Omit<
+  UseInfiniteQueryOptions<Result, Error, Data, QueryKey, string | undefined>,
+  'queryFn' | 'initialPageParam' | 'getNextPageParam'
+> & { fetchPage: (cursor: string | undefined) => Promise<Result> };
+
+/** `useScreenQuery` for a paged list whose pages have more than `items`, such as counts. */
+export function useScreenPagesQuery<Result extends Page<unknown>, Data = InfiniteData<Result>>({
+  fetchPage,
+  ...options
+}: PagesQueryOptions<Result, Data>): UseInfiniteQueryResult<Data> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
+  });
+}
 
 function selectItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
 /** `useScreenQuery` for a paged `{ items, nextCursor }` list. `data` holds every loaded item. */
-export function useScreenListQuery<Item>({
-  fetchPage,
-  ...options
-}: ListQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
-    ...options,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: selectItems<Item>,
-    subscribed: useIsFocused(),
-  });
+export function useScreenListQuery<Item>(
+  options: Omit<PagesQueryOptions<Page<Item>, Item[]>, 'select'>,
+): UseInfiniteQueryResult<Item[]> {
+  return useScreenPagesQuery({ ...options, select: selectItems<Item> });
 }

@@ -57,3 +57,18 @@ export function fromLocalDateTime(localDateTime: string, timeZone: string): Date
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
+
+/** False for a zone that is newer than this device's time zone data. */
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** "Los Angeles" for America/Los_Angeles. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

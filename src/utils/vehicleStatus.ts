@@ -1,5 +1,6 @@
 import type { Tone } from '../theme';
-import type { Vehicle, VehicleStatus } from '../types/api';
+import type { UnavailableReason, Vehicle, VehicleStatus } from '../types/api';
+import { formatCount } from './numberFormat';
 
 export const vehicleStatusStyles: Record<VehicleStatus, { label: string; tone: Tone }> = {
   idle: { label: 'Waiting', tone: 'green' },
@@ -18,4 +19,27 @@ export function getCurrentStatus(
 ): VehicleStatus {
   const isOffline = status !== 'inactive' && offlineAt !== null && now > new Date(offlineAt);
   return isOffline ? 'offline' : status;
+}
+
+export const unavailableReasonStyles: Record<UnavailableReason, { label: string; tone: Tone }> = {
+  inactive: vehicleStatusStyles.inactive,
+  on_trip: { label: 'On a trip', tone: 'blue' },
+  service_expired: { label: 'Service expired', tone: 'red' },
+  offline: vehicleStatusStyles.offline,
+  no_driver: { label: 'No driver', tone: 'amber' },
+};
+
+/** "9 days of service left", "Last day of service" or "Service expired". */
+export function getServiceStyle({
+  serviceDaysLeft,
+  isServiceExpiring,
+}: Pick<Vehicle, 'serviceDaysLeft' | 'isServiceExpiring'>): { label: string; tone: Tone } {
+  if (serviceDaysLeft < 0) return unavailableReasonStyles.service_expired;
+  return {
+    label:
+      serviceDaysLeft === 0
+        ? 'Last day of service'
+        : `${formatCount(serviceDaysLeft, 'day')} of service left`,
+    tone: isServiceExpiring ? 'amber' : 'grey',
+  };
 }

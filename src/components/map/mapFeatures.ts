@@ -3,7 +3,7 @@ import type { Coordinates, MapCircle, MapMarker } from '../../types/map';
 import { getCurrentStatus, vehicleStatusStyles } from '../../utils/vehicleStatus';
 
 /** The radius within which the server considers a truck to be at a plant. */
-const PLANT_RADIUS_M = 200;
+export const PLANT_RADIUS_M = 200;
 
 type MappedVehicle = Pick<Vehicle, 'id' | 'plate' | 'status' | 'offlineAt' | 'lastPosition'>;
 

@@ -34,6 +34,7 @@ export { FormRow, FormSection } from './form/FormSection';
 export { FormSheet } from './form/FormSheet';
 export { InputFrame } from './form/InputFrame';
 export { PickerBox, PickerField } from './form/PickerField';
+export { QuerySelectField, type RecordFieldProps } from './form/QuerySelectField';
 export { SelectBox, SelectField } from './form/SelectField';
 export { OFFLINE_REASON, SubmitButton } from './form/SubmitButton';
 export { SwitchField } from './form/SwitchField';

@@ -1,0 +1,35 @@
+import type { CompanyUser, Plant, Project, Vehicle } from '../../../src/types/api';
+import { buildPlant, buildProject } from '../../testing/factories/sites';
+import { buildCompanyUser, buildVehicle } from '../../testing/factories/vehicles';
+import { addCollectionRoutes } from './collectionRoutes';
+import { FakeApi } from './fakeApi';
+
+interface MasterData {
+  plants?: Plant[];
+  projects?: Project[];
+  vehicles?: Vehicle[];
+  users?: CompanyUser[];
+}
+
+/** An API with a company's plants, projects, vehicles and people. */
+export function createMasterDataApi({
+  plants = [buildPlant()],
+  projects = [],
+  vehicles = [],
+  users = [],
+}: MasterData = {}): FakeApi {
+  const api = new FakeApi();
+  addCollectionRoutes(api, '/plants', plants, buildPlant);
+  addCollectionRoutes(api, '/projects', projects, buildProject);
+  addCollectionRoutes(api, '/vehicles', vehicles, buildVehicle);
+  addCollectionRoutes(api, '/users', users, buildCompanyUser);
+  api.on('GET', '/drivers', () => ({
+    items: users.filter(({ role }) => role === 'driver'),
+    nextCursor: null,
+  }));
+  api.on('GET', '/time-zones', () => ({
+    items: ['America/Los_Angeles', 'Europe/Berlin', 'UTC'],
+    nextCursor: null,
+  }));
+  return api;
+}

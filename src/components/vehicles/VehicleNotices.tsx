@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useHasPermission } from '../../context/session';
+import type { Vehicle } from '../../types/api';
+import { getCurrentStatus } from '../../utils/vehicleStatus';
+import { Notice } from '../ui';
+
+const TRACKER_OFFLINE_MESSAGE =
+  'Its tracker has stopped reporting. If the tracker is dead, remove it and the driver’s phone reports instead.';
+const PHONE_OFFLINE_MESSAGE =
+  'The driver’s phone has stopped reporting. Ask them to open Drumway and share their location.';
+
+/** Everything that keeps an active truck from taking a trip, each with its remedy. */
+export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }): ReactElement {
+  const navigation = useNavigation();
+  const canTopUp = useHasPermission('top_up');
+  const { id: vehicleId, driver, trackerId } = vehicle;
+  const openEditor = (): void => navigation.navigate('VehicleEdit', { vehicleId });
+  return (
+    <>
+      {vehicle.serviceDaysLeft < 0 && (
+        <Notice
+          tone="red"
+          icon="time"
+          message={`Its service has expired, so it can’t take new trips.${canTopUp ? '' : ' Ask a manager to top it up.'}`}
+          action={
+            canTopUp
+              ? {
+                  label: 'Top up',
+                  onPress: () => navigation.navigate('TopUpCreate', { vehicleId }),
+                }
+              : undefined
+          }
+        />
+      )}
+      {getCurrentStatus(vehicle, now) === 'offline' && (
+        <Notice
+          tone="amber"
+          icon="cloud-offline"
+          message={trackerId ? TRACKER_OFFLINE_MESSAGE : PHONE_OFFLINE_MESSAGE}
+          action={trackerId ? { label: 'Edit tracker', onPress: openEditor } : undefined}
+        />
+      )}
+      {!driver?.active && (
+        <Notice
+          tone="amber"
+          icon="person"
+          message={`${driver ? `${driver.name} is deactivated. ` : ''}It needs a driver to take trips.`}
+          action={{ label: 'Pick a driver', onPress: openEditor }}
+        />
+      )}
+    </>
+  );
+}
