@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { CompanySetupScreen } from '../screens/company/CompanySetupScreen';
 import { screenOptions, Stack } from './stack';
 
 export function CompanySetupStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
     </Stack.Navigator>
   );
 }

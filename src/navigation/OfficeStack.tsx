@@ -1,8 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { CompanySettingsScreen } from '../screens/company/CompanySettingsScreen';
+import { IngestKeysScreen } from '../screens/company/IngestKeysScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { PersonEditScreen } from '../screens/people/PersonEditScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { TopUpDetailScreen } from '../screens/topups/TopUpDetailScreen';
+import { PlantEditScreen } from '../screens/sites/PlantEditScreen';
+import { PlantsScreen } from '../screens/sites/PlantsScreen';
+import { ProjectEditScreen } from '../screens/sites/ProjectEditScreen';
+import { ProjectsScreen } from '../screens/sites/ProjectsScreen';
+import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
+import { VehicleEditScreen } from '../screens/vehicles/VehicleEditScreen';
+import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { screenOptions, Stack } from './stack';
 
 export function OfficeStack(): ReactElement {
@@ -11,6 +22,17 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="TopUpDetail" component={TopUpDetailScreen} />
+      <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+      <Stack.Screen name="IngestKeys" component={IngestKeysScreen} />
+      <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+      <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+      <Stack.Screen name="VehicleEdit" component={VehicleEditScreen} />
+      <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
+      <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
+      <Stack.Screen name="Plants" component={PlantsScreen} />
+      <Stack.Screen name="PlantEdit" component={PlantEditScreen} />
     </Stack.Navigator>
   );
 }

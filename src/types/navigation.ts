@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CompanyRole, VehicleGroup } from './api';
+
 export interface ChatReferenceParam {
   type: 'vehicle' | 'task' | 'tank' | 'topup';
   id: string;
@@ -10,6 +12,8 @@ export type RouteParams = {
   SignIn: undefined;
   CompanySetup: undefined;
   Settings: undefined;
+  CompanySettings: undefined;
+  IngestKeys: undefined;
 
   Home: undefined;
   Tasks: undefined;
@@ -21,11 +25,11 @@ export type RouteParams = {
   LiveMap: { vehicleId?: string } | undefined;
   VehicleTrack: { vehicleId: string };
 
-  Vehicles: undefined;
+  Vehicles: { group?: VehicleGroup } | undefined;
   VehicleDetail: { vehicleId: string };
   VehicleEdit: { vehicleId?: string } | undefined;
   People: undefined;
-  PersonEdit: { userId?: string } | undefined;
+  PersonEdit: { userId?: string; role?: CompanyRole } | undefined;
   Projects: undefined;
   ProjectEdit: { projectId?: string } | undefined;
   Plants: undefined;

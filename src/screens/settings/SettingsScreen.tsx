@@ -1,27 +1,57 @@
 import type { ReactElement } from 'react';
 
+import { PasswordRow } from '../../components/settings/PasswordRow';
+import { ProfileCard } from '../../components/settings/ProfileCard';
 import {
+  AppText,
   Button,
-  DetailRow,
+  MenuRow,
   RowGroup,
   Screen,
   ScreenHeader,
   ScreenScroll,
+  SectionHeader,
 } from '../../components/ui';
-import { useAccount } from '../../context/session';
+import { useDependencies } from '../../context/dependencies';
+import { useAccount, useHasPermission } from '../../context/session';
 import { useSignOut } from '../../hooks/session/useSignOut';
+import type { ScreenProps } from '../../types/navigation';
+import { getTimeZoneCity } from '../../utils/timeZone';
 
-export function SettingsScreen(): ReactElement {
-  const { user, company } = useAccount();
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { company } = useAccount();
+  const canManageCompany = useHasPermission('manage_company');
+  const { appVersion } = useDependencies();
   const { signOut, isSigningOut } = useSignOut();
   return (
     <Screen>
       <ScreenHeader title="Settings" subtitle={company?.name} />
       <ScreenScroll>
+        <ProfileCard />
         <RowGroup>
-          <DetailRow label="Name" value={user.name} />
-          <DetailRow label="User name" value={user.username} />
+          <PasswordRow />
         </RowGroup>
+        {canManageCompany && company && (
+          <>
+            <SectionHeader title="Company" />
+            <RowGroup>
+              <MenuRow
+                icon="business"
+                tone="teal"
+                label="Company settings"
+                description={`${getTimeZoneCity(company.timeZone)} time · ${company.concreteAgeLimitMinutes} min age limit`}
+                onPress={() => navigation.navigate('CompanySettings')}
+              />
+              <MenuRow
+                icon="key"
+                tone="teal"
+                label="Ingest keys"
+                description="For trackers and tank sensors"
+                onPress={() => navigation.navigate('IngestKeys')}
+              />
+            </RowGroup>
+          </>
+        )}
         <Button
           label="Sign out"
           icon="log-out-outline"
@@ -30,6 +60,7 @@ export function SettingsScreen(): ReactElement {
           isLoading={isSigningOut}
           onPress={signOut}
         />
+        <AppText variant="caption" color="muted" align="center">{`Drumway ${appVersion}`}</AppText>
       </ScreenScroll>
     </Screen>
   );

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+
+import { PersonCard } from '../../components/people/PersonCard';
+import { FilterChip, ListScaffold } from '../../components/ui';
+import { useAccount, useHasPermission } from '../../context/session';
+import { useUsers, type UserGroup } from '../../hooks/people/useUsers';
+import { useSearch } from '../../hooks/useSearch';
+import type { CompanyUser } from '../../types/api';
+import type { ScreenProps } from '../../types/navigation';
+
+const CHIPS: { group: UserGroup; label: string }[] = [
+  { group: 'all', label: 'All' },
+  { group: 'driver', label: 'Drivers' },
+  { group: 'dispatcher', label: 'Dispatchers' },
+  { group: 'manager', label: 'Managers' },
+  { group: 'inactive', label: 'Deactivated' },
+];
+
+export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElement {
+  const { user: currentUser, company } = useAccount();
+  const canEdit = useHasPermission('manage_users');
+  const [group, setGroup] = useState<UserGroup>('all');
+  const { search, term } = useSearch('Name, phone or plate');
+  const query = useUsers(group, term);
+  const counts = query.data?.pages[0]?.counts;
+  const role = group === 'all' || group === 'inactive' ? undefined : group;
+  return (
+    <ListScaffold<CompanyUser>
+      title="People"
+      subtitle={canEdit ? company?.name : 'Only managers can make changes'}
+      search={search}
+      filters={CHIPS.filter((chip) => chip.group === group || counts?.[chip.group]).map((chip) => (
+        <FilterChip
+          key={chip.group}
+          label={chip.label}
+          count={counts?.[chip.group]}
+          isSelected={chip.group === group}
+          onPress={() => setGroup(chip.group)}
+        />
+      ))}
+      isFiltered={group !== 'all'}
+      onClearFilters={() => setGroup('all')}
+      query={query}
+      getItemKey={({ id }) => id}
+      renderItem={(user) => (
+        <PersonCard
+          user={user}
+          isCurrentUser={user.id === currentUser.id}
+          onPress={
+            canEdit ? () => navigation.navigate('PersonEdit', { userId: user.id }) : undefined
+          }
+        />
+      )}
+      empty={{
+        icon: 'people-outline',
+        title: 'No people yet',
+        hint: 'Add your drivers and dispatchers.',
+      }}
+      addAction={
+        canEdit
+          ? { label: 'New person', onPress: () => navigation.navigate('PersonEdit', { role }) }
+          : undefined
+      }
+    />
+  );
+}

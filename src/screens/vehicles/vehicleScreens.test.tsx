@@ -1,0 +1,145 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { replyWithError } from '../../../dev/fakes/api/fakeApi';
+import { createMasterDataApi } from '../../../dev/fakes/api/masterDataRoutes';
+import { buildAccount } from '../../../dev/testing/factories/accounts';
+import { buildCompanyUser, buildVehicle } from '../../../dev/testing/factories/vehicles';
+import { renderScreen } from '../../../dev/testing/renderWithProviders';
+import {
+  fillFields,
+  pressButton,
+  pressByRole,
+  selectOption,
+} from '../../../dev/testing/userActions';
+import { VehicleDetailScreen } from './VehicleDetailScreen';
+import { VehicleEditScreen } from './VehicleEditScreen';
+import { VehiclesScreen } from './VehiclesScreen';
+
+function renderWithVehicle(Screen, overrides = {}, account = buildAccount()) {
+  const api = createMasterDataApi({ vehicles: [buildVehicle({ id: 'v1', ...overrides })] });
+  return renderScreen(Screen, { api, account, params: { vehicleId: 'v1' } });
+}
+
+describe('the list', () => {
+  test('offers to add the first truck', async () => {
+    const { navigations } = await renderScreen(VehiclesScreen, { api: createMasterDataApi() });
+    await pressButton('New truck');
+    expect(navigations).toMatchObject([{ name: 'VehicleEdit' }]);
+  });
+
+  test.each([
+    [{ serviceDaysLeft: 9, isServiceExpiring: true }, '9 days of service left'],
+    [{ serviceDaysLeft: 0, isServiceExpiring: true }, 'Last day of service'],
+    [{ serviceDaysLeft: -1, isServiceExpiring: true }, 'Service expired'],
+    [{ status: 'offline' }, 'Offline'],
+    [{ driver: null }, 'No driver'],
+  ])('marks %j as "%s"', async (overrides, expected) => {
+    await renderWithVehicle(VehiclesScreen, overrides);
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('requests the group of a pressed chip', async () => {
+    const api = createMasterDataApi();
+    api.on('GET', '/vehicles', () => ({
+      items: [buildVehicle()],
+      nextCursor: null,
+      counts: { all: 3, active: 3, offline: 1 },
+    }));
+    await renderScreen(VehiclesScreen, { api });
+    await pressByRole('radio', 'Offline 1');
+    expect(api.getRequests('GET', '/vehicles').at(-1).query).toMatchObject({ group: 'offline' });
+  });
+});
+
+describe('the detail', () => {
+  test('explains that removing a dead tracker lets the phone report', async () => {
+    await renderWithVehicle(VehicleDetailScreen, { status: 'offline', trackerId: '8641' });
+    expect(await screen.findByText(/remove it and the driver’s phone reports/)).toBeOnTheScreen();
+  });
+
+  test('sends a dispatcher to a manager for an expired service', async () => {
+    await renderWithVehicle(
+      VehicleDetailScreen,
+      { serviceDaysLeft: -2 },
+      buildAccount('dispatcher'),
+    );
+    expect(await screen.findByText(/Ask a manager to top it up/)).toBeOnTheScreen();
+  });
+
+  test('attaches the truck to a question for the service desk', async () => {
+    const { navigations } = await renderWithVehicle(VehicleDetailScreen);
+    await pressButton(/Ask the service desk/);
+    expect(navigations).toMatchObject([
+      { name: 'ServiceChat', params: { reference: { type: 'vehicle', id: 'v1' } } },
+    ]);
+  });
+
+  test('cannot deactivate a truck on a trip', async () => {
+    await renderWithVehicle(VehicleDetailScreen, {
+      openTrip: { id: 't1', taskId: 'k1', status: 'departed' },
+    });
+    await pressButton('More actions');
+    expect(screen.getByRole('button', { name: /Deactivate/ })).toBeDisabled();
+  });
+
+  test('reactivates an inactive truck', async () => {
+    const { api } = await renderWithVehicle(VehicleDetailScreen, {
+      active: false,
+      status: 'inactive',
+    });
+    await pressButton('Reactivate');
+    expect(api.getRequests('PATCH', '/vehicles/v1')).toMatchObject([{ body: { active: true } }]);
+  });
+});
+
+describe('the form', () => {
+  async function submitNewVehicle(api) {
+    const rendered = await renderScreen(VehicleEditScreen, { api });
+    await screen.findByRole('button', { name: 'Plant: North Plant' });
+    await fillFields({ Plate: 'HR-1', Capacity: '8,5' });
+    await pressButton('Save truck');
+    return rendered;
+  }
+
+  test('creates a truck at the only plant', async () => {
+    const { api, hasGoneBack } = await submitNewVehicle(createMasterDataApi());
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(api.getRequests('POST', '/vehicles')).toMatchObject([
+      { body: { plate: 'HR-1', capacityM3: 8.5, driverId: null, trackerId: null } },
+    ]);
+  });
+
+  test('stores one truck, with the later edits, after a lost response', async () => {
+    const vehicles = [];
+    const api = createMasterDataApi({ vehicles });
+    api.on('POST', '/vehicles', ({ body }) => {
+      const storedVehicle = vehicles.find(({ id }) => id === body.id);
+      if (storedVehicle) return storedVehicle;
+      vehicles.push(buildVehicle(body));
+      return replyWithError(504, 'timeout', 'No answer.');
+    });
+    await submitNewVehicle(api);
+    await screen.findByText('No answer.');
+
+    await fillFields({ Plate: 'HR-2' });
+    await pressButton('Save truck');
+
+    await waitFor(() => expect(vehicles).toMatchObject([{ plate: 'HR-2' }]));
+  });
+
+  test('sends only the edited fields', async () => {
+    const { api } = await renderWithVehicle(VehicleEditScreen, { trackerId: '8641' });
+    await fillFields({ 'Tracker ID (optional)': '' });
+    await pressButton('Save truck');
+    expect(api.getRequests('PATCH', '/vehicles/v1').map(({ body }) => body)).toEqual([
+      { trackerId: null },
+    ]);
+  });
+
+  test('warns that a driver leaves their present truck', async () => {
+    const users = [buildCompanyUser({ vehicle: { id: 'v2', plate: 'HR-0952' } })];
+    await renderScreen(VehicleEditScreen, { api: createMasterDataApi({ users }) });
+    await selectOption('Driver', /Ken Ito/);
+    expect(await screen.findByText('Saving takes Ken Ito off HR-0952.')).toBeOnTheScreen();
+  });
+});
