@@ -1,0 +1,12 @@
+import { formatTime } from './dateFormat';
+import type { Instant } from './timeZone';
+
+function getDayPeriod(time: string): string {
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+/** "Good morning, Maria". */
+export function formatGreeting(userName: string, now: Instant, timeZone: string): string {
+  return `Good ${getDayPeriod(formatTime(now, timeZone))}, ${userName.split(' ')[0]}`;
+}
