@@ -5,7 +5,7 @@ import { getCurrentStatus, vehicleStatusStyles } from '../../utils/vehicleStatus
 /** The radius within which the server considers a truck to be at a plant. */
 export const PLANT_RADIUS_M = 200;
 
-type MappedVehicle = Pick<Vehicle, 'id' | 'plate' | 'status' | 'offlineAt' | 'lastPosition'>;
+type MappedVehicle = Pick<Vehicle, 'id' | 'plate' | 'status' | 'offlineAt'> & { lastPosition: Coordinates | null };
 
 interface MappedPlant extends Coordinates {
   id: string;

@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
-import { IS_OPEN_TRIP, trips, type OpenTripStatus } from '../../db/schema/dispatch.ts';
+import { IS_OPEN_TRIP, trips } from '../../db/schema/dispatch.ts';
 import { plants } from '../../db/schema/sites.ts';
 import { users } from '../../db/schema/users.ts';
 import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
@@ -47,11 +47,9 @@ export async function findVehicles(
     .orderBy(vehicles.plate);
   const rows = await (filter.limit === undefined ? query : query.limit(filter.limit));
 
-  return rows.map(({ vehicle, ...joined }) => {
-    const openTrip = joined.openTrip && {
-      ...joined.openTrip,
-      status: joined.openTrip.status as OpenTripStatus,
-    };
+  return rows.map((joined) => {
+    const { vehicle } = joined;
+    const openTrip = joined.openTrip as Vehicle['openTrip'];
     const facts: VehicleFacts = {
       active: vehicle.active,
       hasActiveDriver: joined.driver?.active ?? false,
@@ -59,9 +57,22 @@ export async function findVehicles(
       openTripStatus: openTrip?.status ?? null,
       serviceDaysLeft: joined.serviceDaysLeft,
     };
+    // Listed field by field: spreading two rows into one object is several times slower.
     return {
-      ...vehicle,
-      ...joined,
+      id: vehicle.id,
+      companyId: vehicle.companyId,
+      plate: vehicle.plate,
+      trackerId: vehicle.trackerId,
+      capacityM3: vehicle.capacityM3,
+      active: vehicle.active,
+      plantId: vehicle.plantId,
+      plantName: joined.plantName,
+      driverId: vehicle.driverId,
+      driver: joined.driver,
+      serviceExpiry: vehicle.serviceExpiry,
+      serviceDaysLeft: joined.serviceDaysLeft,
+      waitingSince: vehicle.waitingSince,
+      lastPosition: joined.lastPosition,
       openTrip,
       isServiceExpiring: joined.serviceDaysLeft <= EXPIRY_WARNING_DAYS,
       status: getVehicleStatus(facts, now),

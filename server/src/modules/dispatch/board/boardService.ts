@@ -6,11 +6,12 @@ import { plants, projects } from '../../../db/schema/sites.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
 import type { Company } from '../../auth/schemas.ts';
 import type { CompanyActor } from '../../auth/sessionService.ts';
+import type { Vehicle } from '../../vehicles/schemas.ts';
 import { findVehicles } from '../../vehicles/vehicleQueries.ts';
-import { isBackWithoutUnloaded, type Site } from '../geofenceRules.ts';
+import { isBackWithoutUnloaded, type PlantLocation, type Site } from '../geofenceRules.ts';
 import { findTasksNeedingVehicle } from '../tasks/taskListService.ts';
 import { getTask } from '../tasks/taskQueries.ts';
-import { findTravelTimes } from '../travelTimeQueries.ts';
+import { findTravelTimes, type TravelTimeLookup } from '../travelTimeQueries.ts';
 import {
   getConcreteAge,
   getEstimatedArrival,
@@ -29,12 +30,23 @@ interface OpenTrip extends StageState {
   id: string;
   loadM3: number;
   seenAt: Date | null;
+  plantId: string;
+  projectId: string;
   projectName: string;
   site: Site;
-  travelMs: number | null;
 }
 
-async function findOpenTrips(db: Queryable, companyId: string): Promise<Map<string, OpenTrip>> {
+interface BoardFacts {
+  company: Company;
+  companyPlants: PlantLocation[];
+  getTravelMs: TravelTimeLookup;
+  now: Date;
+}
+
+async function findOpenTrips(
+  db: Queryable,
+  companyId: string,
+): Promise<{ tripById: Map<string, OpenTrip>; getTravelMs: TravelTimeLookup }> {
   const rows = await db
     .select({
       ...STAGE_COLUMNS,
@@ -50,15 +62,51 @@ async function findOpenTrips(db: Queryable, companyId: string): Promise<Map<stri
     .innerJoin(tasks, eq(tasks.id, trips.taskId))
     .innerJoin(projects, eq(projects.id, tasks.projectId))
     .where(and(eq(trips.companyId, companyId), IS_OPEN_TRIP));
-  const getTravelMs = await findTravelTimes(
-    db,
-    rows.filter((trip) => trip.status === 'departed'),
-  );
-  return new Map(rows.map((trip) => [trip.id, { ...trip, travelMs: getTravelMs(trip) }]));
+  const departedTrips = rows.filter((trip) => trip.status === 'departed');
+  return {
+    tripById: new Map(rows.map((trip) => [trip.id, trip])),
+    getTravelMs: await findTravelTimes(db, departedTrips),
+  };
 }
 
-function getStatusStartMs({ trip, waitingSince }: BoardVehicle): number {
-  return (trip?.statusSince ?? waitingSince).getTime();
+function toBoardTrip(
+  trip: OpenTrip,
+  { lastPosition }: Vehicle,
+  facts: BoardFacts,
+): BoardVehicle['trip'] {
+  const geofences = { site: trip.site, plants: facts.companyPlants };
+  return {
+    id: trip.id,
+    loadM3: trip.loadM3,
+    status: trip.status,
+    projectName: trip.projectName,
+    concreteAge: getConcreteAge(trip, facts.company.concreteAgeLimitMinutes, facts.now),
+    estimatedArrivalAt: getEstimatedArrival(trip, facts.getTravelMs(trip)),
+    isAwaitingDriver: trip.seenAt === null && !hasReachedStage(trip.status, 'departed'),
+    isBackWithoutUnloaded: isBackWithoutUnloaded(trip, geofences, lastPosition),
+  };
+}
+
+function toBoardVehicle(
+  vehicle: Vehicle,
+  trip: OpenTrip | undefined,
+  facts: BoardFacts,
+): BoardVehicle {
+  return {
+    id: vehicle.id,
+    plate: vehicle.plate,
+    trackerId: vehicle.trackerId,
+    capacityM3: vehicle.capacityM3,
+    plantId: vehicle.plantId,
+    driver: vehicle.driver,
+    status: vehicle.status,
+    workStatus: vehicle.workStatus,
+    unavailableReason: vehicle.unavailableReason,
+    lastPosition: vehicle.lastPosition,
+    offlineAt: vehicle.offlineAt,
+    statusSince: trip ? getLatestStageTime(trip) : vehicle.waitingSince,
+    trip: trip ? toBoardTrip(trip, vehicle, facts) : null,
+  };
 }
 
 export async function getBoard({ db, getNow }: ServerContext, actor: CompanyActor): Promise<Board> {
@@ -75,26 +123,12 @@ export async function getBoard({ db, getNow }: ServerContext, actor: CompanyActo
     }),
   ]);
 
-  const boardVehicles = fleet.map((vehicle): BoardVehicle => {
-    const trip = vehicle.openTrip && openTrips.get(vehicle.openTrip.id);
-    if (!trip) return { ...vehicle, trip: null };
-    const geofences = { site: trip.site, plants: companyPlants };
-    return {
-      ...vehicle,
-      trip: {
-        id: trip.id,
-        loadM3: trip.loadM3,
-        status: trip.status,
-        projectName: trip.projectName,
-        statusSince: getLatestStageTime(trip),
-        concreteAge: getConcreteAge(trip, company.concreteAgeLimitMinutes, now),
-        estimatedArrivalAt: getEstimatedArrival(trip, trip.travelMs),
-        isAwaitingDriver: trip.seenAt === null && !hasReachedStage(trip.status, 'departed'),
-        isBackWithoutUnloaded: isBackWithoutUnloaded(trip, geofences, vehicle.lastPosition),
-      },
-    };
-  });
-  boardVehicles.sort((first, second) => getStatusStartMs(first) - getStatusStartMs(second));
+  const facts = { company, companyPlants, getTravelMs: openTrips.getTravelMs, now };
+  const boardVehicles = fleet
+    .map((vehicle) =>
+      toBoardVehicle(vehicle, openTrips.tripById.get(vehicle.openTrip?.id ?? ''), facts),
+    )
+    .sort((first, second) => first.statusSince.getTime() - second.statusSince.getTime());
   return { plants: companyPlants, vehicles: boardVehicles, tasks: openTasks, tripsToReview };
 }
 

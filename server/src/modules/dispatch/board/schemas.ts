@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { vehicleSchema } from '../../vehicles/schemas.ts';
+import { positionSchema, vehicleSchema } from '../../vehicles/schemas.ts';
 import { taskSchema } from '../tasks/schemas.ts';
 import { loadSchema, tripSchema } from '../trips/schemas.ts';
 
@@ -7,7 +7,6 @@ const boardTripSchema = tripSchema
   .pick({ id: true, loadM3: true, status: true, concreteAge: true, estimatedArrivalAt: true })
   .extend({
     projectName: z.string(),
-    statusSince: z.date(),
     isAwaitingDriver: z.boolean().describe('The driver’s app has not shown this new trip'),
     isBackWithoutUnloaded: z.boolean(),
   })
@@ -24,11 +23,13 @@ const boardVehicleSchema = vehicleSchema
     status: true,
     workStatus: true,
     unavailableReason: true,
-    waitingSince: true,
-    lastPosition: true,
     offlineAt: true,
   })
-  .extend({ trip: boardTripSchema.nullable() })
+  .extend({
+    lastPosition: positionSchema.pick({ lat: true, lng: true }).nullable(),
+    statusSince: z.date().describe('The time of the trip’s latest stage, or when the wait began'),
+    trip: boardTripSchema.nullable(),
+  })
   .meta({ id: 'BoardVehicle' });
 
 export const boardSchema = z
@@ -43,6 +44,15 @@ export const boardSchema = z
   .meta({ id: 'Board' });
 
 const candidateSchema = vehicleSchema
+  .pick({
+    id: true,
+    plate: true,
+    capacityM3: true,
+    plantId: true,
+    driver: true,
+    unavailableReason: true,
+    waitingSince: true,
+  })
   .extend({
     defaultLoadM3: z.number(),
     distanceM: z.number().nullable().describe('To the task’s plant; null without a position'),

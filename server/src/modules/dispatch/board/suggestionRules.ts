@@ -13,7 +13,13 @@ interface Demand {
 function toCandidate(vehicle: Vehicle, { plant, toSendM3 }: Demand): VehicleCandidate {
   const distanceM = vehicle.lastPosition && getDistanceM(vehicle.lastPosition, plant);
   return {
-    ...vehicle,
+    id: vehicle.id,
+    plate: vehicle.plate,
+    capacityM3: vehicle.capacityM3,
+    plantId: vehicle.plantId,
+    driver: vehicle.driver,
+    unavailableReason: vehicle.unavailableReason,
+    waitingSince: vehicle.waitingSince,
     defaultLoadM3: getDefaultLoad(vehicle.capacityM3, toSendM3),
     distanceM: distanceM && Math.round(distanceM),
     isAtPlant: distanceM !== null && distanceM <= PLANT_RADIUS_M,
@@ -26,8 +32,8 @@ function getRankingDistance({ isAtPlant, distanceM }: VehicleCandidate): number 
 }
 
 export function rankVehicles(fleet: Vehicle[], demand: Demand): Suggestions {
-  const getPlantRank = (vehicle: Vehicle): number =>
-    vehicle.lastPosition === null && vehicle.plantId !== demand.plant.id ? 1 : 0;
+  const getPlantRank = (vehicle: VehicleCandidate): number =>
+    vehicle.distanceM === null && vehicle.plantId !== demand.plant.id ? 1 : 0;
   const candidates = fleet
     .map((vehicle) => toCandidate(vehicle, demand))
     .sort(

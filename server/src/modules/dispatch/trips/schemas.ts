@@ -18,7 +18,7 @@ const stageAuthorSchema = z
   .meta({ id: 'StageAuthor' });
 
 const concreteAgeSchema = z
-  .object({ startedAt: z.date(), minutes: z.number(), level: z.enum(CONCRETE_AGE_LEVELS) })
+  .object({ minutes: z.number(), level: z.enum(CONCRETE_AGE_LEVELS) })
   .meta({ id: 'ConcreteAge' });
 
 function createStatusMapSchema<Value extends z.ZodType>(

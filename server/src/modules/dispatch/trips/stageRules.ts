@@ -23,7 +23,6 @@ export interface StageTransition {
 }
 
 export interface ConcreteAge {
-  startedAt: Date;
   minutes: number;
   level: (typeof CONCRETE_AGE_LEVELS)[number];
 }
@@ -89,9 +88,9 @@ export function getConcreteAge(
   if (startedAt === null || trip.status === 'cancelled') return null;
   const endedAt = trip.unloadedAt ?? trip.returnedAt ?? now;
   const minutes = Math.max(0, differenceInMinutes(endedAt, startedAt));
-  if (minutes > limitMinutes) return { startedAt, minutes, level: 'over_limit' };
+  if (minutes > limitMinutes) return { minutes, level: 'over_limit' };
   const isNearLimit = minutes / limitMinutes >= CONCRETE_AGE_WARNING_FRACTION;
-  return { startedAt, minutes, level: isNearLimit ? 'warning' : 'fresh' };
+  return { minutes, level: isNearLimit ? 'warning' : 'fresh' };
 }
 
 export function getEstimatedArrival(trip: StageState, travelMs: number | null): Date | null {
