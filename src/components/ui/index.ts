@@ -31,7 +31,7 @@ export { TitleBlock } from './display/TitleBlock';
 export { DateTimeBox, DateTimeField } from './form/DateTimeField';
 export { FormScaffold } from './form/FormScaffold';
 export { FormRow, FormSection } from './form/FormSection';
-export { FormSheet } from './form/FormSheet';
+export { FormPanel, FormSheet } from './form/FormSheet';
 export { InputFrame } from './form/InputFrame';
 export { PickerBox, PickerField } from './form/PickerField';
 export { QuerySelectField, type RecordFieldProps } from './form/QuerySelectField';
@@ -51,7 +51,8 @@ export { ScreenScroll } from './layout/ScreenScroll';
 export { ActionMenu, ActionSheet, type SheetAction } from './overlay/ActionSheet';
 export { useConfirm, type ConfirmOptions } from './overlay/ConfirmProvider';
 export { OptionSheet } from './overlay/OptionSheet';
-export { Sheet, SheetHandle } from './overlay/Sheet';
+export { Overlay } from './overlay/Overlay';
+export { Sheet, SheetHandle, SheetPanel } from './overlay/Sheet';
 export { useSnackbar } from './overlay/SnackbarProvider';
 export { UiProvider } from './overlay/UiProvider';
 

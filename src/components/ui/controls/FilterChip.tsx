@@ -15,6 +15,8 @@ interface FilterChipProps {
   icon?: IconName;
   /** Shows a caret, for a chip that opens a list of options. */
   hasMenu?: boolean;
+  /** For a chip that jumps to a position instead of selecting a filter. */
+  isShortcut?: boolean;
   'aria-label'?: string;
 }
 
@@ -26,16 +28,18 @@ export function FilterChip({
   tone,
   icon,
   hasMenu,
+  isShortcut,
   'aria-label': accessibleName,
 }: FilterChipProps): ReactElement {
   const { text: toneColor, tint } = tones[tone ?? 'grey'];
   const selectedColor = tone ? toneColor : colors.primary;
   const color = isSelected ? colors.onPrimary : toneColor;
   const text = count === undefined ? label : `${label} ${count}`;
+  const isButton = hasMenu || isShortcut;
   return (
     <Touchable
-      role={hasMenu ? 'button' : 'radio'}
-      aria-checked={hasMenu ? undefined : isSelected}
+      role={isButton ? 'button' : 'radio'}
+      aria-checked={isButton ? undefined : isSelected}
       aria-label={accessibleName ?? text}
       onPress={() => onPress()}
       style={styles.target}

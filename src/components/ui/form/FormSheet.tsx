@@ -12,7 +12,7 @@ interface FormPanelProps<Values, Output, Result> extends FormProps<Values, Outpu
   onClose: () => void;
 }
 
-function FormPanel<Values extends FormikValues, Output, Result>({
+export function FormPanel<Values extends FormikValues, Output, Result>({
   title,
   subtitle,
   submitLabel,
