@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { DispatchBoardScreen } from '../screens/dispatch/DispatchBoardScreen';
+import { TripDetailScreen } from '../screens/dispatch/TripDetailScreen';
 import { CompanySettingsScreen } from '../screens/company/CompanySettingsScreen';
 import { IngestKeysScreen } from '../screens/company/IngestKeysScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
@@ -33,6 +35,8 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
       <Stack.Screen name="Plants" component={PlantsScreen} />
       <Stack.Screen name="PlantEdit" component={PlantEditScreen} />
+      <Stack.Screen name="DispatchBoard" component={DispatchBoardScreen} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import * as Yup from 'yup';
+
+import { useUpdateVehicle } from '../../hooks/vehicles/useVehicles';
+import type { BoardVehicle } from '../../types/api';
+import { FormSheet } from '../ui';
+import { DriverField } from '../people/DriverField';
+
+const driverSchema = Yup.object({ driverId: Yup.string().default('') });
+
+interface ChangeDriverSheetProps {
+  /** Undefined closes the sheet. */
+  vehicle: BoardVehicle | undefined;
+  onClose: () => void;
+}
+
+export function ChangeDriverSheet({ vehicle, onClose }: ChangeDriverSheetProps): ReactElement {
+  const updateVehicle = useUpdateVehicle(vehicle?.id ?? '').mutateAsync;
+  return (
+    <FormSheet
+      isVisible={vehicle !== undefined}
+      title="Change driver"
+      subtitle={vehicle?.plate}
+      submitLabel="Save driver"
+      initialValues={{ driverId: vehicle?.driver?.id ?? '' }}
+      validationSchema={driverSchema}
+      onSubmit={({ driverId }) => updateVehicle({ driverId: driverId || null })}
+      successMessage="Driver changed"
+      onClose={onClose}
+    >
+      <DriverField name="driverId" vehicleId={vehicle?.id} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { BoardVehicle } from '../../types/api';
+import { formatDuration, getElapsedMinutes } from '../../utils/dateFormat';
+import { unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { AppText, StatusPill } from '../ui';
+import { VehicleCardFrame } from './VehicleCardFrame';
+
+interface WaitingVehicleCardProps {
+  vehicle: BoardVehicle;
+  now: Date;
+  isFirstIn: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+  onChangeDriver: () => void;
+}
+
+export function WaitingVehicleCard({
+  vehicle,
+  now,
+  isFirstIn,
+  isSelected,
+  onPress,
+  onChangeDriver,
+}: WaitingVehicleCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { unavailableReason } = vehicle;
+  const waitingTime = formatDuration(getElapsedMinutes(vehicle.statusSince, now));
+  const isUnavailable = unavailableReason !== null;
+  const needsDriver = unavailableReason === 'no_driver';
+  return (
+    <VehicleCardFrame
+      plate={vehicle.plate}
+      volumeM3={vehicle.capacityM3}
+      caption={vehicle.driver?.name ?? 'Nobody assigned'}
+      isSelected={isSelected}
+      isMuted={isUnavailable}
+      pressProps={{
+        role: 'radio',
+        'aria-checked': isSelected && !isUnavailable,
+        disabled: isUnavailable,
+        onPress,
+      }}
+      actions={[
+        (isSelected || needsDriver) && { label: 'Change driver', onPress: onChangeDriver },
+        isUnavailable &&
+          !needsDriver && {
+            label: 'Open truck',
+            onPress: () => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id }),
+          },
+      ]}
+    >
+      {isUnavailable ? (
+        <StatusPill {...unavailableReasonStyles[unavailableReason]} />
+      ) : (
+        <StatusPill
+          label={isFirstIn ? `First in · ${waitingTime}` : `Waiting ${waitingTime}`}
+          tone={isFirstIn ? 'green' : 'grey'}
+        />
+      )}
+      {unavailableReason === 'offline' && (
+        <AppText variant="small" color="muted">
+          {vehicle.trackerId
+            ? 'If the tracker is dead, remove it and the driver’s phone reports instead.'
+            : 'Ask the driver to open Drumway and share their location.'}
+        </AppText>
+      )}
+    </VehicleCardFrame>
+  );
+}

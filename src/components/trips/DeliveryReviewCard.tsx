@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useReviewDelivery } from '../../hooks/trips/useTrips';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { spacing } from '../../theme';
+import type { Trip } from '../../types/api';
+import { formatTime } from '../../utils/dateFormat';
+import { formatVolume } from '../../utils/numberFormat';
+import { getErrorMessage } from '../../utils/requestError';
+import { Button, Card, Notice, useConfirm, useSnackbar } from '../ui';
+
+/** For a cancelled trip whose driver reported Unloaded at `unloadedAt`. */
+export function DeliveryReviewCard({
+  trip,
+  unloadedAt,
+}: {
+  trip: Trip;
+  unloadedAt: string;
+}): ReactElement {
+  const timeZone = useTimeZone();
+  const confirm = useConfirm();
+  const snackbar = useSnackbar();
+  const review = useReviewDelivery(trip.id);
+  const isDisabled = !useIsOnline() || review.isPending;
+  const load = formatVolume(trip.loadM3);
+
+  async function submitReview(isDelivered: boolean): Promise<void> {
+    const isConfirmed = await confirm({
+      title: isDelivered ? 'Record as delivered?' : 'Keep it cancelled?',
+      message: `The ${load} ${isDelivered ? 'will' : 'won’t'} count as delivered to ${trip.site.name}. This can’t be undone.`,
+      confirmLabel: isDelivered ? 'Record as delivered' : 'Keep cancelled',
+    });
+    if (!isConfirmed) return;
+    try {
+      await review.mutateAsync({ isDelivered });
+      snackbar.showSuccess(
+        isDelivered ? `${load} recorded as delivered` : 'The trip stays cancelled',
+      );
+    } catch (error) {
+      snackbar.showError(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Notice
+        tone="amber"
+        title="Was this load delivered?"
+        message={`The trip was cancelled, but it was marked unloaded at ${formatTime(unloadedAt, timeZone)}.`}
+      />
+      <Button
+        label="Record as delivered"
+        isDisabled={isDisabled}
+        onPress={() => void submitReview(true)}
+      />
+      <Button
+        label="Keep cancelled"
+        variant="secondary"
+        isDisabled={isDisabled}
+        onPress={() => void submitReview(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

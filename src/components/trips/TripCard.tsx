@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { spacing } from '../../theme';
+import type { Trip } from '../../types/api';
+import { formatVolume } from '../../utils/numberFormat';
+import {
+  concreteAgeTones,
+  describeTripProgress,
+  getAgeOnBoard,
+  tripStatusStyles,
+} from '../../utils/tripStatus';
+import { AppText, Card, StatusPill } from '../ui';
+import { StageBar } from './StageBar';
+
+interface TripCardProps {
+  trip: Trip;
+  onPress: () => void;
+  /** Defaults to the plate. */
+  title?: string;
+  /** Precedes the load. Defaults to the driver's name. */
+  detail?: string;
+}
+
+export function TripCard({
+  trip,
+  onPress,
+  title = trip.vehicle.plate,
+  detail = trip.driver.name,
+}: TripCardProps): ReactElement {
+  const timeZone = useTimeZone();
+  const age = getAgeOnBoard(trip);
+  const ageTone = age && concreteAgeTones[age.level];
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.row}>
+        <AppText variant="bodySmall" color="muted" numberOfLines={2} style={styles.title}>
+          <AppText variant="cardTitle" weight="bold">
+            {title}
+          </AppText>
+          {` ${detail} · ${formatVolume(trip.loadM3)}`}
+        </AppText>
+        <StatusPill {...tripStatusStyles[trip.status]} />
+      </View>
+      {trip.status !== 'cancelled' && <StageBar status={trip.status} />}
+      <AppText variant="caption" color="muted">
+        {ageTone ? (
+          <AppText
+            variant="caption"
+            weight="bold"
+            tone={ageTone}
+          >{`Concrete ${age.minutes} min old · `}</AppText>
+        ) : null}
+        {trip.refusedUnloadedAt ? (
+          <AppText variant="caption" weight="bold" tone="amber">
+            {'Reported unloaded · '}
+          </AppText>
+        ) : null}
+        {describeTripProgress(trip, timeZone)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

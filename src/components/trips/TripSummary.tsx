@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { spacing } from '../../theme';
+import type { Trip } from '../../types/api';
+import { formatDay, formatTime } from '../../utils/dateFormat';
+import { formatNumber } from '../../utils/numberFormat';
+import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
+import { AppText, Card, Figure, Notice, StatusPill } from '../ui';
+import { StageBar } from './StageBar';
+
+export function TripSummary({ trip }: { trip: Trip }): ReactElement {
+  const timeZone = useTimeZone();
+  const { task, concreteAge, estimatedArrivalAt } = trip;
+  const ageOnBoard = getAgeOnBoard(trip);
+  const ageTone = concreteAge ? concreteAgeTones[concreteAge.level] : undefined;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Figure value={formatNumber(trip.loadM3)} unit={`m³ ${task.grade}`} style={styles.load} />
+        <StatusPill {...tripStatusStyles[trip.status]} />
+      </View>
+      {trip.status !== 'cancelled' && <StageBar status={trip.status} />}
+      <View style={styles.figures}>
+        <Figure
+          size="small"
+          value={task.slumpMm}
+          unit="mm"
+          label={task.pump ? 'Slump, pumped' : 'Slump'}
+        />
+        {concreteAge && (
+          <Figure
+            size="small"
+            value={concreteAge.minutes}
+            unit="min"
+            tone={ageTone}
+            label={ageOnBoard ? 'Concrete age' : 'Age when unloaded'}
+          />
+        )}
+        {estimatedArrivalAt && (
+          <Figure
+            size="small"
+            value={formatTime(estimatedArrivalAt, timeZone)}
+            label="Arrives about"
+          />
+        )}
+      </View>
+      {ageOnBoard && ageTone && (
+        <Notice
+          tone={ageTone}
+          message={
+            ageOnBoard.level === 'over_limit'
+              ? 'This concrete is past the age limit.'
+              : 'This concrete is close to the age limit.'
+          }
+        />
+      )}
+      <AppText variant="caption" color="muted">
+        {`${formatDay(trip.stageTimes.assigned ?? task.requiredAt, timeZone)} · from ${trip.plant.name}`}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  load: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { DeliveryReviewCard } from '../../components/trips/DeliveryReviewCard';
+import { SignaturePhoto } from '../../components/trips/SignaturePhoto';
+import { TripActionMenu } from '../../components/trips/TripActionMenu';
+import { TripLinks } from '../../components/trips/TripLinks';
+import { TripSummary } from '../../components/trips/TripSummary';
+import { TripTimeline } from '../../components/trips/TripTimeline';
+import { Button, DetailScaffold, Notice, OFFLINE_REASON, SectionHeader } from '../../components/ui';
+import { useHasPermission } from '../../context/session';
+import { useAdvanceTrip } from '../../hooks/trips/useAdvanceTrip';
+import { useTrip } from '../../hooks/trips/useTrips';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Trip, TripStage } from '../../types/api';
+import type { ScreenProps } from '../../types/navigation';
+import { tripStatusStyles } from '../../utils/tripStatus';
+
+/** Dispatchers can act on the trip. Its driver sees it read-only. */
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
+  const { tripId } = route.params;
+  const query = useTrip(tripId);
+  const canDispatch = useHasPermission('dispatch');
+  const isOnline = useIsOnline();
+  const title = query.data?.vehicle.plate ?? 'Trip';
+  const { advanceTrip, isAdvancing } = useAdvanceTrip(tripId, title);
+
+  const markStage = ({ driver }: Trip, stage: TripStage): void =>
+    void advanceTrip(
+      stage,
+      `This records the stage now, in place of ${driver.name}. It can’t be undone.`,
+    );
+
+  const renderFooter = (trip: Trip): ReactNode => {
+    const { nextStage } = trip;
+    if (!canDispatch || nextStage === null) return null;
+    return (
+      <Button
+        label={`Mark ${tripStatusStyles[nextStage].label.toLowerCase()}`}
+        isLoading={isAdvancing}
+        disabledReason={isOnline ? undefined : OFFLINE_REASON}
+        onPress={() => markStage(trip, nextStage)}
+      />
+    );
+  };
+
+  return (
+    <DetailScaffold
+      title={title}
+      subtitle={query.data && `${query.data.site.name} · ${query.data.driver.name}`}
+      headerActions={canDispatch && query.data && <TripActionMenu trip={query.data} />}
+      query={query}
+      renderFooter={renderFooter}
+    >
+      {(trip) => (
+        <>
+          {canDispatch && trip.refusedUnloadedAt && (
+            <DeliveryReviewCard trip={trip} unloadedAt={trip.refusedUnloadedAt} />
+          )}
+          {canDispatch && trip.status === 'assigned' && trip.seenAt === null && (
+            <Notice tone="amber" icon="eye-off" message="Not seen by driver" />
+          )}
+          {trip.cancelReason ? (
+            <Notice
+              tone="grey"
+              icon="close-circle"
+              title="Why it was cancelled"
+              message={trip.cancelReason}
+            />
+          ) : null}
+          <TripSummary trip={trip} />
+          <TripTimeline
+            trip={trip}
+            onStagePress={canDispatch && isOnline ? (stage) => markStage(trip, stage) : undefined}
+          />
+          {canDispatch && <TripLinks trip={trip} />}
+          {trip.signaturePhotoUrl ? (
+            <>
+              <SectionHeader title="Signature" />
+              <SignaturePhoto photoUrl={trip.signaturePhotoUrl} />
+            </>
+          ) : null}
+        </>
+      )}
+    </DetailScaffold>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Tone } from '../theme';
+import type { Task } from '../types/api';
+import { formatDateTime, formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
+import { toCalendarDate } from './timeZone';
+
+const DUE_SOON_MINUTES = 15;
+
+/** When the task's next truck should load: "Load in 4 min", "Load at 10:05" or "12 min late". */
+export function describeLoadDue(
+  { nextLoadDueAt }: Pick<Task, 'nextLoadDueAt'>,
+  now: Date,
+  timeZone: string,
+): { label: string; tone: Tone } {
+  if (nextLoadDueAt === null) return { label: 'Under way', tone: 'blue' };
+  const lateMinutes = getElapsedMinutes(nextLoadDueAt, now);
+  if (lateMinutes > 0) return { label: `${formatDuration(lateMinutes)} late`, tone: 'red' };
+  const remainingMinutes = getElapsedMinutes(now, nextLoadDueAt);
+  if (remainingMinutes === 0) return { label: 'Load now', tone: 'amber' };
+  if (remainingMinutes <= DUE_SOON_MINUTES)
+    return { label: `Load in ${remainingMinutes} min`, tone: 'amber' };
+  const isToday = toCalendarDate(nextLoadDueAt, timeZone) === toCalendarDate(now, timeZone);
+  return {
+    label: isToday
+      ? `Load at ${formatTime(nextLoadDueAt, timeZone)}`
+      : formatDateTime(nextLoadDueAt, timeZone, now),
+    tone: 'grey',
+  };
+}
