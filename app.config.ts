@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  // Not inlined from process.env: Metro's cache would keep the address of an earlier build.
+  extra: { apiUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
