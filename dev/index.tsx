@@ -11,8 +11,10 @@ import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
 import { browserDeviceMonitor } from './fakes/browserDeviceMonitor';
 import { browserPhotoGateway } from './fakes/browserPhotoGateway';
 import { downloadPdfSource } from './fakes/downloadPdfSource';
+import { FakeNotifier } from './fakes/fakeNotifier';
 import { createFakeTokenStore } from './fakes/fakeTokenStore';
 import { SchematicMapSurface } from './fakes/map/SchematicMapSurface';
+import { createPreviewPushGateway, exposeTankAlarm } from './fakes/previewPush';
 
 // The query parameter lets one export of the preview run against any server.
 const apiUrl =
@@ -28,10 +30,13 @@ const dependencies: AppDependencies = {
   tokenStore: createFakeTokenStore(AsyncStorage),
   storage: AsyncStorage,
   photos: browserPhotoGateway,
+  createPushGateway: createPreviewPushGateway,
+  notifier: new FakeNotifier(),
   sharePdf: downloadPdfSource,
   DateTimeInput: BrowserDateTimeInput,
   MapSurface: SchematicMapSurface,
 };
 const services = createServices(dependencies);
+exposeTankAlarm(services.sessionManager);
 
 registerRootComponent(() => <App dependencies={dependencies} services={services} />);

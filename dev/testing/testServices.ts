@@ -8,7 +8,9 @@ import { addAuthRoutes } from '../fakes/api/authRoutes';
 import { FakeApi } from '../fakes/api/fakeApi';
 import { FakeDateTimeInput } from '../fakes/FakeDateTimeInput';
 import { FakeDeviceMonitor } from '../fakes/fakeDeviceMonitor';
+import { FakeNotifier } from '../fakes/fakeNotifier';
 import { FakePhotoGateway } from '../fakes/fakePhotoGateway';
+import { FakePushGateway } from '../fakes/fakePushGateway';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
 import { SchematicMapSurface } from '../fakes/map/SchematicMapSurface';
 import { MemoryStorage } from '../fakes/memoryStorage';
@@ -19,6 +21,7 @@ export interface TestDependencies extends AppDependencies {
   device: FakeDeviceMonitor;
   storage: MemoryStorage;
   photos: FakePhotoGateway;
+  notifier: FakeNotifier;
 }
 
 export interface TestSessionOptions {
@@ -53,6 +56,8 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
     tokenStore: createFakeTokenStore(new MemoryStorage()),
     storage: new MemoryStorage(),
     photos: new FakePhotoGateway(),
+    createPushGateway: () => new FakePushGateway(),
+    notifier: new FakeNotifier(),
     sharePdf: jest.fn(async () => undefined),
     DateTimeInput: FakeDateTimeInput,
     MapSurface: SchematicMapSurface,

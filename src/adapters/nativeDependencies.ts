@@ -8,6 +8,8 @@ import { NativeMapSurface } from './map/NativeMapSurface';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativePhotoGateway } from './nativePhotoGateway';
 import { openWebSocket } from './openWebSocket';
+import { nativeNotifier } from './push/nativeNotifier';
+import { ServerPushGateway } from './push/serverPushGateway';
 import { secureTokenStore } from './secureTokenStore';
 import { sharePdf } from './sharePdf';
 
@@ -20,6 +22,8 @@ export const nativeDependencies: AppDependencies = {
   tokenStore: secureTokenStore,
   storage: AsyncStorage,
   photos: nativePhotoGateway,
+  createPushGateway: (backend) => new ServerPushGateway(backend),
+  notifier: nativeNotifier,
   sharePdf,
   DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,

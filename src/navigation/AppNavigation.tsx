@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { PushHost } from '../components/notifications/PushHost';
 import { UiProvider } from '../components/ui';
 import { SessionProvider, useAccount } from '../context/session';
 import { useSessionState } from '../hooks/session/useSessionState';
@@ -40,6 +41,7 @@ function SignedInNavigation(): ReactElement {
   return (
     <NavigationRoot key={stackName}>
       <RoleStack />
+      <PushHost />
     </NavigationRoot>
   );
 }

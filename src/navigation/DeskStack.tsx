@@ -4,6 +4,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DeskTopUpsScreen } from '../screens/topups/DeskTopUpsScreen';
 import { PricesScreen } from '../screens/topups/PricesScreen';
 import { TopUpDetailScreen } from '../screens/topups/TopUpDetailScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { screenOptions, Stack } from './stack';
 
 export function DeskStack(): ReactElement {
@@ -13,6 +14,7 @@ export function DeskStack(): ReactElement {
       <Stack.Screen name="DeskTopUps" component={DeskTopUpsScreen} />
       <Stack.Screen name="Prices" component={PricesScreen} />
       <Stack.Screen name="TopUpDetail" component={TopUpDetailScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -16,6 +16,7 @@ import { ProjectsScreen } from '../screens/sites/ProjectsScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
 import { VehicleEditScreen } from '../screens/vehicles/VehicleEditScreen';
 import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { screenOptions, Stack } from './stack';
 
 export function OfficeStack(): ReactElement {
@@ -37,6 +38,7 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="PlantEdit" component={PlantEditScreen} />
       <Stack.Screen name="DispatchBoard" component={DispatchBoardScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { MapSurfaceProps } from './map';
+import type { PushBackend, PushGateway, SystemNotifier } from './push';
 
 export type Unsubscribe = () => void;
 
@@ -99,6 +100,8 @@ export interface AppDependencies {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   photos: PhotoGateway;
+  createPushGateway: (backend: PushBackend) => PushGateway;
+  notifier: SystemNotifier;
   /** Prints the document to a file, and opens the share sheet. */
   sharePdf: (document: PdfDocument) => Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;

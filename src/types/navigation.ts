@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CompanyRole, VehicleGroup } from './api';
+import type { CompanyRole, VehicleGroup, TankGroup } from './api';
 
 export interface ChatReferenceParam {
   type: 'vehicle' | 'task' | 'tank' | 'topup';
@@ -14,6 +14,7 @@ export type RouteParams = {
   Settings: undefined;
   CompanySettings: undefined;
   IngestKeys: undefined;
+  NotificationSettings: undefined;
 
   Home: undefined;
   Tasks: undefined;
@@ -35,7 +36,7 @@ export type RouteParams = {
   Plants: undefined;
   PlantEdit: { plantId?: string } | undefined;
 
-  Tanks: undefined;
+  Tanks: { group?: TankGroup } | undefined;
   TankDetail: { tankId: string };
   TankEdit: { tankId?: string } | undefined;
   Reports: undefined;

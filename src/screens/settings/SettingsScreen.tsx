@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { getTimeZoneCity } from '../../utils/timeZone';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { company } = useAccount();
+  const { user, company } = useAccount();
   const canManageCompany = useHasPermission('manage_company');
   const { appVersion } = useDependencies();
   const { signOut, isSigningOut } = useSignOut();
@@ -30,6 +30,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ProfileCard />
         <RowGroup>
           <PasswordRow />
+          {(company || user.role === 'desk') && (
+            <MenuRow
+              icon="notifications"
+              label="Notifications"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          )}
         </RowGroup>
         {canManageCompany && company && (
           <>

@@ -14,9 +14,11 @@ import type { Connectivity } from '../api/connectivity';
 import { EventStream } from '../api/eventStream';
 import type { ServerClock } from '../api/serverClock';
 import { fetchAccount } from '../authApi';
+import { createPushBackend } from '../notificationsApi';
 import { Outbox } from '../outbox/outbox';
 import { outboxKinds } from '../outbox/outboxKinds';
 import { OutboxRepository } from '../outbox/outboxRepository';
+import { PushReceiver } from '../push/pushReceiver';
 import { createQueryClient } from '../query/createQueryClient';
 import { QueryInvalidator } from '../query/queryInvalidator';
 import { QueryPersister } from '../query/queryPersister';
@@ -49,6 +51,7 @@ export class Session {
   readonly storage: AccountStorage;
   readonly drafts: DraftStore;
   readonly outbox: Outbox;
+  readonly push: PushReceiver;
   private readonly outboxRepository: OutboxRepository;
   private readonly persister: QueryPersister;
   private readonly endListeners: EndListener[] = [];
@@ -73,6 +76,13 @@ export class Session {
       sendContext: { client: this.client, queryClient: this.queryClient },
       persistResults: () => this.persister.flush(),
     });
+    this.push = new PushReceiver({
+      userId: this.userId,
+      gateway: dependencies.createPushGateway(createPushBackend(this.client, this.storage)),
+      notifier: dependencies.notifier,
+      events: this.events,
+      storage: this.storage,
+    });
   }
 
   /** Loads the stored data and starts synchronizing. It does not wait for the network. */
@@ -86,6 +96,7 @@ export class Session {
         else this.invalidator.invalidateTopics([event.topic]);
       }),
       this.events.start(),
+      this.push.start(),
       onlineManager.subscribe((isOnline) => {
         if (isOnline) void this.outbox.flush();
       }),
