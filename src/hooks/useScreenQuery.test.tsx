@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { addCollectionRoutes } from '../../dev/fakes/api/collectionRoutes';
 import { FakeApi } from '../../dev/fakes/api/fakeApi';
 import { renderScreen } from '../../dev/testing/renderWithProviders';
+import { Button } from '../components/ui';
 import { useApiClient } from '../context/session';
 import { useScreenListQuery } from './useScreenQuery';
 
@@ -24,8 +25,8 @@ function PlantsScreen() {
   return (
     <>
       <Text>{data?.map(({ id }) => id).join()}</Text>
-      <Button title="Add" onPress={() => createPlant.mutate()} />
-      <Button title="Cover" onPress={() => navigation.push('Previous')} />
+      <Button label="Add" onPress={() => createPlant.mutate()} />
+      <Button label="Cover" onPress={() => navigation.push('Previous')} />
     </>
   );
 }
