@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
+import { TanksScreen } from '../screens/tanks/TanksScreen';
+import { TankDetailScreen } from '../screens/tanks/TankDetailScreen';
 import { screenOptions, Stack } from './stack';
 
 export function DriverStack(): ReactElement {
@@ -9,6 +11,8 @@ export function DriverStack(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Tanks" component={TanksScreen} />
+      <Stack.Screen name="TankDetail" component={TankDetailScreen} />
     </Stack.Navigator>
   );
 }

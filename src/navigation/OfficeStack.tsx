@@ -17,6 +17,9 @@ import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
 import { VehicleEditScreen } from '../screens/vehicles/VehicleEditScreen';
 import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
+import { TanksScreen } from '../screens/tanks/TanksScreen';
+import { TankDetailScreen } from '../screens/tanks/TankDetailScreen';
+import { TankEditScreen } from '../screens/tanks/TankEditScreen';
 import { screenOptions, Stack } from './stack';
 
 export function OfficeStack(): ReactElement {
@@ -39,6 +42,9 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="DispatchBoard" component={DispatchBoardScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Tanks" component={TanksScreen} />
+      <Stack.Screen name="TankDetail" component={TankDetailScreen} />
+      <Stack.Screen name="TankEdit" component={TankEditScreen} />
     </Stack.Navigator>
   );
 }

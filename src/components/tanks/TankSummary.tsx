@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
+import type { Tank } from '../../types/api';
+import { formatAge } from '../../utils/dateFormat';
+import { formatLevel } from '../../utils/tankFormat';
+import { AppText, Card, Figure, Notice } from '../ui';
+import { SiloGauge } from './SiloGauge';
+import { TankStatusPills } from './TankStatusPills';
+
+const AGE_REFRESH_MS = 15_000;
+
+function SensorNotice({ tank }: { tank: Tank }): ReactElement | null {
+  if (tank.sensorStatus === 'reporting') return null;
+  if (tank.sensorStatus === 'silent') {
+    return (
+      <Notice
+        tone="amber"
+        message="The level may have changed since. Check the sensor’s power and signal."
+      />
+    );
+  }
+  return (
+    <Notice
+      message={
+        tank.sensorId
+          ? `The level appears once sensor ${tank.sensorId} sends its first reading.`
+          : 'The level appears once this tank has a sensor ID.'
+      }
+    />
+  );
+}
+
+export function TankSummary({ tank }: { tank: Tank }): ReactElement {
+  const now = useNow(AGE_REFRESH_MS);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <SiloGauge tank={tank} height={114} />
+        <View style={styles.content}>
+          <TankStatusPills tank={tank} />
+          <Figure size="large" {...formatLevel(tank)} />
+          {tank.lastReadingAt && (
+            <AppText variant="caption" color="muted">
+              Last reading {formatAge(tank.lastReadingAt, now)}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <SensorNotice tank={tank} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  content: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { TankForm } from '../../components/tanks/TankForm';
+import { RecordLoader } from '../../components/ui';
+import { useTank } from '../../hooks/tanks/useTanks';
+import type { ScreenProps } from '../../types/navigation';
+
+function ExistingTankForm({ tankId }: { tankId: string }): ReactElement {
+  return (
+    <RecordLoader title="Edit tank" query={useTank(tankId)}>
+      {(tank) => <TankForm tank={tank} />}
+    </RecordLoader>
+  );
+}
+
+export function TankEditScreen({ route }: ScreenProps<'TankEdit'>): ReactElement {
+  const tankId = route.params?.tankId;
+  return tankId ? <ExistingTankForm tankId={tankId} /> : <TankForm />;
+}
