@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CompanyRole, VehicleGroup, TankGroup } from './api';
+import type { CompanyRole, VehicleGroup, SavedReply, TankGroup } from './api';
 
 export interface ChatReferenceParam {
   type: 'vehicle' | 'task' | 'tank' | 'topup';
@@ -55,6 +55,14 @@ export type RouteParams = {
   DeskTopUps: undefined;
   Prices: undefined;
   DeskCustomers: undefined;
+  CustomerDetail: { companyId: string };
+  CustomerCreate: undefined;
+  DeskSearch: undefined;
+  DeskAccounts: undefined;
+  DeskAccountCreate: undefined;
+  OpeningHours: undefined;
+  SavedReplies: undefined;
+  SavedReplyEdit: { reply: SavedReply } | undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -6,7 +6,11 @@ function getDayPeriod(time: string): string {
   return time < '18:00' ? 'afternoon' : 'evening';
 }
 
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
+
 /** "Good morning, Maria". */
 export function formatGreeting(userName: string, now: Instant, timeZone: string): string {
-  return `Good ${getDayPeriod(formatTime(now, timeZone))}, ${userName.split(' ')[0]}`;
+  return `Good ${getDayPeriod(formatTime(now, timeZone))}, ${getFirstName(userName)}`;
 }

@@ -18,7 +18,7 @@ export function CompanyFormFields(): ReactElement {
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <TimeZoneField name="timeZone" />
+      <TimeZoneField name="timeZone" usage="Tasks and reports use this time." />
     </>
   );
 }

@@ -19,7 +19,8 @@ function toOption(timeZone: string): Option<string> {
   };
 }
 
-export function TimeZoneField({ name }: { name: string }): ReactElement {
+/** `usage` is a sentence that says what the time zone affects. */
+export function TimeZoneField({ name, usage }: { name: string; usage: string }): ReactElement {
   const query = useTimeZones();
   const { value: timeZone } = useFormField<string>(name);
   const now = useNow(15_000);
@@ -29,7 +30,7 @@ export function TimeZoneField({ name }: { name: string }): ReactElement {
       label="Time zone"
       hint={
         isKnownTimeZone(timeZone)
-          ? `It’s ${formatTime(now, timeZone)} there now. Tasks and reports use this time.`
+          ? `It’s ${formatTime(now, timeZone)} there now. ${usage}`
           : undefined
       }
       query={query}

@@ -17,7 +17,7 @@ export { Avatar } from './display/Avatar';
 export { Card } from './display/Card';
 export { CountBadge } from './display/CountBadge';
 export { DetailRow } from './display/DetailRow';
-export { EmptyState } from './display/EmptyState';
+export { EmptyState, type EmptyStateProps } from './display/EmptyState';
 export { Figure } from './display/Figure';
 export { Icon, type IconName } from './display/Icon';
 export { IconCircle } from './display/IconCircle';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DeskSettingsSection } from '../../components/desk/DeskSettingsSection';
 import { PasswordRow } from '../../components/settings/PasswordRow';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import {
@@ -21,6 +22,7 @@ import { getTimeZoneCity } from '../../utils/timeZone';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { user, company } = useAccount();
   const canManageCompany = useHasPermission('manage_company');
+  const isDesk = useHasPermission('desk');
   const { appVersion } = useDependencies();
   const { signOut, isSigningOut } = useSignOut();
   return (
@@ -59,6 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             </RowGroup>
           </>
         )}
+        {isDesk && <DeskSettingsSection />}
         <Button
           label="Sign out"
           icon="log-out-outline"
