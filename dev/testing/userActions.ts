@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressByRole(
-  role: 'button' | 'radio' | 'switch',
+  role: 'button' | 'radio' | 'switch' | 'tab',
   name: string | RegExp,
 ): Promise<void> {
   const element = await screen.findByRole(role, { name });

@@ -8,7 +8,9 @@ import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { PersonEditScreen } from '../screens/people/PersonEditScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { TopUpCreateScreen } from '../screens/topups/TopUpCreateScreen';
 import { TopUpDetailScreen } from '../screens/topups/TopUpDetailScreen';
+import { TopUpsScreen } from '../screens/topups/TopUpsScreen';
 import { PlantEditScreen } from '../screens/sites/PlantEditScreen';
 import { PlantsScreen } from '../screens/sites/PlantsScreen';
 import { ProjectEditScreen } from '../screens/sites/ProjectEditScreen';
@@ -27,6 +29,8 @@ export function OfficeStack(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="TopUps" component={TopUpsScreen} />
+      <Stack.Screen name="TopUpCreate" component={TopUpCreateScreen} />
       <Stack.Screen name="TopUpDetail" component={TopUpDetailScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
       <Stack.Screen name="IngestKeys" component={IngestKeysScreen} />

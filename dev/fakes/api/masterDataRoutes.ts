@@ -23,6 +23,7 @@ export function createMasterDataApi({
   addCollectionRoutes(api, '/projects', projects, buildProject);
   addCollectionRoutes(api, '/vehicles', vehicles, buildVehicle);
   addCollectionRoutes(api, '/users', users, buildCompanyUser);
+  api.on('GET', '/topups', () => ({ items: [], nextCursor: null }));
   api.on('GET', '/drivers', () => ({
     items: users.filter(({ role }) => role === 'driver'),
     nextCursor: null,

@@ -14,8 +14,8 @@ const PRICING = {
   defaultPackagePrice: 24,
   paymentInstructions: [
     'Bank transfer to Drumway Services',
-    'Example Bank, account 0000 1234 5678',
-    'Quote the reference, so that we can match your payment.',
+    'Example Bank, 0000 1234 5678',
+    'Please quote the reference.',
   ].join('\n'),
 };
 const SAMPLE_COMPANY_PRICE = 19.5;

@@ -1,18 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/dependencies';
+import { useCopyText } from '../../hooks/useCopyText';
 import { spacing } from '../../theme';
 import type { CreatedIngestKey } from '../../types/api';
-import { AppText, Button, Card, IconButton, Notice, Sheet, useSnackbar } from '../ui';
+import { AppText, Button, Card, IconButton, Notice, Sheet } from '../ui';
 
 function CopyableValue({ label, value }: { label: string; value: string }): ReactElement {
-  const snackbar = useSnackbar();
-  const copyValue = async (): Promise<void> => {
-    if (await setStringAsync(value)) snackbar.showSuccess(`${label} copied`);
-    else snackbar.showError('Couldn’t copy. Select the text instead.');
-  };
+  const copyText = useCopyText();
   return (
     <Card isFlat style={styles.card}>
       <View style={styles.text}>
@@ -21,7 +17,11 @@ function CopyableValue({ label, value }: { label: string; value: string }): Reac
           {value}
         </AppText>
       </View>
-      <IconButton icon="copy-outline" label={`Copy ${label}`} onPress={() => void copyValue()} />
+      <IconButton
+        icon="copy-outline"
+        label={`Copy ${label}`}
+        onPress={() => void copyText(label, value)}
+      />
     </Card>
   );
 }

@@ -39,7 +39,12 @@ export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactEle
   const markPaid = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: `Mark ${amount} as paid?`,
-      message: `${order.companyName} gets ${formatCount(order.months, 'month')} of service for ${order.plate}, under reference ${order.reference}. This can’t be undone.`,
+      message: [
+        order.companyName,
+        `${order.plate} · ${order.reference}`,
+        '',
+        `The truck gets ${formatCount(order.months, 'month')} of service. This can’t be undone.`,
+      ].join('\n'),
       confirmLabel: 'Mark paid',
     });
     if (!isConfirmed) return;

@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCopyText } from '../../hooks/useCopyText';
 import { spacing, type TextVariant } from '../../theme';
 import type { TopUpOrder } from '../../types/api';
-import { AppText, IconButton, RowGroup, useSnackbar } from '../ui';
+import { AppText, IconButton, RowGroup } from '../ui';
 
 interface CopyableRowProps {
   label: string;
@@ -13,11 +13,7 @@ interface CopyableRowProps {
 }
 
 function CopyableRow({ label, text, variant }: CopyableRowProps): ReactElement {
-  const snackbar = useSnackbar();
-  const copyText = async (): Promise<void> => {
-    await setStringAsync(text);
-    snackbar.showSuccess(`${label} copied`);
-  };
+  const copyText = useCopyText();
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -31,7 +27,7 @@ function CopyableRow({ label, text, variant }: CopyableRowProps): ReactElement {
       <IconButton
         icon="copy-outline"
         label={`Copy ${label.toLowerCase()}`}
-        onPress={() => void copyText()}
+        onPress={() => void copyText(label, text)}
       />
     </View>
   );

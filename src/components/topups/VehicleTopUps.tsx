@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useHasPermission } from '../../context/session';
 import { useTopUpOrders } from '../../hooks/topups/useTopUps';
 import { Button, Card, EmptyState, SectionHeader } from '../ui';
 import { OrderCard } from './OrderCard';
@@ -9,9 +11,16 @@ const ORDERS_PER_PAGE = 5;
 
 export function VehicleTopUps({ vehicleId }: { vehicleId: string }): ReactElement {
   const query = useTopUpOrders({ vehicleId, limit: ORDERS_PER_PAGE });
+  const navigation = useNavigation();
+  const canTopUp = useHasPermission('top_up');
+  const topUpAction = {
+    label: 'New top-up',
+    icon: 'add',
+    onPress: () => navigation.navigate('TopUpCreate', { vehicleId }),
+  } as const;
   return (
     <>
-      <SectionHeader title="Top-up history" />
+      <SectionHeader title="Top-up history" action={canTopUp ? topUpAction : undefined} />
       {query.data === undefined && <SectionPlaceholder query={query} />}
       {query.data?.length === 0 && (
         <Card>

@@ -5,6 +5,7 @@ import { OrderCard } from '../../components/topups/OrderCard';
 import { OrderStatusChips, type ListedStatus } from '../../components/topups/OrderStatusChips';
 import { IconButton, ListScaffold } from '../../components/ui';
 import { useTopUpCounts, useTopUpOrders } from '../../hooks/topups/useTopUps';
+import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../types/navigation';
 
 const emptyStates = {
@@ -27,10 +28,9 @@ const emptyStates = {
 
 export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): ReactElement {
   const [status, setStatus] = useState<ListedStatus>('submitted');
-  const [searchText, setSearchText] = useState('');
-  const search = searchText.trim() || undefined;
-  const query = useTopUpOrders({ status, search });
-  const counts = useTopUpCounts(search).data;
+  const { search, term } = useSearch('Reference, customer or plate');
+  const query = useTopUpOrders({ status, search: term });
+  const counts = useTopUpCounts(term).data;
 
   return (
     <ListScaffold
@@ -43,11 +43,7 @@ export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): Rea
           onPress={() => navigation.navigate('Prices')}
         />
       }
-      search={{
-        value: searchText,
-        onChange: setSearchText,
-        placeholder: 'Reference, customer or plate',
-      }}
+      search={search}
       filters={<OrderStatusChips counts={counts} status={status} onChange={setStatus} />}
       query={query}
       getItemKey={(order) => order.id}

@@ -18,7 +18,7 @@ import { toNumberInput } from '../../utils/numberInput';
 const pricingSchema = Yup.object({
   currency: Yup.string().required('Choose a currency'),
   defaultPackagePrice: priceSchema,
-  paymentInstructions: Yup.string().defined(),
+  paymentInstructions: Yup.string().default(''),
 });
 
 export function PricesScreen(): ReactElement {

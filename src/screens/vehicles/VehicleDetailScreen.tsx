@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CallButton } from '../../components/people/CallButton';
+import { VehicleTopUps } from '../../components/topups/VehicleTopUps';
 import {
   ActionCard,
   ActionMenu,
@@ -105,6 +106,7 @@ export function VehicleDetailScreen({
               }
             />
           </RowGroup>
+          <VehicleTopUps vehicleId={vehicleId} />
         </>
       )}
     </DetailScaffold>
