@@ -5,6 +5,7 @@ import type {
   IngestKey,
   NewCompanyInput,
   NewIngestKeyInput,
+  TimeZone,
 } from '../types/api';
 import type { ApiClient } from './api/apiClient';
 import { fetchAllPages } from './api/fetchAllPages';
@@ -17,7 +18,7 @@ export function updateCompany(client: ApiClient, changes: CompanyChangesInput): 
   return client.patch('/company', changes);
 }
 
-export function fetchTimeZones(client: ApiClient): Promise<string[]> {
+export function fetchTimeZones(client: ApiClient): Promise<TimeZone[]> {
   return fetchAllPages(client, '/time-zones');
 }
 

@@ -29,7 +29,10 @@ export function createMasterDataApi({
     nextCursor: null,
   }));
   api.on('GET', '/time-zones', () => ({
-    items: ['America/Los_Angeles', 'Europe/Berlin', 'UTC'],
+    items: [
+      { id: 'America/Los_Angeles', name: 'Pacific Time' },
+      { id: 'Europe/Berlin', name: 'Central European Time' },
+    ],
     nextCursor: null,
   }));
   return api;

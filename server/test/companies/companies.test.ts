@@ -43,7 +43,10 @@ describe('setup', () => {
 
   it('can list the time zones beforehand', async () => {
     const manager = await createFirstManager();
-    expect((await manager.get('/time-zones')).body.items).toContain('Asia/Kolkata');
+    expect((await manager.get('/time-zones')).body.items).toContainEqual({
+      id: 'Asia/Kolkata',
+      name: 'India Standard Time',
+    });
   });
 });
 

@@ -15,5 +15,6 @@ it.each(['', '+02:00', 'Berlin'])('rejects %j', (name) => {
 });
 
 it('lists only normalized names', () => {
-  expect(listTimeZones().map(normalizeTimeZone)).toEqual(listTimeZones());
+  const ids = listTimeZones().map(({ id }) => id);
+  expect(ids.map(normalizeTimeZone)).toEqual(ids);
 });

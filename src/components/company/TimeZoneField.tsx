@@ -3,6 +3,7 @@ import { string } from 'yup';
 
 import { useTimeZones } from '../../hooks/company/useCompany';
 import { useNow } from '../../hooks/useNow';
+import type { TimeZone } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { getTimeZoneCity, isKnownTimeZone } from '../../utils/timeZone';
 import { QuerySelectField, useFormField, type Option } from '../ui';
@@ -11,12 +12,8 @@ export const timeZoneSchema = string()
   .required('Choose a time zone')
   .test('known', 'This phone doesn’t know that time zone. Choose a nearby city', isKnownTimeZone);
 
-function toOption(timeZone: string): Option<string> {
-  return {
-    value: timeZone,
-    label: getTimeZoneCity(timeZone),
-    description: timeZone.split('/').slice(0, -1).join(' · ').replaceAll('_', ' '),
-  };
+function toOption({ id, name }: TimeZone): Option<string> {
+  return { value: id, label: getTimeZoneCity(id), description: name };
 }
 
 /** `usage` is a sentence that says what the time zone affects. */
@@ -24,6 +21,8 @@ export function TimeZoneField({ name, usage }: { name: string; usage: string }):
   const query = useTimeZones();
   const { value: timeZone } = useFormField<string>(name);
   const now = useNow(15_000);
+  const timeZones = query.data ?? [];
+  const selected = timeZones.find(({ id }) => id === timeZone) ?? { id: timeZone, name: '' };
   return (
     <QuerySelectField
       name={name}
@@ -34,8 +33,8 @@ export function TimeZoneField({ name, usage }: { name: string; usage: string }):
           : undefined
       }
       query={query}
-      options={query.data?.map(toOption) ?? []}
-      extraOption={toOption(timeZone)}
+      options={timeZones.filter((zone) => zone !== selected).map(toOption)}
+      extraOption={toOption(selected)}
     />
   );
 }

@@ -25,6 +25,13 @@ function toOption({ id, name, active, vehicle, hasOpenTrip }: CompanyUser): Opti
   return hasOpenTrip ? { ...option, disabledReason: `On a trip with ${vehicle?.plate}` } : option;
 }
 
+/** Drivers without a truck come first, and those on a trip last. */
+function compareAvailability(first: CompanyUser, second: CompanyUser): number {
+  const getRank = ({ vehicle, hasOpenTrip }: CompanyUser): number =>
+    Number(vehicle !== null) + Number(hasOpenTrip);
+  return getRank(first) - getRank(second);
+}
+
 function getHint(
   driver: CompanyUser | undefined,
   vehicleId: string | undefined,
@@ -45,7 +52,10 @@ export function DriverField({
   const field = useFormField<string>(fieldProps.name);
   const [isCreating, setIsCreating] = useState(false);
   const [createdDriver, setCreatedDriver] = useState<CompanyUser>();
-  const drivers = query.data?.filter(({ id, active }) => active || id === field.value) ?? [];
+  const drivers =
+    query.data
+      ?.filter(({ id, active }) => active || id === field.value)
+      .sort(compareAvailability) ?? [];
   const selectedDriver = [...drivers, createdDriver].find((driver) => driver?.id === field.value);
   return (
     <>

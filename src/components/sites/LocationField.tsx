@@ -47,6 +47,7 @@ export function LocationField({
           focus={[point]}
           focusKey={`${text} ${radiusM}`}
           minSpanM={radiusM * 3}
+          action={{ label: 'Move the pin', onPress: () => setIsPickerOpen(true) }}
           {...getFeatures(point)}
         />
       )}

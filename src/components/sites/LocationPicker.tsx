@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../theme';
+import type { Plant } from '../../types/api';
 import type { Coordinates, MapSurfaceProps } from '../../types/map';
 import { formatCoordinates, parseCoordinateInput } from '../../utils/coordinateInput';
 import { AppMap } from '../map/AppMap';
 import { createPlantMarker } from '../map/mapFeatures';
 import { Button, TextBox } from '../ui';
-import type { Plant } from '../../types/api';
 
 const POINT_SPAN_M = 1_500;
 const PLANT_AREA_SPAN_M = 12_000;

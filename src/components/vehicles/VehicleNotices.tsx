@@ -7,9 +7,8 @@ import { getCurrentStatus } from '../../utils/vehicleStatus';
 import { Notice } from '../ui';
 
 const TRACKER_OFFLINE_MESSAGE =
-  'Its tracker has stopped reporting. If the tracker is dead, remove it and the driver’s phone reports instead.';
-const PHONE_OFFLINE_MESSAGE =
-  'The driver’s phone has stopped reporting. Ask them to open Drumway and share their location.';
+  'If the tracker is dead, remove it and the driver’s phone reports instead.';
+const PHONE_OFFLINE_MESSAGE = 'Ask the driver to open Drumway and share their location.';
 
 /** Everything that keeps an active truck from taking a trip, each with its remedy. */
 export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }): ReactElement {
@@ -23,7 +22,8 @@ export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }
         <Notice
           tone="red"
           icon="time"
-          message={`Its service has expired, so it can’t take new trips.${canTopUp ? '' : ' Ask a manager to top it up.'}`}
+          title="Service expired"
+          message={`This truck can’t take new trips.${canTopUp ? '' : ' Ask a manager to top it up.'}`}
           action={
             canTopUp
               ? {
@@ -38,6 +38,7 @@ export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }
         <Notice
           tone="amber"
           icon="cloud-offline"
+          title={`The ${trackerId ? 'tracker' : 'driver’s phone'} has stopped reporting`}
           message={trackerId ? TRACKER_OFFLINE_MESSAGE : PHONE_OFFLINE_MESSAGE}
           action={trackerId ? { label: 'Edit tracker', onPress: openEditor } : undefined}
         />
@@ -46,7 +47,8 @@ export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }
         <Notice
           tone="amber"
           icon="person"
-          message={`${driver ? `${driver.name} is deactivated. ` : ''}It needs a driver to take trips.`}
+          title={driver ? `${driver.name} is deactivated` : 'No driver'}
+          message="This truck needs a driver to take trips."
           action={{ label: 'Pick a driver', onPress: openEditor }}
         />
       )}

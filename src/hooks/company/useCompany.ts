@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useApiClient } from '../../context/session';
 import { fetchTimeZones, setUpCompany, updateCompany } from '../../services/companyApi';
-import type { Company, CompanyChangesInput, NewCompanyInput } from '../../types/api';
+import type { Company, CompanyChangesInput, NewCompanyInput, TimeZone } from '../../types/api';
 
 export function useSetUpCompany(): (company: NewCompanyInput) => Promise<Company> {
   const client = useApiClient();
@@ -20,7 +20,7 @@ export function useUpdateCompany(): (changes: CompanyChangesInput) => Promise<Co
   }).mutateAsync;
 }
 
-export function useTimeZones(): UseQueryResult<string[]> {
+export function useTimeZones(): UseQueryResult<TimeZone[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: ['timeZones'],

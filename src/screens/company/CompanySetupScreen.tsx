@@ -24,7 +24,7 @@ export function CompanySetupScreen(): ReactElement {
         <DashboardHeader
           overline={`Welcome, ${user.name}`}
           title={TITLE}
-          subtitle="You can change all of this later."
+          avatarName={user.name}
           actions={
             <IconButton
               icon="log-out-outline"
@@ -44,7 +44,7 @@ export function CompanySetupScreen(): ReactElement {
       // An account with a company gets the office screens.
       onSuccess={() => void session.refreshAccount()}
     >
-      <FormSection title="Company">
+      <FormSection title="Company" description="You can change all of this later.">
         <CompanyFormFields />
       </FormSection>
       <FormSection title="First plant" description="Where your trucks load and wait.">

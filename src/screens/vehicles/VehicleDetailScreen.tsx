@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { CallButton } from '../../components/people/CallButton';
 import { VehicleTopUps } from '../../components/topups/VehicleTopUps';
 import {
-  ActionCard,
   ActionMenu,
   Button,
   ButtonRow,
@@ -15,12 +14,12 @@ import {
 } from '../../components/ui';
 import { VehicleNotices } from '../../components/vehicles/VehicleNotices';
 import { VehicleSummaryCard } from '../../components/vehicles/VehicleSummaryCard';
+import { VehicleTripSection } from '../../components/vehicles/VehicleTripSection';
 import { useActivation } from '../../hooks/useActivation';
 import { useNow } from '../../hooks/useNow';
 import { useUpdateVehicle, useVehicle } from '../../hooks/vehicles/useVehicles';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { vehicleStatusStyles } from '../../utils/vehicleStatus';
 
 export function VehicleDetailScreen({
   navigation,
@@ -74,15 +73,7 @@ export function VehicleDetailScreen({
             />
           )}
           <VehicleSummaryCard vehicle={vehicle} now={now} />
-          {openTrip && (
-            <ActionCard
-              icon="navigate"
-              title="Current trip"
-              subtitle={vehicleStatusStyles[vehicle.workStatus].label}
-              tone={vehicleStatusStyles[vehicle.workStatus].tone}
-              onPress={() => navigation.navigate('TripDetail', { tripId: openTrip.id })}
-            />
-          )}
+          {openTrip && <VehicleTripSection tripId={openTrip.id} />}
           <RowGroup>
             <DetailRow label="Driver" value={vehicle.driver?.name ?? 'None'}>
               {vehicle.driver && <CallButton person={vehicle.driver} />}
@@ -98,7 +89,7 @@ export function VehicleDetailScreen({
               icon="chatbubbles"
               tone="violet"
               label="Ask the service desk"
-              description="Opens the chat with this truck attached"
+              description="Chat about this truck"
               onPress={() =>
                 navigation.navigate('ServiceChat', {
                   reference: { type: 'vehicle', id: vehicleId },

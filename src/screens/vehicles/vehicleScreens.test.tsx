@@ -1,4 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { replyWithError } from '../../../dev/fakes/api/fakeApi';
 import { createMasterDataApi } from '../../../dev/fakes/api/masterDataRoutes';
@@ -125,6 +127,18 @@ describe('the form', () => {
     await pressButton('Save truck');
 
     await waitFor(() => expect(vehicles).toMatchObject([{ plate: 'HR-2' }]));
+  });
+
+  test('opens on the server’s values rather than the cached ones', async () => {
+    const cachedVehicle = buildVehicle({ id: 'v1', plate: 'OLD' });
+    const api = createMasterDataApi({ vehicles: [{ ...cachedVehicle, plate: 'NEW' }] });
+    function CachedEditScreen(props) {
+      const queryClient = useQueryClient();
+      useState(() => queryClient.setQueryData(['vehicles', 'detail', 'v1'], cachedVehicle));
+      return <VehicleEditScreen {...props} />;
+    }
+    await renderScreen(CachedEditScreen, { api, params: { vehicleId: 'v1' } });
+    expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('NEW');
   });
 
   test('sends only the edited fields', async () => {

@@ -8,7 +8,9 @@ export const timeZoneSchema = createTextSchema(64)
   .transform(normalizeTimeZone)
   .pipe(z.string({ error: 'Choose a time zone from the list, such as Europe/Berlin.' }));
 
-export const timeZoneListSchema = createPageSchema(z.string()).meta({ id: 'TimeZoneList' });
+export const timeZoneListSchema = createPageSchema(
+  z.object({ id: z.string(), name: z.string() }).meta({ id: 'TimeZone' }),
+).meta({ id: 'TimeZoneList' });
 
 export const newCompanySchema = z
   .object({

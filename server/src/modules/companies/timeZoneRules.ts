@@ -26,8 +26,32 @@ function getCurrentName(timeZone: string): string {
   return CURRENT_NAMES[timeZone] ?? timeZone;
 }
 
-export function listTimeZones(): string[] {
-  return [...Intl.supportedValuesOf('timeZone').map(getCurrentName).sort(), 'UTC'];
+interface TimeZone {
+  id: string;
+  name: string;
+}
+
+let timeZones: TimeZone[] | undefined;
+
+/** "China Standard Time" for Asia/Shanghai, so that a zone can be found without knowing its city. */
+function getGenericName(timeZone: string): string {
+  const parts = new Intl.DateTimeFormat('en', {
+    timeZone,
+    timeZoneName: 'longGeneric',
+  }).formatToParts();
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+}
+
+/** Computed on first use, since it builds a formatter for each of about 400 zones. */
+export function listTimeZones(): TimeZone[] {
+  timeZones ??= [
+    ...Intl.supportedValuesOf('timeZone').map((id) => ({
+      id: getCurrentName(id),
+      name: getGenericName(id),
+    })),
+    { id: 'UTC', name: 'Coordinated Universal Time' },
+  ];
+  return timeZones;
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Screen, ScreenFooter } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -48,15 +48,20 @@ export function DetailScaffold<Data>({
   );
 }
 
-/** Loads the record of an edit form. `children` return the whole screen, such as a `FormScaffold`. */
+/**
+ * Loads the record of an edit form. `children` return the whole screen, such as a `FormScaffold`.
+ * A form reads its record once, so it waits for the refetch of a cached one.
+ */
 export function RecordLoader<Data>({
   title,
   query,
   children,
 }: Pick<DetailScaffoldProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  const [isLoaded, setIsLoaded] = useState(false);
+  if (!isLoaded && query.data !== undefined && !query.isFetching) setIsLoaded(true);
+  if (isLoaded && query.data !== undefined) return children(query.data);
   return (
-    <DetailScaffold title={title} query={query}>
+    <DetailScaffold title={title} query={{ ...query, data: undefined }}>
       {children}
     </DetailScaffold>
   );
