@@ -7,6 +7,7 @@ import { createDatabase, hasDatabase } from './databases.ts';
 import { registerDeskEcho } from './deskEcho.ts';
 import { allowPreviewOrigin } from './previewAccess.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
+import { registerFleetSimulator } from './simulator/fleetSimulator.ts';
 import { registerSensorSimulator } from './simulator/sensorSimulator.ts';
 
 await runCommand(async () => {
@@ -17,6 +18,7 @@ await runCommand(async () => {
   const app = await buildApp({ config, registerFirst: allowPreviewOrigin });
   await seedDatabase(app.context);
   await registerDeskEcho(app);
+  await registerFleetSimulator(app);
   await registerSensorSimulator(app);
   await serveApp(app);
   console.log(`The API is ready on port ${config.PORT}.`);

@@ -9,6 +9,7 @@ import { seedAccount } from './accounts.ts';
 export const SAMPLE_COMPANY_ID = 'd0000000-0000-4000-8000-000000000001';
 /** The truck of the driver in `logins.json`. */
 export const TEST_DRIVER_PLATE = 'HR-2207';
+export const SAMPLE_TRACKER_PREFIX = '86410704';
 
 const NORTH_PLANT = { name: 'North Plant', lat: 45.5742, lng: -122.7108 };
 const EAST_PLANT = { name: 'East Plant', lat: 45.5412, lng: -122.5684 };
@@ -138,7 +139,8 @@ export async function seedSampleCompany(tx: Transaction, now: Date): Promise<voi
         plate: truck.plate,
         capacityM3: truck.capacityM3,
         driverId: driver.id,
-        trackerId: truck.plate === TEST_DRIVER_PLATE ? null : `86410704${truck.plate.slice(3)}`,
+        trackerId:
+          truck.plate === TEST_DRIVER_PLATE ? null : SAMPLE_TRACKER_PREFIX + truck.plate.slice(3),
         serviceExpiry: addCalendarDays(getLocalDate(now, timeZone), truck.serviceDays),
         waitingSince: subMinutes(now, 26 - 2 * index),
       });

@@ -51,8 +51,11 @@ export async function insertPour(
     .values({ ...values, companyId: company.id, code, plantId: plant.id, projectId: project.id })
     .returning();
   const site = { lat: project.siteLat, lng: project.siteLng };
-  const travelMinutes = Math.round(getDistanceM(plant, site) / METERS_PER_MINUTE);
-  return { task: getSingleRow(rows), plant, site, travelMinutes };
+  return { task: getSingleRow(rows), plant, site, travelMinutes: getTravelMinutes(plant, site) };
+}
+
+export function getTravelMinutes(plant: Coordinates, site: Coordinates): number {
+  return Math.round(getDistanceM(plant, site) / METERS_PER_MINUTE);
 }
 
 /** The minutes from the assignment to each stage. */
