@@ -15,6 +15,8 @@ import { PlantEditScreen } from '../screens/sites/PlantEditScreen';
 import { PlantsScreen } from '../screens/sites/PlantsScreen';
 import { ProjectEditScreen } from '../screens/sites/ProjectEditScreen';
 import { ProjectsScreen } from '../screens/sites/ProjectsScreen';
+import { LiveMapScreen } from '../screens/tracking/LiveMapScreen';
+import { VehicleTrackScreen } from '../screens/tracking/VehicleTrackScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
 import { VehicleEditScreen } from '../screens/vehicles/VehicleEditScreen';
 import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
@@ -37,6 +39,8 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="Vehicles" component={VehiclesScreen} />
       <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
       <Stack.Screen name="VehicleEdit" component={VehicleEditScreen} />
+      <Stack.Screen name="LiveMap" component={LiveMapScreen} />
+      <Stack.Screen name="VehicleTrack" component={VehicleTrackScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />

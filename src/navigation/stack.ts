@@ -11,5 +11,7 @@ export const Stack = createNativeStackNavigator<RouteParams>();
 /** Screens draw their own header with `ScreenHeader`. */
 export const screenOptions: NativeStackNavigationOptions = {
   headerShown: false,
+  // Since iOS 26, a swipe anywhere goes back by default, which takes drags from maps and sliders.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colors.background },
 };

@@ -2,6 +2,7 @@ import { colors, tones, type Tone } from './colors';
 
 export const mapColors = {
   land: '#ECF0EA',
+  caption: 'rgba(255, 255, 255, 0.62)',
   clusterHalo: 'rgba(2, 62, 138, 0.22)',
 } as const;
 

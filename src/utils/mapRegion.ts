@@ -16,6 +16,12 @@ export function getLongitudeScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
+/** Treats the ground as flat, which is exact enough across a city. */
+export function getDistanceM(from: Coordinates, to: Coordinates): number {
+  const lngOffset = (to.lng - from.lng) * getLongitudeScale(from.lat);
+  return Math.hypot(to.lat - from.lat, lngOffset) * METERS_PER_DEGREE;
+}
+
 function getBounds(points: Coordinates[]): MapRegion {
   const lats = points.map((point) => point.lat);
   const lngs = points.map((point) => point.lng);

@@ -5,6 +5,7 @@ import {
   CLUSTER_RADIUS,
   ClusterView,
   getClusterName,
+  getMarkerAnchorY,
   getMarkerZIndex,
   MarkerView,
   PIN_SIZE,
@@ -48,11 +49,9 @@ export function SchematicMarkers({
   return groupMarkers(markers, viewport).map(({ x, y, first, markerIds }) => {
     const isCluster = markerIds.length > 1;
     const zIndex = isCluster ? 1 : getMarkerZIndex(first);
+    const top = y - (isCluster ? PIN_SIZE / 2 : getMarkerAnchorY(first));
     return (
-      <View
-        key={first.id}
-        style={[styles.slot, { left: x - SLOT_WIDTH / 2, top: y - PIN_SIZE / 2, zIndex }]}
-      >
+      <View key={first.id} style={[styles.slot, { left: x - SLOT_WIDTH / 2, top, zIndex }]}>
         <Touchable
           aria-label={isCluster ? getClusterName(markerIds.length) : first.name}
           onPress={() => (isCluster ? onClusterPress(markerIds) : onMarkerPress?.(first.id))}

@@ -8,7 +8,7 @@ const TERRAIN_COLORS = { park: '#D5E8CF', river: '#C3E1F3', street: '#FFFFFF', h
 const BLOCK_DEGREES = 0.01;
 const MIN_BLOCK_HEIGHT = 60;
 const RIVER_SPACING_DEGREES = 0.13;
-const HIGHWAY_SPACING_DEGREES = 0.08;
+const HIGHWAY_SPACING_DEGREES = 0.13;
 /** Below this scale, in pixels per degree, only the grid is drawn. */
 const MIN_DETAIL_SCALE = 900;
 
@@ -20,7 +20,7 @@ function listMultiples(step: number, minimum: number, maximum: number): number[]
 }
 
 function isPark(lat: number, lng: number): boolean {
-  return Math.abs(Math.sin(lat * 9_173 + lng * 3_517)) < 0.06;
+  return Math.abs(Math.sin(lat * 9_173 + lng * 3_517) * 10_000) % 1 < 0.045;
 }
 
 /** Invented streets, rivers and parks. They are tied to coordinates, so they pan and zoom. */

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { memo, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
@@ -13,7 +13,13 @@ import {
 
 import { CLUSTER_RADIUS } from '../../components/map/MarkerView';
 import { getCircleStyle, getPolylineStyle } from '../../components/map/overlayStyles';
-import type { Coordinates, MapMarker, MapRegion, MapSurfaceProps } from '../../types/map';
+import type {
+  Coordinates,
+  MapMarker,
+  MapPolyline,
+  MapRegion,
+  MapSurfaceProps,
+} from '../../types/map';
 import { NativeCluster, NativeMarker } from './NativeMarkers';
 
 const CAMERA_DURATION_MS = 300;
@@ -49,6 +55,14 @@ function renderCluster({ id, geometry, properties }: ClusterFeature): ReactEleme
     />
   );
 }
+
+const NativePolyline = memo(function NativePolyline({
+  polyline,
+}: {
+  polyline: MapPolyline;
+}): ReactElement {
+  return <Polyline coordinates={polyline.points.map(toLatLng)} {...getPolylineStyle(polyline)} />;
+});
 
 /** The platform's default map: Apple Maps on iOS, and Google Maps on Android. */
 export function NativeMapSurface({
@@ -124,11 +138,7 @@ export function NativeMapSurface({
           />
         ))}
         {polylines.map((polyline) => (
-          <Polyline
-            key={polyline.id}
-            coordinates={polyline.points.map(toLatLng)}
-            {...getPolylineStyle(polyline)}
-          />
+          <NativePolyline key={polyline.id} polyline={polyline} />
         ))}
       </>
       {markers.map((marker) => (

@@ -4,10 +4,10 @@ import { Marker, type LatLng } from 'react-native-maps';
 import {
   ClusterView,
   getClusterName,
+  getMarkerAnchorY,
   getMarkerHeight,
   getMarkerZIndex,
   MarkerView,
-  PIN_SIZE,
 } from '../../components/map/MarkerView';
 import type { MapMarker } from '../../types/map';
 
@@ -42,14 +42,15 @@ export const NativeMarker = memo(function NativeMarker({
   const { icon, tone, label, shape, isSelected } = marker;
   const isTracked = useViewTracking([icon, tone, label, shape, isSelected].join());
   const height = getMarkerHeight(marker);
+  const anchorY = getMarkerAnchorY(marker);
   return (
     <Marker
       identifier={marker.id}
       accessibilityLabel={marker.name}
       coordinate={coordinate}
       // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
-      anchor={{ x: 0.5, y: PIN_SIZE / 2 / height }}
-      centerOffset={{ x: 0, y: (height - PIN_SIZE) / 2 }}
+      anchor={{ x: 0.5, y: anchorY / height }}
+      centerOffset={{ x: 0, y: height / 2 - anchorY }}
       zIndex={getMarkerZIndex(marker)}
       tracksViewChanges={isTracked}
     >

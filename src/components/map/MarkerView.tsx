@@ -14,14 +14,22 @@ import {
 import type { MapMarker } from '../../types/map';
 import { AppText, Icon } from '../ui';
 
-/** The side of the square, at the top of a marker, whose centre is the marker's location. */
 export const PIN_SIZE = sizes.touchTarget + 4;
 /** The distance on screen within which markers merge into a cluster. */
 export const CLUSTER_RADIUS = 36;
 const LABEL_HEIGHT = 20;
+const MAX_LABEL_WIDTH = 132;
 
 export function getMarkerHeight(marker: MapMarker): number {
   return marker.label ? PIN_SIZE + LABEL_HEIGHT : PIN_SIZE;
+}
+
+/**
+ * The distance from the marker's top to its location. A fixed location has its label above the pin,
+ * clear of the label of a vehicle that is parked there.
+ */
+export function getMarkerAnchorY(marker: MapMarker): number {
+  return marker.shape === 'square' ? getMarkerHeight(marker) - PIN_SIZE / 2 : PIN_SIZE / 2;
 }
 
 /** Fixed locations lie under clusters (1), and those under vehicles and the selection. */
@@ -36,7 +44,9 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
   const color = getMarkerColor(tone);
   const isSquare = shape === 'square';
   return (
-    <View style={[styles.marker, { height: getMarkerHeight(marker) }]}>
+    <View
+      style={[styles.marker, isSquare && styles.labelAbove, { height: getMarkerHeight(marker) }]}
+    >
       <View
         style={[styles.pin, isSelected && { backgroundColor: getTranslucentColor(tone, 0.25) }]}
       >
@@ -52,12 +62,13 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
       </View>
       {label ? (
         <View
-          style={[styles.label, isSquare && styles.squareLabel, isSelected && styles.selectedLabel]}
+          style={isSquare ? styles.caption : [styles.label, isSelected && styles.selectedLabel]}
         >
           <AppText
             variant="small"
             weight={isSquare ? 'semibold' : 'bold'}
             color={isSelected ? 'onPrimary' : 'text'}
+            tone={isSquare ? tone : undefined}
             numberOfLines={1}
             allowFontScaling={false}
           >
@@ -108,7 +119,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   label: {
-    maxWidth: 132,
+    maxWidth: MAX_LABEL_WIDTH,
     marginTop: -spacing.xs,
     paddingHorizontal: 6,
     paddingVertical: 1,
@@ -116,7 +127,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.marker,
   },
-  squareLabel: { marginTop: 0 },
+  labelAbove: { flexDirection: 'column-reverse' },
+  caption: {
+    maxWidth: MAX_LABEL_WIDTH,
+    marginBottom: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 6,
+    backgroundColor: mapColors.caption,
+  },
   selectedLabel: { backgroundColor: colors.text },
   clusterHalo: { backgroundColor: mapColors.clusterHalo },
   cluster: {
