@@ -32,3 +32,8 @@ export async function restartWithoutApi(page: Page): Promise<() => void> {
     isReachable = true;
   };
 }
+
+/** A string must match the button's whole name. */
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
