@@ -81,7 +81,7 @@ describe('prices', () => {
     expect(response.body.fieldErrors).toHaveProperty('currency');
   });
 
-  it('lists currencies by code and name, without withdrawn ones', async () => {
+  it('lists currencies by code and name, without superseded ones', async () => {
     const desk = await createDeskUser(server);
 
     const { items } = (await desk.get('/desk/currencies')).body;

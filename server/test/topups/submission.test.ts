@@ -45,11 +45,14 @@ describe('submitting an order', () => {
     expect(outcomes).toEqual(['submitted', 'topup_pending', 'topup_pending']);
   });
 
-  it('refuses an amount that the price no longer gives', async () => {
-    const { submitOrder } = await createPricedCompany(server);
+  it.each([{ quotedAmount: 240 }, { quotedAmount: 300, quotedCurrency: 'EUR' }])(
+    'refuses the outdated quote %j',
+    async (quote) => {
+      const { submitOrder } = await createPricedCompany(server);
 
-    expect((await submitOrder({ quotedAmount: 240 })).body.code).toBe('price_changed');
-  });
+      expect((await submitOrder(quote)).body.code).toBe('price_changed');
+    },
+  );
 
   it('refuses a company without a price', async () => {
     const company = await createCompany(server);

@@ -1,9 +1,10 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { seriesGradients } from '../../theme';
+import { colors, seriesGradients } from '../../theme';
 
-const CORNER_RADIUS = 6;
+const COLUMN_RADIUS = 6;
+const ROW_RADIUS = 3;
 
 interface BarProps {
   seriesIndex: number;
@@ -24,11 +25,12 @@ export function Bar({ seriesIndex, direction, width, height }: BarProps): ReactE
           <Stop offset={1} stopColor={tipColor} />
         </LinearGradient>
       </Defs>
+      {!isColumn && <Rect width="100%" height={height} rx={ROW_RADIUS} fill={colors.background} />}
       {/* A column's lower corners lie outside the viewport, so that it sits flat on the axis. */}
       <Rect
         width={width}
-        height={isColumn ? height + CORNER_RADIUS : height}
-        rx={isColumn ? CORNER_RADIUS : height / 2}
+        height={isColumn ? height + COLUMN_RADIUS : height}
+        rx={isColumn ? COLUMN_RADIUS : ROW_RADIUS}
         fill={`url(#${gradientId})`}
       />
     </Svg>

@@ -50,4 +50,4 @@ export function PeriodChips({
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ row: { marginTop: spacing.sm, marginBottom: spacing.xs } });

@@ -13,23 +13,23 @@ export function ReportSummary({ view }: { view: ReportView }): ReactElement {
     <Card style={styles.card}>
       <View style={styles.figures}>
         {view.series.map(({ label, total }, index) => (
-          <View key={label} style={styles.figure}>
+          <View key={label} style={styles.growing}>
             <View style={styles.label}>
               {hasLegend && (
                 <View style={[styles.swatch, { backgroundColor: seriesGradients[index]?.[0] }]} />
               )}
-              <AppText variant="caption" color="muted">
+              <AppText variant="caption" color="muted" style={styles.growing}>
                 {label}
               </AppText>
+              {!hasLegend && (
+                <AppText variant="caption" color="muted">
+                  {view.summary}
+                </AppText>
+              )}
             </View>
             <Figure value={formatNumber(total)} unit={view.unit} />
           </View>
         ))}
-        {!hasLegend && (
-          <AppText variant="caption" color="muted">
-            {view.summary}
-          </AppText>
-        )}
       </View>
       <BarChart view={view} />
     </Card>
@@ -39,7 +39,7 @@ export function ReportSummary({ view }: { view: ReportView }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  figure: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
 });

@@ -11,7 +11,6 @@ import {
 import type { CompanyPrice, Currency, Pricing } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 
-/** Never cached: a form that started from old settings would save them over a colleague's. */
 export function usePricing(): UseQueryResult<{ pricing: Pricing; currencies: Currency[] }> {
   const client = useApiClient();
   return useScreenQuery({
@@ -23,7 +22,6 @@ export function usePricing(): UseQueryResult<{ pricing: Pricing; currencies: Cur
       ]);
       return { pricing, currencies: items };
     },
-    gcTime: 0,
     meta: { persist: false },
   });
 }

@@ -113,5 +113,5 @@ export function ReportsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: { marginHorizontal: spacing.xl, marginVertical: spacing.xs },
-  content: { paddingTop: spacing.sm },
+  content: { paddingTop: spacing.xs },
 });

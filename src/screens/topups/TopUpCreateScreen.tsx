@@ -53,6 +53,7 @@ export function TopUpCreateScreen({ navigation, route }: ScreenProps<'TopUpCreat
               ...order,
               id: orderId,
               quotedAmount: findPackage(order.months)?.amount,
+              quotedCurrency: quote?.currency,
             })
           }
           onSuccess={() => navigation.replace('TopUpDetail', { orderId })}
@@ -67,7 +68,7 @@ export function TopUpCreateScreen({ navigation, route }: ScreenProps<'TopUpCreat
                   isCompact
                   icon="card-outline"
                   title="Which truck is it for?"
-                  hint="Its packages, prices and new expiry appear here."
+                  hint="Choose one to see its packages."
                 />
               )}
               {vehicleId !== '' && !quote && <SectionPlaceholder query={quoteQuery} />}

@@ -14,6 +14,7 @@ const A4_PAGE = { widthPt: 595, heightPt: 842, marginPt: 40 };
 
 const STYLES = `
   @page { size: ${A4_PAGE.widthPt}pt ${A4_PAGE.heightPt}pt; margin: ${A4_PAGE.marginPt}pt; }
+  @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: ${colors.muted}; font: 8.5pt sans-serif; } }
   body { margin: 0; color: ${colors.text}; font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
   header { padding-bottom: 12pt; border-bottom: 2pt solid ${colors.primary}; }
   h1 { margin: 2pt 0 4pt; font-size: 22pt; }
@@ -23,6 +24,7 @@ const STYLES = `
   .company { color: ${colors.primary}; font-size: 12pt; font-weight: 700; }
   .figures { display: flex; gap: 32pt; margin: 16pt 0 12pt; }
   .figures strong { font-size: 22pt; }
+  .summary { margin: auto 0 4pt auto; }
   .bars { display: flex; align-items: center; gap: 12pt; margin-bottom: 7pt; break-inside: avoid; }
   .bars > p { width: 30%; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .bars > div { flex: 1; }
@@ -49,7 +51,7 @@ function renderFigures({ series, unit, summary }: ReportView): string {
     const legend = series.length > 1 ? renderShape(index, '100%', 'width="9" height="9"') : '';
     return `<div><p class="muted">${legend} ${label}</p><strong>${formatNumber(total)}</strong> ${unit}</div>`;
   });
-  return `<section class="figures">${figures.join('')}<p class="muted" style="margin: auto 0 4pt auto">${summary}</p></section>`;
+  return `<section class="figures">${figures.join('')}<p class="muted summary">${summary}</p></section>`;
 }
 
 function renderChart(view: ReportView): string {

@@ -14,7 +14,7 @@ const INITIAL_PRICING: Pricing = {
 
 export function listCurrencies(): Currency[] {
   const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
-  // A withdrawn currency's name holds its years of use, as in "Angolan Kwanza (1977–1991)".
+  // The name of a superseded currency holds its years of use, as in "Angolan Kwanza (1977–1991)".
   return CURRENCY_CODES.map((code) => ({ code, name: currencyNames.of(code) ?? code })).filter(
     ({ name }) => !/\d{4}/.test(name),
   );

@@ -75,6 +75,7 @@ export const newTopUpOrderSchema = z
       .number()
       .optional()
       .describe('The amount that the user saw; the order is refused if it no longer applies'),
+    quotedCurrency: z.string().max(3).optional().describe('The currency of `quotedAmount`'),
   })
   .meta({ id: 'NewTopUpOrder' });
 

@@ -82,7 +82,7 @@ async function insertOrder(
 export function submitOrder(
   { db, getNow }: ServerContext,
   actor: CompanyActor,
-  { id: clientId, vehicleId, months, quotedAmount }: NewTopUpOrder,
+  { id: clientId, vehicleId, months, quotedAmount, quotedCurrency }: NewTopUpOrder,
 ): Promise<Creation<TopUpOrder>> {
   const now = getNow();
   return createOnce(db, clientId, {
@@ -93,7 +93,7 @@ export function submitOrder(
         throw refuseByRule('price_not_set', 'No price is set yet. Ask the service desk for one.');
       }
       const amount = getPackageAmount(packagePrice, months);
-      if (quotedAmount !== undefined && quotedAmount !== amount) {
+      if ((quotedAmount ?? amount) !== amount || (quotedCurrency ?? currency) !== currency) {
         throw refuseByRule(
           'price_changed',
           'The price has just changed. Check the new amount, then submit again.',
