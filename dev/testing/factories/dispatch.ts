@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Task, Trip } from '../../../src/types/api';
+import type { BoardTrip, BoardVehicle, Task, Trip, VehicleCandidate } from '../../../src/types/api';
 import { buildCompany } from './accounts';
+import { buildVehicle } from './vehicles';
 
 export function buildTask(overrides: Partial<Task> = {}): Task {
   return {
@@ -72,4 +73,27 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
     driver: { name: 'Ken Ito', phone: '+1 503 555 0110' },
     ...overrides,
   };
+}
+
+export function buildBoardTrip(overrides: Partial<BoardTrip> = {}): BoardTrip {
+  return {
+    id: randomUUID(),
+    loadM3: 12,
+    status: 'departed',
+    projectName: 'Canal Road Bridge',
+    concreteAge: null,
+    estimatedArrivalAt: null,
+    isAwaitingDriver: false,
+    isBackWithoutUnloaded: false,
+    ...overrides,
+  };
+}
+
+export function buildBoardVehicle(overrides: Partial<BoardVehicle> = {}): BoardVehicle {
+  const vehicle = buildVehicle();
+  return { ...vehicle, statusSince: vehicle.waitingSince, trip: null, ...overrides };
+}
+
+export function buildCandidate(overrides: Partial<VehicleCandidate> = {}): VehicleCandidate {
+  return { ...buildVehicle(), defaultLoadM3: 12, distanceM: 40, isAtPlant: true, ...overrides };
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import type { Board, BoardVehicle } from '../../types/api';
 import { buildBoardColumns, type BoardColumn } from '../../utils/boardColumns';
-import { Notice } from '../ui';
+import { BoardAlertNotice } from './BoardAlertNotice';
 import { BoardColumns, type BoardColumnsHandle } from './BoardColumns';
 import { BoardMap } from './BoardMap';
 import { ChangeDriverSheet } from './ChangeDriverSheet';
@@ -22,7 +21,6 @@ export function BoardView({
   board: Board;
   isMapVisible: boolean;
 }): ReactElement {
-  const navigation = useNavigation();
   const now = useNow(CLOCK_INTERVAL_MS);
   const columnsRef = useRef<BoardColumnsHandle>(null);
   const [selectedVehicleId, setSelectedVehicleId] = useState<string>();
@@ -31,10 +29,12 @@ export function BoardView({
   const vehicleToSend = board.vehicles.find(
     ({ id, unavailableReason }) => id === selectedVehicleId && unavailableReason === null,
   );
-  const [tripToReview] = board.tripsToReview;
 
-  const toggleSelection = (vehicleId: string): void =>
-    setSelectedVehicleId(vehicleId === selectedVehicleId ? undefined : vehicleId);
+  const clearSelection = (): void => setSelectedVehicleId(undefined);
+  const showVehicle = (vehicleId: string): void => {
+    setSelectedVehicleId(vehicleId);
+    columnsRef.current?.showVehicle(vehicleId);
+  };
 
   const renderCard = (vehicle: BoardVehicle, { firstInId }: BoardColumn): ReactElement => {
     const cardProps = { vehicle, now, isSelected: vehicle.id === selectedVehicleId };
@@ -44,7 +44,7 @@ export function BoardView({
       <WaitingVehicleCard
         {...cardProps}
         isFirstIn={vehicle.id === firstInId}
-        onPress={() => toggleSelection(vehicle.id)}
+        onPress={() => setSelectedVehicleId(cardProps.isSelected ? undefined : vehicle.id)}
         onChangeDriver={() => setDriverChangeVehicle(vehicle)}
       />
     );
@@ -52,26 +52,15 @@ export function BoardView({
 
   return (
     <>
-      {tripToReview && (
-        <Notice
-          isFullWidth
-          tone="amber"
-          message={`${tripToReview.vehicle.plate} unloaded a cancelled trip`}
-          action={{
-            label: 'Review',
-            onPress: () => navigation.navigate('TripDetail', { tripId: tripToReview.id }),
-          }}
-        />
-      )}
+      <BoardAlertNotice board={board} onShowVehicle={showVehicle} />
       {isMapVisible && (
         <BoardMap
           board={board}
           now={now}
           selectedVehicleId={selectedVehicleId}
-          onVehiclePress={(vehicleId) => {
-            toggleSelection(vehicleId);
-            columnsRef.current?.showVehicle(vehicleId);
-          }}
+          onVehiclePress={(vehicleId) =>
+            vehicleId === selectedVehicleId ? clearSelection() : showVehicle(vehicleId)
+          }
         />
       )}
       <BoardColumns ref={columnsRef} columns={buildBoardColumns(board)} renderCard={renderCard} />
@@ -79,6 +68,7 @@ export function BoardView({
         tasks={board.tasks}
         now={now}
         selectedPlate={vehicleToSend?.plate}
+        onClearSelection={clearSelection}
         onTaskPress={(task) => setTaskIdToAssign(task.id)}
       />
       <NewTripSheet
@@ -86,7 +76,7 @@ export function BoardView({
         taskId={taskIdToAssign ?? ''}
         vehicleId={vehicleToSend?.id}
         onClose={() => setTaskIdToAssign(undefined)}
-        onAssigned={() => setSelectedVehicleId(undefined)}
+        onAssigned={clearSelection}
       />
       <ChangeDriverSheet
         vehicle={driverChangeVehicle}

@@ -20,6 +20,7 @@ interface TaskTrayProps {
   /** The plate of the vehicle that a pressed task receives. */
   selectedPlate: string | undefined;
   onTaskPress: (task: Task) => void;
+  onClearSelection: () => void;
 }
 
 function getTrayTitle(taskCount: number, selectedPlate: string | undefined): string {
@@ -28,7 +29,13 @@ function getTrayTitle(taskCount: number, selectedPlate: string | undefined): str
   return `${formatCount(taskCount, 'task needs', 'tasks need')} a truck`;
 }
 
-export function TaskTray({ tasks, now, selectedPlate, onTaskPress }: TaskTrayProps): ReactElement {
+export function TaskTray({
+  tasks,
+  now,
+  selectedPlate,
+  onTaskPress,
+  onClearSelection,
+}: TaskTrayProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -61,6 +68,15 @@ export function TaskTray({ tasks, now, selectedPlate, onTaskPress }: TaskTrayPro
             size="small"
             isDisabled={!isOnline}
             onPress={() => navigation.navigate('TaskEdit')}
+          />
+        )}
+        {tasks.length > 0 && selectedPlate && (
+          <Button
+            label="Clear"
+            aria-label="Clear selected truck"
+            variant="text"
+            size="small"
+            onPress={onClearSelection}
           />
         )}
         {tasks.length > 1 && (

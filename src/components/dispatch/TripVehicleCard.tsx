@@ -7,7 +7,6 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { BoardTrip, BoardVehicle } from '../../types/api';
 import { formatDuration, formatTime, getElapsedMinutes } from '../../utils/dateFormat';
 import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
-import { getCurrentStatus } from '../../utils/vehicleStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
 
@@ -40,8 +39,8 @@ export function TripVehicleCard({
   const callPhone = useCallPhone();
   const { advanceTrip } = useAdvanceTrip(trip.id, vehicle.plate);
   const { label, tone } = tripStatusStyles[trip.status];
-  const timeInStatus = `${label} ${formatDuration(getElapsedMinutes(vehicle.statusSince, now))}`;
-  const isOffline = getCurrentStatus(vehicle, now) === 'offline';
+  const timeInStatus = `${label} · ${formatDuration(getElapsedMinutes(vehicle.statusSince, now))}`;
+  const isOffline = vehicle.status === 'offline';
   const age = getAgeOnBoard(trip);
   const ageTone = age ? concreteAgeTones[age.level] : undefined;
   const phone = vehicle.driver?.phone;

@@ -32,7 +32,7 @@ export function VehicleCardFrame({
   children,
 }: VehicleCardFrameProps): ReactElement {
   return (
-    <Card isSelected={isSelected} isDisabled={isMuted} style={styles.card}>
+    <Card isSelected={isSelected} isFlat={isMuted} style={[styles.card, isMuted && styles.muted]}>
       <Touchable {...pressProps} style={styles.body}>
         <View>
           <View style={styles.titleRow}>
@@ -70,6 +70,7 @@ export function VehicleCardFrame({
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
+  muted: { backgroundColor: colors.field },
   body: { gap: 6, padding: spacing.md },
   titleRow: {
     flexDirection: 'row',

@@ -28,7 +28,9 @@ export function WaitingVehicleCard({
   const { unavailableReason } = vehicle;
   const waitingTime = formatDuration(getElapsedMinutes(vehicle.statusSince, now));
   const isUnavailable = unavailableReason !== null;
-  const needsDriver = unavailableReason === 'no_driver';
+  const isOffline = unavailableReason === 'offline';
+  // A new driver also clears the last position of a vehicle without a tracker.
+  const needsDriver = unavailableReason === 'no_driver' || (isOffline && !vehicle.trackerId);
   return (
     <VehicleCardFrame
       plate={vehicle.plate}
@@ -52,14 +54,17 @@ export function WaitingVehicleCard({
       ]}
     >
       {isUnavailable ? (
-        <StatusPill {...unavailableReasonStyles[unavailableReason]} />
+        <StatusPill
+          {...unavailableReasonStyles[unavailableReason]}
+          icon={isOffline ? 'cloud-offline' : undefined}
+        />
       ) : (
         <StatusPill
           label={isFirstIn ? `First in · ${waitingTime}` : `Waiting ${waitingTime}`}
           tone={isFirstIn ? 'green' : 'grey'}
         />
       )}
-      {unavailableReason === 'offline' && (
+      {isOffline && (
         <AppText variant="small" color="muted">
           {vehicle.trackerId
             ? 'If the tracker is dead, remove it and the driver’s phone reports instead.'

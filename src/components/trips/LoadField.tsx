@@ -7,6 +7,8 @@ import { createNumberSchema, parseNumberInput } from '../../utils/numberInput';
 import { AppText, AppTextInput, IconButton, useFormField } from '../ui';
 
 const STEP_M3 = 0.5;
+/** An input does not size itself to its text. */
+const CHARACTER_WIDTH = 26;
 
 export const loadSchema = createNumberSchema({
   requiredMessage: 'Enter the load',
@@ -49,12 +51,12 @@ export function LoadField({ capacityM3 }: { capacityM3: number }): ReactElement 
             inputMode="decimal"
             returnKeyType="done"
             selectTextOnFocus
-            maxLength={6}
+            maxLength={5}
             maxFontSizeMultiplier={1}
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            style={styles.input}
+            style={[styles.input, { width: Math.max(value.length, 2) * CHARACTER_WIDTH }]}
           />
           <AppText variant="input" color="muted">
             m³
@@ -82,10 +84,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   amount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   input: {
-    width: 104,
     minHeight: sizes.control,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
-    textAlign: 'right',
+    textAlign: 'center',
   },
 });

@@ -90,6 +90,7 @@ export function StageTimeline({ steps }: { steps: TimelineStep[] }): ReactElemen
               style={styles.row}
             >
               <StepContent {...step} />
+              <Icon name="chevron-forward" size={18} color={colors.faint} />
             </Touchable>
           ) : (
             <View accessible style={styles.row}>

@@ -4,7 +4,9 @@ import { trips } from '../../../src/db/schema/dispatch.ts';
 import { livePositions, vehicles } from '../../../src/db/schema/vehicles.ts';
 import { getLocalDate, getPeriodBounds } from '../../../src/lib/calendar.ts';
 import type { Coordinates } from '../../../src/lib/geometry.ts';
+import { insertPhoto } from '../../../src/lib/photos.ts';
 import { buildTrip, getStageMinutes, insertPour, type Pour, type SeedScope } from './pours.ts';
+import { drawSignature } from './signature.ts';
 import { OFFLINE_PLATE, TODAY_PLAN, type PlannedTrip } from './todayPlan.ts';
 
 const PARKING_SPACING_DEGREES = 0.0001;
@@ -86,9 +88,11 @@ export async function seedToday(scope: SeedScope, now: Date): Promise<void> {
       const stageMinutes = getStageMinutes(pour.travelMinutes, trip.siteWaitMinutes);
       const statusSince = subMinutes(now, trip.minutesAgo);
       const assignedAt = subMinutes(statusSince, stageMinutes[status]);
-      await tx
-        .insert(trips)
-        .values(buildTrip(pour.task, vehicle, { assignedAt, status, stageMinutes }));
+      await tx.insert(trips).values({
+        ...buildTrip(pour.task, vehicle, { assignedAt, status, stageMinutes }),
+        signaturePhotoId:
+          status === 'unloaded' ? await insertPhoto(tx, await drawSignature()) : null,
+      });
       motionByVehicleId.set(vehicle.id, getTripMotion(pour, trip));
       if (status === 'returned' && vehicle.plate !== OFFLINE_PLATE) {
         await tx
