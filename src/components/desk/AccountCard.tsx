@@ -25,7 +25,7 @@ export function AccountCard({ user, pills, extraAction }: AccountCardProps): Rea
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <DeskListCard name={name} pills={pills} onPress={() => setOpenSheet('actions')}>
+      <DeskListCard name={name} pills={pills} hasMenu onPress={() => setOpenSheet('actions')}>
         <AppText variant="bodySmall" color="muted" numberOfLines={2}>
           {phone ? `${username} · ${phone}` : username}
         </AppText>

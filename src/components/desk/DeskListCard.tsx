@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { AppText, Avatar, Card } from '../ui';
+import { colors, spacing } from '../../theme';
+import { AppText, Avatar, Card, Icon } from '../ui';
 
 interface DeskListCardProps {
   name: string;
   /** Muted text at the end of the title's row. */
   detail?: string;
   pills?: ReactNode;
+  /** Marks a card that opens a sheet of actions. */
+  hasMenu?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
@@ -18,6 +20,7 @@ export function DeskListCard({
   name,
   detail,
   pills,
+  hasMenu,
   onPress,
   children,
 }: DeskListCardProps): ReactElement {
@@ -38,6 +41,11 @@ export function DeskListCard({
         <View style={styles.row}>{children}</View>
         {pills ? <View style={styles.pills}>{pills}</View> : null}
       </View>
+      {hasMenu && (
+        <View style={styles.menuIcon}>
+          <Icon name="ellipsis-horizontal" size={20} color={colors.muted} />
+        </View>
+      )}
     </Card>
   );
 }
@@ -46,6 +54,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: 14 },
   content: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  menuIcon: { justifyContent: 'center' },
   title: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

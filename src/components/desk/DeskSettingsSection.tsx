@@ -34,7 +34,7 @@ export function DeskSettingsSection(): ReactElement {
           icon="pricetag"
           tone="teal"
           label="Prices"
-          description="Top-up price and payment instructions"
+          description="What a top-up costs, and how to pay"
           onPress={() => navigation.navigate('Prices')}
         />
       </RowGroup>

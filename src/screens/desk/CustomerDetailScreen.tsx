@@ -1,45 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { AccountCard } from '../../components/desk/AccountCard';
+import { CustomerSummaryCard } from '../../components/desk/CustomerSummaryCard';
 import { RatingList } from '../../components/desk/RatingList';
 import { CompanyPriceCard } from '../../components/topups/CompanyPriceCard';
-import { Button, DetailRow, DetailScaffold, RowGroup, SectionHeader } from '../../components/ui';
+import { Button, DetailScaffold, SectionHeader } from '../../components/ui';
 import { useCustomerSummary } from '../../hooks/desk/useCustomers';
-import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import type { CustomerSummary } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCalendarDate, formatTime } from '../../utils/dateFormat';
-import { getTimeZoneCity, toCalendarDate } from '../../utils/timeZone';
-
-function CustomerFacts({ summary }: { summary: CustomerSummary }): ReactElement {
-  const { timeZone, offlineVehicleCount, expiredVehicleCount, submittedTopUpCount } = summary;
-  const now = useNow(15_000);
-  return (
-    <RowGroup>
-      <DetailRow
-        label="Their time"
-        value={`${formatTime(now, timeZone)} · ${getTimeZoneCity(timeZone)}`}
-      />
-      <DetailRow label="Trucks" value={summary.vehicleCount} />
-      <DetailRow
-        label="Offline"
-        value={offlineVehicleCount}
-        tone={offlineVehicleCount > 0 ? 'amber' : undefined}
-      />
-      <DetailRow
-        label="Service expired"
-        value={expiredVehicleCount}
-        tone={expiredVehicleCount > 0 ? 'red' : undefined}
-      />
-      <DetailRow
-        label="Top-ups to confirm"
-        value={submittedTopUpCount}
-        tone={submittedTopUpCount > 0 ? 'amber' : undefined}
-      />
-    </RowGroup>
-  );
-}
+import { formatCalendarDate } from '../../utils/dateFormat';
+import { toCalendarDate } from '../../utils/timeZone';
 
 export function CustomerDetailScreen({
   navigation,
@@ -68,7 +38,7 @@ export function CustomerDetailScreen({
     >
       {(summary) => (
         <>
-          <CustomerFacts summary={summary} />
+          <CustomerSummaryCard summary={summary} />
           <CompanyPriceCard companyId={companyId} />
           <SectionHeader title="Managers" />
           {summary.managers.map((manager) => (

@@ -1,0 +1,76 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createDeskApi } from '../../../dev/fakes/api/deskRoutes';
+import { replyWithError } from '../../../dev/fakes/api/fakeApi';
+import { buildAccount } from '../../../dev/testing/factories/accounts';
+import { buildInboxItem, buildMessagePreview } from '../../../dev/testing/factories/desk';
+import { renderScreen } from '../../../dev/testing/renderWithProviders';
+import { pressButton, pressByRole } from '../../../dev/testing/userActions';
+import type { InboxItem } from '../../types/api';
+import { DeskInboxScreen } from './DeskInboxScreen';
+
+const account = buildAccount('desk');
+
+function renderInbox(conversations: InboxItem[] = []) {
+  return renderScreen(DeskInboxScreen, { api: createDeskApi({ conversations }), account });
+}
+
+describe('the inbox', () => {
+  test('shows a conversation’s preview, wait, unread count and owner', async () => {
+    await renderInbox([
+      buildInboxItem({
+        lastMessage: buildMessagePreview({ text: '', hasPhoto: true }),
+        waitingSince: new Date(Date.now() - 24.5 * 60_000).toISOString(),
+        unreadCount: 3,
+        assignee: account.user,
+      }),
+    ]);
+
+    expect(await screen.findByText('Omar: Photo')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting 24 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 unread messages')).toBeOnTheScreen();
+    expect(screen.getByText('You')).toBeOnTheScreen();
+  });
+
+  test('opens a conversation', async () => {
+    const { navigations } = await renderInbox([buildInboxItem({ companyId: 'c1' })]);
+    await pressButton(/Summit Concrete/);
+
+    expect(navigations).toMatchObject([{ name: 'DeskConversation', params: { companyId: 'c1' } }]);
+  });
+
+  test('requests the selected filter, and explains that it is empty', async () => {
+    const { api } = await renderInbox();
+    await pressByRole('radio', 'Mine 2');
+
+    expect(await screen.findByText('Nothing assigned to you')).toBeOnTheScreen();
+    expect(api.getRequests('GET', '/desk/inbox').at(-1)?.query).toEqual({ filter: 'mine' });
+  });
+
+  test('opens top-ups and customers from their tiles', async () => {
+    const { navigations } = await renderInbox();
+    await pressButton('Top-ups: 4');
+    await pressButton('Customers: 18');
+
+    expect(navigations).toMatchObject([{ name: 'DeskTopUps' }, { name: 'DeskCustomers' }]);
+  });
+
+  test('shows a new conversation after a chat event', async () => {
+    const conversations: InboxItem[] = [];
+    const { api } = await renderInbox(conversations);
+    await screen.findByText('All caught up');
+    conversations.push(buildInboxItem());
+    act(() => api.emit({ topic: 'chat' }));
+
+    expect(await screen.findByText('Summit Concrete')).toBeOnTheScreen();
+  });
+
+  test('keeps Settings reachable when loading fails', async () => {
+    const api = createDeskApi();
+    api.on('GET', '/desk/inbox', () => replyWithError(403, 'forbidden', 'Not allowed.'));
+    await renderScreen(DeskInboxScreen, { api, account });
+
+    expect(await screen.findByText('Not allowed.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
+});
