@@ -48,13 +48,20 @@ describe('the customer list', () => {
 describe('the customer detail', () => {
   function renderDetail() {
     const api = createDeskApi({ customers: [customer] });
+    api.on('GET', '/desk/companies/:id/price', () => ({
+      ...customer,
+      currency: 'USD',
+      packagePrice: 20,
+      defaultPackagePrice: null,
+    }));
     return renderScreen(CustomerDetailScreen, { api, account, params: { companyId: customer.id } });
   }
 
   test('shows recent ratings with their comments', async () => {
     await renderDetail();
+    await screen.findByText('Monthly price');
 
-    expect(await screen.findByLabelText('4 of 5 stars')).toBeOnTheScreen();
+    expect(screen.getByLabelText('4 of 5 stars')).toBeOnTheScreen();
     expect(screen.getByText('Quick answer')).toBeOnTheScreen();
   });
 
