@@ -23,16 +23,16 @@ import type {
 import { NativeCluster, NativeMarker } from './NativeMarkers';
 
 const CAMERA_DURATION_MS = 300;
-const CLUSTER_PREFIX = 'cluster:';
 
-// The clustering library declares these supercluster values as `any`.
+// The clustering library does not declare the shapes of these supercluster values.
 interface ClusterFeature {
   id: number;
   geometry: { coordinates: [longitude: number, latitude: number] };
   properties: { point_count: number };
+  onPress: () => void;
 }
-interface ClusterIndex {
-  getLeaves(clusterId: number, limit: number): { properties: { marker: MapMarker } }[];
+interface MarkerFeature {
+  properties: { marker: MapMarker };
 }
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -43,14 +43,13 @@ function toNativeRegion(region: MapRegion): Region {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lngSpan };
 }
 
-function renderCluster({ id, geometry, properties }: ClusterFeature): ReactElement {
+function renderCluster({ id, geometry, properties, onPress }: ClusterFeature): ReactElement {
   const [longitude, latitude] = geometry.coordinates;
   return (
     <NativeCluster
       key={id}
-      identifier={CLUSTER_PREFIX + id}
-      latitude={latitude}
-      longitude={longitude}
+      coordinate={{ latitude, longitude }}
+      onPress={onPress}
       markerCount={properties.point_count}
     />
   );
@@ -79,7 +78,6 @@ export function NativeMapSurface({
   onPan,
 }: MapSurfaceProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const clusterIndexRef = useRef<ClusterIndex>(null);
 
   useImperativeHandle(cameraRef, () => ({
     showRegion: (region) =>
@@ -96,22 +94,23 @@ export function NativeMapSurface({
 
   // One handler for all markers keeps callbacks out of their props, so that they stay memoised.
   const handleMarkerPress = ({ nativeEvent: { id } }: MarkerPressEvent): void => {
-    if (!id.startsWith(CLUSTER_PREFIX)) return onMarkerPress?.(id);
-    const clusterId = Number(id.slice(CLUSTER_PREFIX.length));
-    const leaves = clusterIndexRef.current?.getLeaves(clusterId, Infinity) ?? [];
-    onClusterPress(leaves.map((leaf) => leaf.properties.marker.id));
+    if (markers.some((marker) => marker.id === id)) onMarkerPress?.(id);
   };
+
+  const handleClusterPress = (_cluster: unknown, leaves: unknown): void =>
+    onClusterPress((leaves as MarkerFeature[]).map((leaf) => leaf.properties.marker.id));
 
   return (
     <ClusteredMapView
       // The library forwards its ref to the MapView, which its declared type omits.
       ref={mapRef as never}
-      superClusterRef={clusterIndexRef}
       style={styles.map}
       initialRegion={toNativeRegion(initialRegion)}
       mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
       radius={CLUSTER_RADIUS}
       renderCluster={renderCluster}
+      preserveClusterPressBehavior
+      onClusterPress={handleClusterPress}
       // The library's layout animation crashes iOS while zooming.
       animationEnabled={false}
       spiralEnabled={false}
@@ -146,7 +145,7 @@ export function NativeMapSurface({
           key={marker.id}
           marker={marker}
           coordinate={toLatLng(marker)}
-          cluster={marker.isClustered ?? false}
+          cluster={marker.isClustered ? undefined : false}
         />
       ))}
     </ClusteredMapView>

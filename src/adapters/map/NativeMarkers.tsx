@@ -27,7 +27,8 @@ interface NativeMarkerProps {
   marker: MapMarker;
   /** The clustering library reads `coordinate` and `cluster` from each direct child of the map. */
   coordinate: LatLng;
-  cluster: boolean;
+  /** Never true, which supercluster would take to mean that this marker is a cluster. */
+  cluster?: false;
 }
 
 function hasSameMarker(previous: NativeMarkerProps, next: NativeMarkerProps): boolean {
@@ -59,22 +60,18 @@ export const NativeMarker = memo(function NativeMarker({
   );
 }, hasSameMarker);
 
-interface NativeClusterProps extends LatLng {
-  identifier: string;
+interface NativeClusterProps {
+  coordinate: LatLng;
   markerCount: number;
+  onPress: () => void;
 }
 
-export const NativeCluster = memo(function NativeCluster({
-  identifier,
-  markerCount,
-  ...coordinate
-}: NativeClusterProps): ReactElement {
+export function NativeCluster({ markerCount, ...markerProps }: NativeClusterProps): ReactElement {
   const isTracked = useViewTracking(markerCount);
   return (
     <Marker
-      identifier={identifier}
+      {...markerProps}
       accessibilityLabel={getClusterName(markerCount)}
-      coordinate={coordinate}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={1}
       tracksViewChanges={isTracked}
@@ -82,4 +79,4 @@ export const NativeCluster = memo(function NativeCluster({
       <ClusterView markerCount={markerCount} />
     </Marker>
   );
-});
+}
