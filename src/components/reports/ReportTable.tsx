@@ -23,7 +23,7 @@ interface TableRowProps {
 function TableRow({ kind, name, detail, cells }: TableRowProps): ReactElement {
   const textStyle = textStylesByKind[kind];
   return (
-    <View accessible style={styles.row}>
+    <View accessible testID="report-row" style={styles.row}>
       <View style={styles.name}>
         <AppText {...textStyle}>{name}</AppText>
         {detail ? (
