@@ -56,6 +56,13 @@ export function formatDuration(minutes: number): string {
   return remainder === 0 ? `${hours} h` : `${hours} h ${remainder} min`;
 }
 
+/** "95 min", "3 h" or "2 days", for a pill that has room for one unit. */
+export function formatShortDuration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  if (hours < 2) return `${minutes} min`;
+  return hours < 48 ? `${hours} h` : `${Math.floor(hours / 24)} days`;
+}
+
 /** Whole minutes from `value` to `now`; 0 when `value` is in the future. */
 export function getElapsedMinutes(value: Instant, now: Instant): number {
   return Math.max(0, Math.floor((new Date(now).getTime() - new Date(value).getTime()) / 60_000));

@@ -1,6 +1,6 @@
 import type { Tone } from '../theme';
 import type { Task } from '../types/api';
-import { formatDateTime, formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
+import { formatDateTime, formatShortDuration, formatTime, getElapsedMinutes } from './dateFormat';
 import { toCalendarDate } from './timeZone';
 
 const DUE_SOON_MINUTES = 15;
@@ -13,7 +13,7 @@ export function describeLoadDue(
 ): { label: string; tone: Tone } {
   if (nextLoadDueAt === null) return { label: 'Under way', tone: 'blue' };
   const lateMinutes = getElapsedMinutes(nextLoadDueAt, now);
-  if (lateMinutes > 0) return { label: `${formatDuration(lateMinutes)} late`, tone: 'red' };
+  if (lateMinutes > 0) return { label: `${formatShortDuration(lateMinutes)} late`, tone: 'red' };
   const remainingMinutes = getElapsedMinutes(now, nextLoadDueAt);
   if (remainingMinutes === 0) return { label: 'Load now', tone: 'amber' };
   if (remainingMinutes <= DUE_SOON_MINUTES)

@@ -68,7 +68,7 @@ export function BoardView({
         tasks={board.tasks}
         now={now}
         selectedPlate={vehicleToSend?.plate}
-        onClearSelection={clearSelection}
+        onClearSelection={selectedVehicleId ? clearSelection : undefined}
         onTaskPress={(task) => setTaskIdToAssign(task.id)}
       />
       <NewTripSheet

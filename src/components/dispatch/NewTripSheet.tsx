@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import * as Yup from 'yup';
 
 import { useTripOptions, type TripOptions } from '../../hooks/dispatch/useBoard';
@@ -8,18 +9,10 @@ import { useAssignTrip } from '../../hooks/trips/useTrips';
 import type { Task, Trip, VehicleCandidate } from '../../types/api';
 import { formatNumber, formatVolume } from '../../utils/numberFormat';
 import { parseNumberInput } from '../../utils/numberInput';
-import { unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { SectionPlaceholder } from '../topups/SectionPlaceholder';
 import { LoadField, loadSchema, toLoadInput } from '../trips/LoadField';
-import {
-  AppText,
-  DetailRow,
-  EmptyState,
-  FormPanel,
-  Overlay,
-  ProgressBar,
-  QueryBoundary,
-  SheetPanel,
-} from '../ui';
+import { AppText, FormPanel, Overlay, ProgressBar, SheetPanel } from '../ui';
+import { NoVehicleState } from './NoVehicleState';
 import { listCandidates, VehicleChoice } from './VehicleChoice';
 
 const TITLE = 'New trip';
@@ -110,32 +103,6 @@ function NewTripForm({
   );
 }
 
-function NoVehicleState({ vehicles }: { vehicles: VehicleCandidate[] }): ReactElement {
-  const reasonCounts = Object.entries(unavailableReasonStyles)
-    .map(([reason, { label }]) => ({
-      label,
-      count: vehicles.filter((vehicle) => vehicle.unavailableReason === reason).length,
-    }))
-    .filter(({ count }) => count > 0);
-  return (
-    <>
-      <EmptyState
-        isCompact
-        icon="mixer-truck"
-        title="No truck is free"
-        hint={
-          vehicles.length > 0
-            ? 'The next one to become free will appear here.'
-            : 'Add a truck and its driver under Vehicles.'
-        }
-      />
-      {reasonCounts.map(({ label, count }) => (
-        <DetailRow key={label} label={label} value={count} />
-      ))}
-    </>
-  );
-}
-
 function NewTripPanel({ taskId, vehicleId, ...handlers }: NewTripPanelProps): ReactElement {
   const query = useTripOptions(taskId);
   // Chosen once, so that a live update never swaps the truck under the dispatcher's thumb.
@@ -155,9 +122,13 @@ function NewTripPanel({ taskId, vehicleId, ...handlers }: NewTripPanelProps): Re
       subtitle={query.data && describeTask(query.data.task)}
       onClose={handlers.onClose}
     >
-      <QueryBoundary query={query}>
-        {({ suggestions }) => <NoVehicleState vehicles={suggestions.otherVehicles} />}
-      </QueryBoundary>
+      <View style={styles.placeholder}>
+        {query.data ? (
+          <NoVehicleState vehicles={query.data.suggestions.otherVehicles} />
+        ) : (
+          <SectionPlaceholder query={query} />
+        )}
+      </View>
     </SheetPanel>
   );
 }
@@ -172,3 +143,8 @@ export function NewTripSheet({
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  // About the height of the form, so that the sheet does not jump when it has loaded.
+  placeholder: { minHeight: 284, justifyContent: 'center' },
+});

@@ -20,7 +20,8 @@ interface TaskTrayProps {
   /** The plate of the vehicle that a pressed task receives. */
   selectedPlate: string | undefined;
   onTaskPress: (task: Task) => void;
-  onClearSelection: () => void;
+  /** Undefined while no vehicle is selected. */
+  onClearSelection: (() => void) | undefined;
 }
 
 function getTrayTitle(taskCount: number, selectedPlate: string | undefined): string {
@@ -70,7 +71,7 @@ export function TaskTray({
             onPress={() => navigation.navigate('TaskEdit')}
           />
         )}
-        {tasks.length > 0 && selectedPlate && (
+        {onClearSelection && (
           <Button
             label="Clear"
             aria-label="Clear selected truck"

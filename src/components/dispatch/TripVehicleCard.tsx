@@ -5,7 +5,7 @@ import { useAdvanceTrip } from '../../hooks/trips/useAdvanceTrip';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { BoardTrip, BoardVehicle } from '../../types/api';
-import { formatDuration, formatTime, getElapsedMinutes } from '../../utils/dateFormat';
+import { formatShortDuration, formatTime, getElapsedMinutes } from '../../utils/dateFormat';
 import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
@@ -39,7 +39,7 @@ export function TripVehicleCard({
   const callPhone = useCallPhone();
   const { advanceTrip } = useAdvanceTrip(trip.id, vehicle.plate);
   const { label, tone } = tripStatusStyles[trip.status];
-  const timeInStatus = `${label} · ${formatDuration(getElapsedMinutes(vehicle.statusSince, now))}`;
+  const timeInStatus = `${label} · ${formatShortDuration(getElapsedMinutes(vehicle.statusSince, now))}`;
   const isOffline = vehicle.status === 'offline';
   const age = getAgeOnBoard(trip);
   const ageTone = age ? concreteAgeTones[age.level] : undefined;

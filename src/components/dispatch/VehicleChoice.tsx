@@ -5,7 +5,7 @@ import type { TripOptions } from '../../hooks/dispatch/useBoard';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { VehicleCandidate } from '../../types/api';
-import { formatDuration, getElapsedMinutes } from '../../utils/dateFormat';
+import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
 import { formatNumber, formatVolume } from '../../utils/numberFormat';
 import { unavailableReasonStyles } from '../../utils/vehicleStatus';
 import { AppText, Button, Card, IconCircle, OptionSheet, StatusPill, type Option } from '../ui';
@@ -29,7 +29,7 @@ function describeProximity(
   now: Date,
 ): string {
   const isSuggested = vehicle.id === suggestions.items[0]?.id;
-  const waitingTime = formatDuration(getElapsedMinutes(vehicle.waitingSince, now));
+  const waitingTime = formatShortDuration(getElapsedMinutes(vehicle.waitingSince, now));
   if (vehicle.distanceM === null) return `waiting ${waitingTime}, no location yet`;
   if (!vehicle.isAtPlant) {
     const distance = `${formatNumber(vehicle.distanceM / 1000, 1)} km from ${task.plantName}`;

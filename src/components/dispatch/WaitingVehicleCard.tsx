@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { BoardVehicle } from '../../types/api';
-import { formatDuration, getElapsedMinutes } from '../../utils/dateFormat';
+import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
 import { unavailableReasonStyles } from '../../utils/vehicleStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
@@ -26,7 +26,7 @@ export function WaitingVehicleCard({
 }: WaitingVehicleCardProps): ReactElement {
   const navigation = useNavigation();
   const { unavailableReason } = vehicle;
-  const waitingTime = formatDuration(getElapsedMinutes(vehicle.statusSince, now));
+  const waitingTime = formatShortDuration(getElapsedMinutes(vehicle.statusSince, now));
   const isUnavailable = unavailableReason !== null;
   const isOffline = unavailableReason === 'offline';
   // A new driver also clears the last position of a vehicle without a tracker.

@@ -23,12 +23,8 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
       </View>
       {trip.status !== 'cancelled' && <StageBar status={trip.status} />}
       <View style={styles.figures}>
-        <Figure
-          size="small"
-          value={task.slumpMm}
-          unit="mm"
-          label={task.pump ? 'Slump, pumped' : 'Slump'}
-        />
+        <Figure size="small" value={task.slumpMm} unit="mm" label="Slump" />
+        <Figure size="small" value={task.pump ? 'Yes' : 'No'} label="Pump" />
         {concreteAge && (
           <Figure
             size="small"
@@ -67,5 +63,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   load: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

@@ -10,10 +10,23 @@ import { Button, DetailScaffold, Notice, OFFLINE_REASON, SectionHeader } from '.
 import { useHasPermission } from '../../context/session';
 import { useAdvanceTrip } from '../../hooks/trips/useAdvanceTrip';
 import { useTrip } from '../../hooks/trips/useTrips';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Trip, TripStage } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { tripStatusStyles } from '../../utils/tripStatus';
+
+function NotSeenNotice({ phone }: { phone: string | null }): ReactElement {
+  const callPhone = useCallPhone();
+  return (
+    <Notice
+      tone="amber"
+      icon="eye-off"
+      message="Not seen by driver"
+      action={phone ? { label: 'Call driver', onPress: () => callPhone(phone) } : undefined}
+    />
+  );
+}
 
 /** Dispatchers can act on the trip. Its driver sees it read-only. */
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
@@ -27,7 +40,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
   const markStage = ({ driver }: Trip, stage: TripStage): void =>
     void advanceTrip(
       stage,
-      `This records the stage now, in place of ${driver.name}. It can’t be undone.`,
+      `This records it now, on behalf of ${driver.name}. It can’t be undone.`,
     );
 
   const renderFooter = (trip: Trip): ReactNode => {
@@ -57,7 +70,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
             <DeliveryReviewCard trip={trip} unloadedAt={trip.refusedUnloadedAt} />
           )}
           {canDispatch && trip.status === 'assigned' && trip.seenAt === null && (
-            <Notice tone="amber" icon="eye-off" message="Not seen by driver" />
+            <NotSeenNotice phone={trip.driver.phone} />
           )}
           {trip.cancelReason ? (
             <Notice
