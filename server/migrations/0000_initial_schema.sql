@@ -81,9 +81,9 @@ CREATE TABLE "saved_replies" (
 --> statement-breakpoint
 CREATE TABLE "task_code_counters" (
 	"company_id" uuid NOT NULL,
-	"date" date NOT NULL,
+	"prefix" text NOT NULL,
 	"last_number" integer NOT NULL,
-	CONSTRAINT "task_code_counters_company_id_date_pk" PRIMARY KEY("company_id","date")
+	CONSTRAINT "task_code_counters_company_id_prefix_pk" PRIMARY KEY("company_id","prefix")
 );
 --> statement-breakpoint
 CREATE TABLE "tasks" (

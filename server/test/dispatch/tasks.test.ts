@@ -49,6 +49,13 @@ describe('creating a task', () => {
     ]);
   });
 
+  it('gives dates a century apart distinct codes', async () => {
+    const company = await createCompany(server);
+    await postTask(company);
+    const { body } = await postTask(company, { requiredAt: '2127-03-10T10:00:00Z' });
+    expect(body.code).toBe('T-270310-02');
+  });
+
   it('returns the same task for a repeated id', async () => {
     const company = await createCompany(server);
     const id = randomUUID();

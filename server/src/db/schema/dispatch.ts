@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
-  date,
   index,
   integer,
   jsonb,
@@ -77,17 +76,17 @@ export const tasks = pgTable(
   ],
 );
 
-/** The last number that a task code of each required date has used. */
+/** The last number that a task code with each prefix has used. */
 export const taskCodeCounters = pgTable(
   'task_code_counters',
   {
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
-    date: date().notNull(),
+    prefix: text().notNull(),
     lastNumber: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.companyId, table.date] })],
+  (table) => [primaryKey({ columns: [table.companyId, table.prefix] })],
 );
 
 export const trips = pgTable(

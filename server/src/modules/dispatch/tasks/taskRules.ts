@@ -27,8 +27,12 @@ export function isTaskOpen({ status }: Pick<TaskRow, 'status'>): boolean {
   return OPEN_TASK_STATUSES.includes(status);
 }
 
-export function formatTaskCode(requiredDate: string, sequenceNumber: number): string {
-  return `T-${requiredDate.slice(2).replaceAll('-', '')}-${String(sequenceNumber).padStart(2, '0')}`;
+export function getTaskCodePrefix(requiredDate: string): string {
+  return `T-${requiredDate.slice(2).replaceAll('-', '')}`;
+}
+
+export function formatTaskCode(prefix: string, sequenceNumber: number): string {
+  return `${prefix}-${String(sequenceNumber).padStart(2, '0')}`;
 }
 
 export function mergeGrades(usedGrades: string[]): string[] {

@@ -18,6 +18,7 @@ import {
   formatTaskCode,
   getStatusAfterOrderChange,
   getStatusAfterTripChange,
+  getTaskCodePrefix,
   MIX_FIELDS,
 } from './taskRules.ts';
 
@@ -30,16 +31,16 @@ export async function generateTaskCode(
   company: Pick<Company, 'id' | 'timeZone'>,
   requiredAt: Date,
 ): Promise<string> {
-  const date = getLocalDate(requiredAt, company.timeZone);
+  const prefix = getTaskCodePrefix(getLocalDate(requiredAt, company.timeZone));
   const counters = await tx
     .insert(taskCodeCounters)
-    .values({ companyId: company.id, date, lastNumber: 1 })
+    .values({ companyId: company.id, prefix, lastNumber: 1 })
     .onConflictDoUpdate({
-      target: [taskCodeCounters.companyId, taskCodeCounters.date],
+      target: [taskCodeCounters.companyId, taskCodeCounters.prefix],
       set: { lastNumber: sql`${taskCodeCounters.lastNumber} + 1` },
     })
     .returning();
-  return formatTaskCode(date, getSingleRow(counters).lastNumber);
+  return formatTaskCode(prefix, getSingleRow(counters).lastNumber);
 }
 
 async function requireSites(
