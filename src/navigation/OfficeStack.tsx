@@ -24,11 +24,19 @@ import { NotificationSettingsScreen } from '../screens/settings/NotificationSett
 import { TanksScreen } from '../screens/tanks/TanksScreen';
 import { TankDetailScreen } from '../screens/tanks/TankDetailScreen';
 import { TankEditScreen } from '../screens/tanks/TankEditScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { TaskEditScreen } from '../screens/tasks/TaskEditScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { screenOptions, Stack } from './stack';
 
 export function OfficeStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="TaskEdit" component={TaskEditScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="TopUps" component={TopUpsScreen} />

@@ -5,7 +5,7 @@ export { DropdownChip } from './controls/DropdownChip';
 export { ChipRow, FilterChip } from './controls/FilterChip';
 export { FloatingActionButton } from './controls/FloatingActionButton';
 export { IconButton } from './controls/IconButton';
-export { MenuRow, SwitchRow } from './controls/MenuRow';
+export { MenuRow, SwitchRow, type MenuRowProps } from './controls/MenuRow';
 export type { Option } from './controls/option';
 export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { HomeSummary } from '../../types/api';
+import { formatCount } from '../../utils/numberFormat';
+import { ActionCard, Notice } from '../ui';
+
+export function OperationCards({ summary }: { summary: HomeSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { waiting, online, offline, expiring } = summary.vehicleCounts;
+  const demand = formatCount(summary.tasksNeedingVehicleCount, 'task needs', 'tasks need');
+  return (
+    <>
+      <ActionCard
+        icon="git-compare"
+        title="Dispatch board"
+        subtitle={`${waiting} waiting · ${demand} a truck`}
+        onPress={() => navigation.navigate('DispatchBoard')}
+      />
+      <ActionCard
+        icon="map"
+        tone="teal"
+        title="Live map"
+        subtitle={`${online} online · ${offline} offline`}
+        onPress={() => navigation.navigate('LiveMap')}
+      />
+      {expiring > 0 && (
+        <Notice
+          tone="amber"
+          icon="hourglass-outline"
+          message={`Service is running out for ${formatCount(expiring, 'truck')}`}
+          action={{
+            label: 'View',
+            onPress: () => navigation.navigate('Vehicles', { group: 'expiring' }),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+
+import { TaskCard } from '../../components/tasks/TaskCard';
+import { TaskPeriodChip } from '../../components/tasks/TaskPeriodChip';
+import { DropdownChip, ListScaffold, type Option } from '../../components/ui';
+import { useAllProjects } from '../../hooks/sites/useProjects';
+import { useTasks, useTaskTotals, type TaskFilter } from '../../hooks/tasks/useTasks';
+import { useNow } from '../../hooks/useNow';
+import { useSearch } from '../../hooks/useSearch';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { TaskStatus, TaskTotals } from '../../types/api';
+import type { ScreenProps } from '../../types/navigation';
+import { formatCount, formatVolume } from '../../utils/numberFormat';
+import { toDateFilter, type TaskPeriod } from '../../utils/taskPeriod';
+import { taskStatusStyles } from '../../utils/taskStatus';
+import { toCalendarDate } from '../../utils/timeZone';
+
+const STATUS_OPTIONS: Option<TaskStatus | ''>[] = [
+  { value: '', label: 'Any status' },
+  ...(['planned', 'active', 'completed', 'cancelled'] as const).map((value) => ({
+    value,
+    label: taskStatusStyles[value].label,
+  })),
+];
+
+function describeTotals({ taskCount, orderedM3 }: TaskTotals): string {
+  return `${formatCount(taskCount, 'task')} · ${formatVolume(orderedM3)} ordered`;
+}
+
+export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement {
+  const today = toCalendarDate(useNow(60_000), useTimeZone());
+  const [period, setPeriod] = useState<TaskPeriod>('today');
+  const [status, setStatus] = useState<TaskStatus | ''>('');
+  const [projectId, setProjectId] = useState('');
+  const { search, term } = useSearch('Code, project, grade or pour part');
+  const filter: TaskFilter = {
+    ...toDateFilter(period, today),
+    status: status || undefined,
+    projectId: projectId || undefined,
+    search: term,
+  };
+  const query = useTasks(filter);
+  const totals = useTaskTotals(filter).data;
+  const projects = useAllProjects().data ?? [];
+
+  const clearFilters = (): void => {
+    setPeriod('any');
+    setStatus('');
+    setProjectId('');
+  };
+
+  return (
+    <ListScaffold
+      title="Tasks"
+      subtitle={totals && describeTotals(totals)}
+      search={search}
+      filters={
+        <>
+          <TaskPeriodChip period={period} today={today} onChange={setPeriod} />
+          <DropdownChip
+            title="Status"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
+          <DropdownChip
+            title="Project"
+            options={[
+              { value: '', label: 'Any project' },
+              ...projects.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={projectId}
+            onChange={setProjectId}
+          />
+        </>
+      }
+      isFiltered={Boolean(status || projectId) || (period !== 'today' && period !== 'any')}
+      onClearFilters={clearFilters}
+      query={query}
+      getItemKey={(task) => task.id}
+      renderItem={(task) => (
+        <TaskCard
+          task={task}
+          today={today}
+          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        />
+      )}
+      empty={{
+        icon: 'clipboard-outline',
+        title: period === 'today' ? 'No tasks today' : 'No tasks yet',
+        hint: 'Add an order to start sending trucks.',
+      }}
+      addAction={{ label: 'New task', onPress: () => navigation.navigate('TaskEdit') }}
+    />
+  );
+}
