@@ -9,9 +9,8 @@ import { useAssignTrip } from '../../hooks/trips/useTrips';
 import type { Task, Trip, VehicleCandidate } from '../../types/api';
 import { formatNumber, formatVolume } from '../../utils/numberFormat';
 import { parseNumberInput } from '../../utils/numberInput';
-import { SectionPlaceholder } from '../topups/SectionPlaceholder';
 import { LoadField, loadSchema, toLoadInput } from '../trips/LoadField';
-import { AppText, FormPanel, Overlay, ProgressBar, SheetPanel } from '../ui';
+import { AppText, FormPanel, Overlay, ProgressBar, SheetPanel, SectionPlaceholder } from '../ui';
 import { NoVehicleState } from './NoVehicleState';
 import { listCandidates, VehicleChoice } from './VehicleChoice';
 

@@ -9,8 +9,8 @@ import { AppText, Icon, SectionHeader, Touchable } from '../ui';
 const SHORTCUTS = [
   { route: 'Vehicles', label: 'Vehicles', icon: 'mixer-truck', permission: 'dispatch' },
   { route: 'People', label: 'People', icon: 'people', permission: 'dispatch' },
-  { route: 'Projects', label: 'Projects', icon: 'business', permission: 'dispatch' },
-  { route: 'Plants', label: 'Plants', icon: 'location', permission: 'dispatch' },
+  { route: 'Projects', label: 'Projects', icon: 'flag', permission: 'dispatch' },
+  { route: 'Plants', label: 'Plants', icon: 'business', permission: 'dispatch' },
   { route: 'Tanks', label: 'Tanks', icon: 'silo', permission: 'view_tanks' },
   { route: 'Reports', label: 'Reports', icon: 'stats-chart', permission: 'dispatch' },
   { route: 'TopUps', label: 'Top-up', icon: 'wallet', permission: 'top_up' },

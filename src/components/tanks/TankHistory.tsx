@@ -12,7 +12,6 @@ import { formatDateTime } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
 import { getErrorMessage } from '../../utils/requestError';
 import { formatSignedTonnes } from '../../utils/tankFormat';
-import { SectionPlaceholder } from '../topups/SectionPlaceholder';
 import {
   AppText,
   Button,
@@ -23,6 +22,7 @@ import {
   TitleBlock,
   useConfirm,
   useSnackbar,
+  SectionPlaceholder,
 } from '../ui';
 
 interface HistorySectionProps<Entry> {

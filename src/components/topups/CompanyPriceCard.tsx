@@ -5,9 +5,8 @@ import { useCompanyPrice, useSaveCompanyPrice } from '../../hooks/topups/usePric
 import type { CompanyPrice } from '../../types/api';
 import { formatMoney } from '../../utils/numberFormat';
 import { toNumberInput } from '../../utils/numberInput';
-import { FormSheet, MenuRow, NumberField, RowGroup } from '../ui';
+import { FormSheet, MenuRow, NumberField, RowGroup, SectionPlaceholder } from '../ui';
 import { priceSchema } from './priceSchema';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 const companyPriceSchema = Yup.object({ packagePrice: priceSchema });
 

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useHasPermission } from '../../context/session';
 import { useTopUpOrders } from '../../hooks/topups/useTopUps';
-import { Button, Card, EmptyState, SectionHeader } from '../ui';
+import { Button, Card, EmptyState, SectionHeader, SectionPlaceholder } from '../ui';
 import { OrderCard } from './OrderCard';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 const ORDERS_PER_PAGE = 5;
 

@@ -60,4 +60,5 @@ export { DetailScaffold, RecordLoader } from './query/DetailScaffold';
 export { ListScaffold } from './query/ListScaffold';
 export { QueryBoundary } from './query/QueryBoundary';
 export { getListItems } from './query/queryState';
+export { SectionPlaceholder } from './query/SectionPlaceholder';
 export { StaleDataNotice } from './query/StaleDataNotice';

@@ -5,13 +5,13 @@ import { LevelChart } from '../../components/tanks/LevelChart';
 import { TankActions } from '../../components/tanks/TankActions';
 import { TankHistory } from '../../components/tanks/TankHistory';
 import { TankSummary } from '../../components/tanks/TankSummary';
-import { SectionPlaceholder } from '../../components/topups/SectionPlaceholder';
 import {
   ActionMenu,
   DetailRow,
   DetailScaffold,
   RowGroup,
   SectionHeader,
+  SectionPlaceholder,
 } from '../../components/ui';
 import { useHasPermission } from '../../context/session';
 import { useTank, useTankChart } from '../../hooks/tanks/useTanks';

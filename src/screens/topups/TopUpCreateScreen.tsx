@@ -3,9 +3,14 @@ import { useState, type ReactElement } from 'react';
 import * as Yup from 'yup';
 
 import { QuoteDetails } from '../../components/topups/QuoteDetails';
-import { SectionPlaceholder } from '../../components/topups/SectionPlaceholder';
 import { VehicleField } from '../../components/topups/VehicleField';
-import { EmptyState, FormScaffold, FormSection, RecordLoader } from '../../components/ui';
+import {
+  EmptyState,
+  FormScaffold,
+  FormSection,
+  RecordLoader,
+  SectionPlaceholder,
+} from '../../components/ui';
 import { useSubmitTopUp, useTopUpQuote } from '../../hooks/topups/useTopUps';
 import { useAllVehicles } from '../../hooks/vehicles/useVehicles';
 import type { NewTopUpOrderInput, TopUpPackage, TopUpQuote } from '../../types/api';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../theme';
-import { getErrorMessage } from '../../utils/requestError';
-import { Notice } from '../ui';
+import { colors, spacing } from '../../../theme';
+import { getErrorMessage } from '../../../utils/requestError';
+import { Notice } from '../display/Notice';
 
 interface SectionPlaceholderProps {
   query: { error: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
