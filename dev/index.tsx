@@ -21,6 +21,9 @@ const apiUrl =
   new URLSearchParams(location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL, or open the preview with ?apiUrl=');
 
+// A phone's multiline input grows with its text; a textarea needs this rule to do the same.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 const dependencies: AppDependencies = {
   apiUrl,
   appVersion: version,

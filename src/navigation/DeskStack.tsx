@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DeskConversationScreen } from '../screens/chat/DeskConversationScreen';
 import { CustomerCreateScreen } from '../screens/desk/CustomerCreateScreen';
 import { CustomerDetailScreen } from '../screens/desk/CustomerDetailScreen';
 import { DeskAccountCreateScreen } from '../screens/desk/DeskAccountCreateScreen';
@@ -20,6 +21,7 @@ export function DeskStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="DeskInbox" component={DeskInboxScreen} />
+      <Stack.Screen name="DeskConversation" component={DeskConversationScreen} />
       <Stack.Screen name="DeskCustomers" component={DeskCustomersScreen} />
       <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
       <Stack.Screen name="CustomerCreate" component={CustomerCreateScreen} />

@@ -28,6 +28,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { TaskEditScreen } from '../screens/tasks/TaskEditScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { ServiceChatScreen } from '../screens/chat/ServiceChatScreen';
 import { screenOptions, Stack } from './stack';
 
 export function OfficeStack(): ReactElement {
@@ -61,6 +62,7 @@ export function OfficeStack(): ReactElement {
       <Stack.Screen name="Tanks" component={TanksScreen} />
       <Stack.Screen name="TankDetail" component={TankDetailScreen} />
       <Stack.Screen name="TankEdit" component={TankEditScreen} />
+      <Stack.Screen name="ServiceChat" component={ServiceChatScreen} />
     </Stack.Navigator>
   );
 }

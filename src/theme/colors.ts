@@ -21,6 +21,14 @@ export const colors = {
   danger: '#B91C1C',
   badge: '#DC2626',
 
+  highlight: '#FEF08A',
+  noteBorder: '#FCD34D',
+  star: '#D97706',
+  /** Behind a photo. */
+  viewer: '#0B1220',
+  /** Over a photo, behind white text. */
+  scrim: 'rgba(11, 18, 32, 0.64)',
+
   onPrimary: '#FFFFFF',
   onPrimaryFill: 'rgba(255, 255, 255, 0.14)',
   backdrop: 'rgba(17, 24, 39, 0.48)',

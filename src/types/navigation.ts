@@ -2,10 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CompanyRole, VehicleGroup, SavedReply, TankGroup } from './api';
 
-export interface ChatReferenceParam {
-  type: 'vehicle' | 'task' | 'tank' | 'topup';
-  id: string;
-}
+import type { RecordReference } from './chat';
 
 /** Every route of every stack. An edit screen without an id creates the entity. */
 export type RouteParams = {
@@ -45,13 +42,13 @@ export type RouteParams = {
   TopUpCreate: { vehicleId?: string } | undefined;
   TopUpDetail: { orderId: string };
 
-  ServiceChat: { reference?: ChatReferenceParam } | undefined;
+  ServiceChat: { reference?: RecordReference } | undefined;
 
   CurrentTrip: undefined;
   DriverTrips: undefined;
 
   DeskInbox: undefined;
-  DeskConversation: { companyId: string };
+  DeskConversation: { companyId: string; sequence?: number };
   DeskTopUps: undefined;
   Prices: undefined;
   DeskCustomers: undefined;

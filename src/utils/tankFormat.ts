@@ -9,11 +9,13 @@ interface TankStatusStyle {
 }
 
 /** Every status that applies, the most urgent first. */
-export function getTankStatusStyles(tank: Tank): TankStatusStyle[] {
+export function getTankStatusStyles(
+  tank: Pick<Tank, 'alarm' | 'sensorStatus'> & Partial<Pick<Tank, 'sensorId' | 'isAwaitingSensor'>>,
+): TankStatusStyle[] {
   const styles: TankStatusStyle[] = [];
   if (tank.alarm) styles.push({ label: 'Low level', tone: 'red', icon: 'warning' });
   if (tank.sensorStatus === 'no_reading') {
-    styles.push({ label: tank.sensorId ? 'No reading yet' : 'No sensor', tone: 'grey' });
+    styles.push({ label: tank.sensorId === null ? 'No sensor' : 'No reading yet', tone: 'grey' });
   } else if (tank.sensorStatus === 'silent') {
     styles.push({ label: 'Sensor silent', tone: 'amber', icon: 'cloud-offline' });
   } else if (tank.isAwaitingSensor) {

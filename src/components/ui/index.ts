@@ -13,7 +13,7 @@ export { Touchable } from './controls/Touchable';
 
 export { ActionCard } from './display/ActionCard';
 export { AppText } from './display/AppText';
-export { Avatar } from './display/Avatar';
+export { Avatar, getNameTone } from './display/Avatar';
 export { Card } from './display/Card';
 export { CountBadge } from './display/CountBadge';
 export { DetailRow } from './display/DetailRow';
@@ -51,7 +51,7 @@ export { ScreenScroll } from './layout/ScreenScroll';
 export { ActionMenu, ActionSheet, type SheetAction } from './overlay/ActionSheet';
 export { useConfirm, type ConfirmOptions } from './overlay/ConfirmProvider';
 export { OptionSheet } from './overlay/OptionSheet';
-export { Overlay } from './overlay/Overlay';
+export { Backdrop, Overlay } from './overlay/Overlay';
 export { Sheet, SheetHandle, SheetPanel } from './overlay/Sheet';
 export { useSnackbar } from './overlay/SnackbarProvider';
 export { UiProvider } from './overlay/UiProvider';

@@ -1,8 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useSession } from '../../context/session';
 import type { PushMessage } from '../../types/push';
+import { useIsForeground } from '../useIsForeground';
 import { useStore } from '../useStore';
 import { useSubjectNavigation } from './useSubjectNavigation';
 
@@ -17,7 +17,7 @@ export function usePushBanner(): Banner | null {
   const { push } = useSession();
   const [message] = useStore(push.banners);
   const { container, isSubjectOpen, openSubject } = useSubjectNavigation();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const isSuppressed = useSyncExternalStore(
     (onChange) => container.addListener('state', onChange),
     () => message?.type === 'service_message' && isSubjectOpen(message),

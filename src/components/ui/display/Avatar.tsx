@@ -23,7 +23,7 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-function getNameTone(name: string): Tone {
+export function getNameTone(name: string): Tone {
   const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return avatarTones[checksum % avatarTones.length] ?? 'blue';
 }

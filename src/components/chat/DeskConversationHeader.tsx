@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../context/session';
+import { useConversationCommands } from '../../hooks/chat/useConversationCommands';
+import { useCustomerSummary } from '../../hooks/desk/useCustomers';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
+import type { Conversation } from '../../types/api';
+import { formatTime } from '../../utils/dateFormat';
+import { getFirstName } from '../../utils/greeting';
+import { CustomerStatusPills } from '../desk/CustomerStatusPills';
+import { ActionSheet, Button, IconButton, OFFLINE_REASON, ScreenHeader } from '../ui';
+import { HandoverSheet } from './HandoverSheet';
+
+interface DeskConversationHeaderProps {
+  companyId: string;
+  conversation: Conversation | undefined;
+  onSearch: () => void;
+}
+
+function describeAssignment({ status, assignee }: Conversation, userId: string): string {
+  if (status === 'resolved') return 'Resolved';
+  if (!assignee) return 'Unassigned';
+  return `Assigned to ${assignee.id === userId ? 'you' : getFirstName(assignee.name)}`;
+}
+
+export function DeskConversationHeader({
+  companyId,
+  conversation,
+  onSearch,
+}: DeskConversationHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { user } = useAccount();
+  const isOnline = useIsOnline();
+  const now = useNow(15_000);
+  const { data: summary } = useCustomerSummary(companyId);
+  const commands = useConversationCommands(companyId, conversation);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'handover'>();
+
+  const disabledReason = isOnline ? undefined : OFFLINE_REASON;
+  const take = { label: 'Take', icon: 'hand-left', tone: 'blue', onPress: commands.take } as const;
+  const resolve = {
+    label: 'Resolve',
+    icon: 'checkmark',
+    tone: 'green',
+    onPress: commands.resolve,
+  } as const;
+  const reopen = {
+    label: 'Reopen',
+    icon: 'refresh',
+    tone: 'grey',
+    onPress: commands.reopen,
+  } as const;
+  const openAction = conversation?.assignee ? resolve : take;
+  const mainAction = conversation?.status === 'resolved' ? reopen : openAction;
+  const subtitleParts = [
+    conversation && describeAssignment(conversation, user.id),
+    summary && `${formatTime(now, summary.timeZone)} their time`,
+  ];
+
+  return (
+    <ScreenHeader
+      title={conversation?.companyName ?? summary?.name ?? 'Conversation'}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      actions={
+        conversation && (
+          <Button
+            {...mainAction}
+            variant="secondary"
+            size="small"
+            isLoading={commands.isPending}
+            isDisabled={!isOnline}
+          />
+        )
+      }
+    >
+      <View style={styles.summary}>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.pills}
+        >
+          {summary && <CustomerStatusPills summary={summary} />}
+        </ScrollView>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More actions"
+          variant="plain"
+          onPress={() => setOpenSheet('menu')}
+        />
+      </View>
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        title={conversation?.companyName ?? 'Conversation'}
+        onClose={() => setOpenSheet(undefined)}
+        actions={[
+          { label: 'Search this conversation', icon: 'search', onPress: onSearch },
+          mainAction === resolve &&
+            conversation?.assignee?.id !== user.id && {
+              label: 'Take over',
+              icon: take.icon,
+              disabledReason,
+              onPress: () => commands.assign(user),
+            },
+          conversation && {
+            label: 'Hand over',
+            icon: 'swap-horizontal',
+            disabledReason,
+            onPress: () => setOpenSheet('handover'),
+          },
+          conversation && mainAction === take && { ...resolve, disabledReason },
+          {
+            label: 'Customer details',
+            icon: 'business',
+            onPress: () => navigation.navigate('CustomerDetail', { companyId }),
+          },
+        ]}
+      />
+      <HandoverSheet
+        isVisible={openSheet === 'handover'}
+        assigneeId={conversation?.assignee?.id}
+        onSelect={commands.assign}
+        onClose={() => setOpenSheet(undefined)}
+      />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+    paddingRight: spacing.sm,
+  },
+  pills: { alignItems: 'center', gap: 6, paddingLeft: spacing.lg },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { radii, tones } from '../../theme';
+import type { DeskAvailability } from '../../types/api';
+import { describeAvailability } from '../../utils/chat/deskAvailability';
+import { AppText } from '../ui';
+
+export function DeskStatus({ availability }: { availability: DeskAvailability }): ReactElement {
+  const description = describeAvailability(availability, useTimeZone(), useNow(60_000));
+  return (
+    <View style={styles.row}>
+      {availability.isOnline && <View style={styles.dot} />}
+      <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
+        {description}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: tones.green.text },
+  text: { flex: 1 },
+});

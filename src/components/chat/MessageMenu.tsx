@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { useAccount } from '../../context/session';
+import { useRemoveMessage } from '../../hooks/chat/useConversation';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { ServiceMessage } from '../../types/api';
+import type { ConversationId } from '../../types/chat';
+import { formatDateTime } from '../../utils/dateFormat';
+import { getErrorMessage } from '../../utils/requestError';
+import { ActionSheet, OFFLINE_REASON, useConfirm, useSnackbar } from '../ui';
+
+interface MessageMenuProps {
+  companyId: ConversationId;
+  message: ServiceMessage | undefined;
+  onReply: (message: ServiceMessage) => void;
+  onClose: () => void;
+}
+
+export function MessageMenu({
+  companyId,
+  message,
+  onReply,
+  onClose,
+}: MessageMenuProps): ReactElement {
+  const { user } = useAccount();
+  const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const snackbar = useSnackbar();
+  const copyText = useCopyText();
+  const removal = useRemoveMessage(companyId);
+  const isOwn = message?.userId === user.id;
+
+  const removeMessage = async (messageId: string): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: 'Remove this message?',
+      message: 'Its text and photo are erased for everyone. This can’t be undone.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      removal.mutate(messageId, { onError: (error) => snackbar.showError(getErrorMessage(error)) });
+  };
+
+  return (
+    <ActionSheet
+      isVisible={message !== undefined}
+      title={isOwn ? 'Your message' : (message?.userName ?? '')}
+      subtitle={message && formatDateTime(message.at, timeZone)}
+      onClose={onClose}
+      actions={
+        message
+          ? [
+              { label: 'Reply', icon: 'arrow-undo', onPress: () => onReply(message) },
+              message.text !== '' && {
+                label: 'Copy text',
+                icon: 'copy',
+                onPress: () => void copyText('Message', message.text),
+              },
+              isOwn &&
+                message.kind === 'message' && {
+                  label: 'Remove',
+                  icon: 'trash',
+                  isDestructive: true,
+                  disabledReason: isOnline ? undefined : OFFLINE_REASON,
+                  onPress: () => void removeMessage(message.id),
+                },
+            ]
+          : []
+      }
+    />
+  );
+}

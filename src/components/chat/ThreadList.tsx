@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useThreadScroll, type Viewport } from '../../hooks/chat/useThreadScroll';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { colors, spacing } from '../../theme';
+import type { Conversation } from '../../types/api';
+import type { ThreadAnchor } from '../../types/chat';
+import { findAnchorIndex, type ThreadRow } from '../../utils/chat/threadRows';
+import { AppText } from '../ui';
+import { EventRow } from './rows/EventRow';
+import { MessageRow } from './rows/MessageRow';
+import { DaySeparator, UnreadSeparator } from './rows/Separators';
+import { TypingRow } from './rows/TypingRow';
+import { UnsentRow } from './rows/UnsentRow';
+
+const POSITIONING = { startRenderingFromBottom: true };
+/** Leaves some of the earlier messages in view above the anchor. */
+const ANCHOR_PARAMS = { viewOffset: -120 };
+
+interface ThreadListProps {
+  rows: ThreadRow[];
+  /** Read on mount only. */
+  anchor: ThreadAnchor;
+  hasOlder: boolean;
+  hasNewer: boolean;
+  refreshedAtMs: number;
+  conversation: Conversation | undefined;
+  onMeasure: (viewport: Viewport) => void;
+}
+
+function PageIndicator(): ReactElement {
+  return useIsOnline() ? (
+    <ActivityIndicator aria-label="Loading more messages" color={colors.primary} />
+  ) : (
+    <AppText variant="small" color="muted">
+      More messages load when you’re online
+    </AppText>
+  );
+}
+
+export function ThreadList({
+  rows,
+  anchor,
+  hasOlder,
+  hasNewer,
+  refreshedAtMs,
+  conversation,
+  onMeasure,
+}: ThreadListProps): ReactElement {
+  const [anchorIndex] = useState(() => findAnchorIndex(rows, anchor));
+  const scrollProps = useThreadScroll({
+    rows,
+    startsAtEnd: anchorIndex === undefined,
+    hasNewer,
+    refreshedAtMs,
+    onMeasure,
+  });
+  const highlightedSequence = anchor.type === 'message' ? anchor.sequence : undefined;
+  const { peerReadSequence = 0, unratedResolutionId } = conversation ?? {};
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: ThreadRow }): ReactElement => {
+      switch (row.type) {
+        case 'day':
+          return <DaySeparator date={row.date} />;
+        case 'divider':
+          return <UnreadSeparator unreadCount={row.unreadCount} />;
+        case 'event':
+          return <EventRow entry={row.entry} awaitsRating={row.entry.id === unratedResolutionId} />;
+        case 'unsent':
+          return <UnsentRow message={row.message} />;
+        case 'typing':
+          return <TypingRow userName={row.userName} />;
+        case 'message':
+          return (
+            <MessageRow
+              message={row.entry}
+              startsGroup={row.startsGroup}
+              endsGroup={row.endsGroup}
+              isRead={row.entry.sequence <= peerReadSequence}
+              isHighlighted={row.entry.sequence === highlightedSequence}
+            />
+          );
+      }
+    },
+    [highlightedSequence, peerReadSequence, unratedResolutionId],
+  );
+
+  return (
+    <FlashList
+      {...scrollProps}
+      testID="thread"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      initialScrollIndex={anchorIndex}
+      initialScrollIndexParams={anchorIndex === undefined ? undefined : ANCHOR_PARAMS}
+      maintainVisibleContentPosition={POSITIONING}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      // The height is constant, so that the rows stay where they are when the indicator goes.
+      ListHeaderComponent={<View style={styles.edge}>{hasOlder && <PageIndicator />}</View>}
+      ListFooterComponent={
+        <View style={hasNewer ? styles.edge : styles.end}>{hasNewer && <PageIndicator />}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { height: spacing.xxl, alignItems: 'center', justifyContent: 'center' },
+  end: { height: spacing.sm },
+});

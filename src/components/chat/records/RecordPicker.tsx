@@ -1,0 +1,191 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useTanks } from '../../../hooks/tanks/useTanks';
+import { useTasks } from '../../../hooks/tasks/useTasks';
+import { useTopUpOrders } from '../../../hooks/topups/useTopUps';
+import { useSearch } from '../../../hooks/useSearch';
+import { useVehicles } from '../../../hooks/vehicles/useVehicles';
+import { spacing } from '../../../theme';
+import type { ReferenceType } from '../../../types/api';
+import type { RecordReference } from '../../../types/chat';
+import { getTankStatusStyles } from '../../../utils/tankFormat';
+import { taskStatusStyles } from '../../../utils/taskStatus';
+import { topUpStatusStyles } from '../../../utils/topUpStatus';
+import { vehicleStatusStyles } from '../../../utils/vehicleStatus';
+import {
+  Divider,
+  EmptyState,
+  getListItems,
+  MenuRow,
+  Overlay,
+  QueryBoundary,
+  SearchField,
+  SheetPanel,
+  StatusPill,
+} from '../../ui';
+import type { ListQueryState } from '../../ui/query/queryState';
+import { recordTypeStyles } from './recordDescription';
+
+interface ChoicesProps {
+  type: ReferenceType;
+  search: string | undefined;
+  onSelect: (reference: RecordReference) => void;
+}
+
+interface ChoiceListProps<Item> extends ChoicesProps {
+  query: ListQueryState<Item>;
+  describe: (item: Item) => {
+    title: string;
+    description?: string;
+    status?: ComponentProps<typeof StatusPill>;
+  };
+}
+
+function ChoiceList<Item extends { id: string }>({
+  type,
+  search,
+  onSelect,
+  query,
+  describe,
+}: ChoiceListProps<Item>): ReactElement {
+  const { icon, label } = recordTypeStyles[type];
+  const renderChoice = ({ item }: { item: Item }): ReactElement => {
+    const { title, description, status } = describe(item);
+    return (
+      <MenuRow
+        icon={icon}
+        label={title}
+        description={description}
+        trailing={status && <StatusPill label={status.label} tone={status.tone} />}
+        onPress={() => onSelect({ type, id: item.id, title })}
+      />
+    );
+  };
+  return (
+    <QueryBoundary query={query}>
+      {(data) => (
+        <FlatList
+          data={getListItems(data)}
+          keyExtractor={({ id }) => id}
+          renderItem={renderChoice}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyState
+              isCompact
+              icon={icon}
+              title={search ? 'No matches' : `No ${label.toLowerCase()}s yet`}
+            />
+          }
+          onEndReached={() => {
+            if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
+          }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+function VehicleChoices(props: ChoicesProps): ReactElement {
+  return (
+    <ChoiceList
+      {...props}
+      query={useVehicles('all', props.search)}
+      describe={(vehicle) => ({
+        title: vehicle.plate,
+        description: vehicle.driver?.name,
+        status: vehicleStatusStyles[vehicle.status],
+      })}
+    />
+  );
+}
+
+function TaskChoices(props: ChoicesProps): ReactElement {
+  return (
+    <ChoiceList
+      {...props}
+      query={useTasks({ search: props.search })}
+      describe={(task) => ({
+        title: task.code,
+        description: `${task.projectName} · ${task.grade}`,
+        status: taskStatusStyles[task.status],
+      })}
+    />
+  );
+}
+
+function TankChoices(props: ChoicesProps): ReactElement {
+  return (
+    <ChoiceList
+      {...props}
+      query={useTanks('all', props.search)}
+      describe={(tank) => ({
+        title: tank.code,
+        description: tank.projectName,
+        status: getTankStatusStyles(tank)[0],
+      })}
+    />
+  );
+}
+
+function TopUpChoices(props: ChoicesProps): ReactElement {
+  return (
+    <ChoiceList
+      {...props}
+      query={useTopUpOrders({ search: props.search })}
+      describe={(order) => ({
+        title: order.plate,
+        description: `${order.months}-month top-up · ${order.reference}`,
+        status: topUpStatusStyles[order.status],
+      })}
+    />
+  );
+}
+
+const choicesByType = {
+  vehicle: VehicleChoices,
+  task: TaskChoices,
+  tank: TankChoices,
+  topup: TopUpChoices,
+};
+
+interface RecordPickerProps {
+  /** Undefined while closed. */
+  type: ReferenceType | undefined;
+  onSelect: (reference: RecordReference) => void;
+  onClose: () => void;
+}
+
+function PickerPanel({
+  type,
+  onSelect,
+  onClose,
+}: RecordPickerProps & { type: ReferenceType }): ReactElement {
+  const noun = recordTypeStyles[type].label.toLowerCase();
+  const { search, term } = useSearch(`Search ${noun}s`);
+  const Choices = choicesByType[type];
+  return (
+    <SheetPanel
+      title={`Attach a ${noun}`}
+      subtitle="The service desk sees its live status."
+      isFullHeight
+      isScrollable={false}
+      header={<SearchField {...search} />}
+      onClose={onClose}
+    >
+      <Choices type={type} search={term} onSelect={onSelect} />
+    </SheetPanel>
+  );
+}
+
+export function RecordPicker({ type, ...panelProps }: RecordPickerProps): ReactElement {
+  return (
+    <Overlay isVisible={type !== undefined}>
+      {type && <PickerPanel type={type} {...panelProps} />}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.xl } });

@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../../context/useRequiredContext';
+import type { ServiceMessage } from '../../types/api';
+import type { ConversationId } from '../../types/chat';
+
+/** Stable for the life of a thread, so that it never re-renders a row. */
+export interface ThreadActions {
+  companyId: ConversationId;
+  showMessage: (sequence: number) => void;
+  showMenu: (message: ServiceMessage) => void;
+  showPhoto: (message: ServiceMessage) => void;
+}
+
+export const ThreadContext = createContext<ThreadActions | null>(null);
+ThreadContext.displayName = 'ThreadContext';
+
+export function useThreadActions(): ThreadActions {
+  return useRequiredContext(ThreadContext);
+}

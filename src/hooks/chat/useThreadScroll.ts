@@ -1,0 +1,117 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { findSequenceAt, type ThreadRow } from '../../utils/chat/threadRows';
+
+const END_TOLERANCE_PX = 32;
+/** How much of a row must be on screen before it counts as seen. */
+const MIN_VISIBLE_HEIGHT_PX = 24;
+const PREFETCH_ROW_COUNT = 12;
+const MEASURE_DELAY_MS = 200;
+
+export interface Viewport {
+  /** The last entry on screen. */
+  visibleSequence: number;
+  isAtEnd: boolean;
+  isNearFirstRow: boolean;
+  isNearLastRow: boolean;
+}
+
+interface ThreadScrollOptions {
+  rows: ThreadRow[];
+  startsAtEnd: boolean;
+  hasNewer: boolean;
+  /** A change requests another measurement, with which a failed page load is repeated. */
+  refreshedAtMs: number;
+  onMeasure: (viewport: Viewport) => void;
+}
+
+type ScrollProps = Pick<
+  FlashListProps<ThreadRow>,
+  'onScroll' | 'onLayout' | 'onContentSizeChange'
+> & { ref: RefObject<FlashListRef<ThreadRow> | null> };
+
+function measureViewport(list: FlashListRef<ThreadRow>, rows: ThreadRow[]): Viewport {
+  const bottom =
+    list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const isLastRowSeen = bottom - (list.getLayout(endIndex)?.y ?? 0) >= MIN_VISIBLE_HEIGHT_PX;
+  return {
+    visibleSequence: findSequenceAt(rows, isLastRowSeen ? endIndex : endIndex - 1),
+    isAtEnd: list.getChildContainerDimensions().height - bottom <= END_TOLERANCE_PX,
+    isNearFirstRow: startIndex < PREFETCH_ROW_COUNT,
+    isNearLastRow: endIndex >= rows.length - PREFETCH_ROW_COUNT,
+  };
+}
+
+/**
+ * Keeps the end of the list in view until the user scrolls up, and reports what is on screen.
+ * FlashList's own callbacks cannot: its autoscroll gives up after a row taller than its threshold,
+ * and its viewability is by index, so it misses a message that replaces the typing indicator.
+ */
+export function useThreadScroll({
+  rows,
+  startsAtEnd,
+  hasNewer,
+  refreshedAtMs,
+  onMeasure,
+}: ThreadScrollOptions): ScrollProps {
+  const ref = useRef<FlashListRef<ThreadRow>>(null);
+  const isFollowingEnd = useRef(startsAtEnd);
+  const hasSettled = useRef(false);
+  const lastOffset = useRef(0);
+  const [isMeasureDue, setIsMeasureDue] = useState(true);
+  const isMotionReduced = useReducedMotion();
+
+  const measure = useEffectEvent(() => {
+    setIsMeasureDue(false);
+    if (!ref.current) return;
+    const viewport = measureViewport(ref.current, rows);
+    hasSettled.current = true;
+    if (viewport.isAtEnd && !hasNewer) isFollowingEnd.current = true;
+    onMeasure({ ...viewport, isAtEnd: isFollowingEnd.current });
+  });
+
+  const [inputs, setInputs] = useState({ rows, refreshedAtMs });
+  if (rows !== inputs.rows || refreshedAtMs !== inputs.refreshedAtMs) {
+    setInputs({ rows, refreshedAtMs });
+    setIsMeasureDue(true);
+  }
+
+  useEffect(() => {
+    if (!isMeasureDue) return undefined;
+    const timer = setTimeout(measure, MEASURE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isMeasureDue]);
+
+  useLayoutEffect(() => {
+    if (hasNewer) isFollowingEnd.current = false;
+  }, [hasNewer]);
+
+  const followEnd = (isAnimated: boolean): void => {
+    if (isFollowingEnd.current)
+      ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
+    setIsMeasureDue(true);
+  };
+
+  return {
+    ref,
+    onLayout: () => followEnd(false),
+    onContentSizeChange: () => followEnd(hasSettled.current && !isMotionReduced),
+    onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+      if (distanceToEnd <= END_TOLERANCE_PX) isFollowingEnd.current = !hasNewer;
+      else if (contentOffset.y < lastOffset.current) isFollowingEnd.current = false;
+      lastOffset.current = contentOffset.y;
+      setIsMeasureDue(true);
+    },
+  };
+}

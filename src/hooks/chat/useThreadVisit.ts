@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Conversation } from '../../types/api';
+import { useIsForeground } from '../useIsForeground';
+import { useIsOnline } from '../useIsOnline';
+import type { OpenThread } from './useThreadWindow';
+
+interface VisitOptions {
+  thread: OpenThread;
+  conversationQuery: UseQueryResult<Conversation>;
+  /** The message to open at, in place of the unread divider. */
+  initialSequence: number | undefined;
+  isAtEnd: boolean;
+}
+
+/**
+ * A visit begins when the thread opens, is shown again or reconnects. It fetches what is new and
+ * positions the list at the unread divider. Returns true from then until the thread is hidden.
+ */
+export function useThreadVisit({
+  thread,
+  conversationQuery,
+  initialSequence,
+  isAtEnd,
+}: VisitOptions): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const [isPositioned, setIsPositioned] = useState(false);
+
+  const beginVisit = useEffectEvent(async (signal: AbortSignal) => {
+    const { threadWindow, tailQuery } = thread;
+    const { jumpCount } = threadWindow.state.get();
+    const [{ data: conversation }, { data: tail }] = await Promise.all([
+      conversationQuery.refetch({ cancelRefetch: false }),
+      tailQuery.refetch({ cancelRefetch: false }),
+    ]);
+    if (signal.aborted) return;
+
+    // A first-time reader of a long conversation starts at its end, not years back.
+    const isNewReader = conversation?.readSequence === 0 && tail?.after !== 0;
+    const divider = conversation?.unreadCount && !isNewReader ? conversation : undefined;
+    if (divider) threadWindow.setDivider(divider);
+
+    const state = threadWindow.state.get();
+    try {
+      if (!state.anchor && initialSequence) await threadWindow.showMessage(initialSequence);
+      else if (divider && isAtEnd && state.jumpCount === jumpCount)
+        await threadWindow.showDivider(divider);
+    } catch {
+      // The position could not be fetched, and the cached end is shown instead.
+    }
+    if (!threadWindow.state.get().anchor) threadWindow.showEnd();
+  });
+
+  useEffect(() => {
+    if (!isFocused || !isForeground) return undefined;
+    const controller = new AbortController();
+    void beginVisit(controller.signal).then(() => {
+      if (!controller.signal.aborted) setIsPositioned(true);
+    });
+    return () => {
+      controller.abort();
+      setIsPositioned(false);
+    };
+  }, [isFocused, isForeground, isOnline]);
+
+  return isPositioned && isFocused && isForeground;
+}

@@ -1,0 +1,13 @@
+import type { MessagePayload } from '../../types/chat';
+import { sendMessage } from '../chatApi';
+import type { OutboxKind } from '../outbox/outboxKind';
+import { LogCache } from './logCache';
+
+export const messageOutboxKind: OutboxKind<MessagePayload> = {
+  name: 'chatMessage',
+  displayName: 'message',
+  async send(entry, { client, queryClient, onProgress }) {
+    const message = await sendMessage(client, entry, onProgress);
+    new LogCache(client, queryClient, entry.payload.companyId).addSentMessage(message);
+  },
+};
