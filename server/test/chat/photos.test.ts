@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PassThrough } from 'node:stream';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { photos } from '../../src/db/schema/photos.ts';
@@ -111,6 +112,23 @@ describe('chat photos', () => {
       body: { message: expect.stringContaining(messagePart) },
     });
     expect(await manager.getMessages()).toEqual([]);
+  });
+
+  it('refuses a far larger upload by its declared length, without waiting for it', async () => {
+    const { manager } = await createChat(server);
+    const headers = {
+      'content-type': 'multipart/form-data; boundary=x',
+      'content-length': '1000000000',
+    };
+    const response = await manager.send('POST', '/service/messages', new PassThrough(), headers);
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'photo_too_large' } });
+  });
+
+  it('refuses multipart on a route that takes no photo', async () => {
+    const form = createPhotoForm(JPEG, { identifier: 'name', password: 'password' });
+
+    expect((await server.createClient().post('/auth/login', form)).status).toBe(400);
   });
 
   it('refuses two photos in one message', async () => {
