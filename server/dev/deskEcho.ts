@@ -7,6 +7,7 @@ import { runTransaction } from '../src/db/client.ts';
 import { conversations } from '../src/db/schema/chat.ts';
 import { companies } from '../src/db/schema/companies.ts';
 import { users, type UserRow } from '../src/db/schema/users.ts';
+import { authenticateToken, createSession } from '../src/modules/auth/sessionService.ts';
 import { getMessageEffects } from '../src/modules/chat/conversationRules.ts';
 import { publishTyping } from '../src/modules/chat/conversationService.ts';
 import { appendEntry, lockConversation } from '../src/modules/chat/logService.ts';
@@ -80,10 +81,12 @@ export async function echoWaitingConversations(
 export async function registerDeskEcho(app: FastifyInstance): Promise<void> {
   const user = await findOrCreateEchoUser(app.context);
   const startedAt = app.context.getNow();
+  const token = await createSession(app.context.db, user.id, startedAt);
   const timer = setInterval(() => {
-    echoWaitingConversations(app.context, user, startedAt).catch((error: unknown) =>
-      app.log.error({ err: error }, 'The desk echo failed'),
-    );
+    // Using a session is what makes the desk appear online.
+    authenticateToken(app.context, token)
+      .then(() => echoWaitingConversations(app.context, user, startedAt))
+      .catch((error: unknown) => app.log.error({ err: error }, 'The desk echo failed'));
   }, POLL_INTERVAL_MS);
   app.addHook('preClose', async () => clearInterval(timer));
 }

@@ -407,7 +407,7 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FORE
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "service_messages_insertion_index" ON "service_messages" USING btree ("insertion_order");--> statement-breakpoint
-CREATE INDEX "service_messages_search_index" ON "service_messages" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
+CREATE INDEX "service_messages_search_index" ON "service_messages" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "service_messages_countable_index" ON "service_messages" USING btree ("company_id","from_desk","sequence") WHERE "service_messages"."is_countable";--> statement-breakpoint
 CREATE INDEX "service_messages_outcome_index" ON "service_messages" USING btree ("company_id","kind","sequence") WHERE "service_messages"."kind" in ('resolution', 'rating');--> statement-breakpoint
 CREATE INDEX "service_messages_reference_index" ON "service_messages" USING btree ("reference_id") WHERE "service_messages"."reference_id" is not null;--> statement-breakpoint

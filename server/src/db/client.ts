@@ -29,6 +29,9 @@ export function openDatabase(
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+// One Drizzle instance per connection, so that its column names and prepared queries are built once.
+const connectionDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
 /** Replaces `db.transaction`, which never releases its pooled connection when BEGIN fails. */
 export async function runTransaction<Result>(
   db: Database,
@@ -36,10 +39,27 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
+    const connectionDb = connectionDatabases.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    connectionDatabases.set(client, connectionDb);
+    return await connectionDb.transaction(callback);
   } finally {
     client.release();
   }
+}
+
+/**
+ * For hot queries, where building the SQL costs more than running it. `prepareQuery` runs once for
+ * the pool and once for each connection that transactions use.
+ */
+export function cachePreparedQuery<Query>(
+  prepareQuery: (db: Queryable) => Query,
+): (db: Queryable) => Query {
+  const queriesBySession = new WeakMap<object, Query>();
+  return (db) => {
+    const query = queriesBySession.get(db._.session) ?? prepareQuery(db);
+    queriesBySession.set(db._.session, query);
+    return query;
+  };
 }
 
 /** For statements that always return a row, such as an INSERT or an aggregate. */

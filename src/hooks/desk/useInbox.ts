@@ -16,7 +16,7 @@ import type {
 import { POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from '../useScreenQuery';
 
 const INBOX_TOPICS: EventTopic[] = ['chat', 'desk', 'topups'];
-const MAX_NAME_MATCH_COUNT = 5;
+const MAX_NAME_MATCH_COUNT = 20;
 
 export function useDeskOverview(): UseQueryResult<DeskOverview> {
   const client = useApiClient();

@@ -93,10 +93,10 @@ export const serviceMessages = pgTable(
   (table) => [
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
-    // A short pending list keeps the insert that has to flush it fast.
+    // Without a pending list, no single send has to pay for flushing one.
     index('service_messages_search_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 128 }),
+      .with({ fastupdate: false }),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

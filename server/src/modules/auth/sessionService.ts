@@ -1,7 +1,7 @@
 import { subDays, subSeconds } from 'date-fns';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
-import { runTransaction, type Queryable } from '../../db/client.ts';
+import { cachePreparedQuery, runTransaction, type Queryable } from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { sessions, users } from '../../db/schema/users.ts';
 import { getUserAudience, publishEvents } from '../../lib/events.ts';
@@ -27,12 +27,8 @@ export async function createSession(db: Queryable, userId: string, now: Date): P
   return token;
 }
 
-export async function authenticateToken(
-  { db, getNow }: ServerContext,
-  token: string,
-): Promise<Actor | undefined> {
-  const now = getNow();
-  const [row] = await db
+const getSessionQuery = cachePreparedQuery((db) =>
+  db
     .select({
       sessionId: sessions.id,
       lastUsedAt: sessions.lastUsedAt,
@@ -44,11 +40,23 @@ export async function authenticateToken(
     .leftJoin(companies, eq(companies.id, users.companyId))
     .where(
       and(
-        eq(sessions.tokenHash, hashSecret(token)),
-        gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_DAYS)),
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
         eq(users.active, true),
       ),
-    );
+    )
+    .prepare('find_session'),
+);
+
+export async function authenticateToken(
+  { db, getNow }: ServerContext,
+  token: string,
+): Promise<Actor | undefined> {
+  const now = getNow();
+  const [row] = await getSessionQuery(db).execute({
+    tokenHash: hashSecret(token),
+    idleCutoff: subDays(now, SESSION_IDLE_DAYS),
+  });
   if (row === undefined) return undefined;
 
   const { lastUsedAt, ...actor } = row;

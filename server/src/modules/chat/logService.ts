@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { getSingleRow, type Transaction } from '../../db/client.ts';
+import { eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery, getSingleRow, type Transaction } from '../../db/client.ts';
 import { conversations, serviceMessages, type ConversationRow } from '../../db/schema/chat.ts';
 import {
   DESK_AUDIENCE,
@@ -19,21 +19,25 @@ export function getConversationAudiences(companyId: string, isPrivate = false): 
   return isPrivate ? [DESK_AUDIENCE] : [DESK_AUDIENCE, getCompanyAudience(companyId, 'chat')];
 }
 
+const getLockQuery = cachePreparedQuery((db) =>
+  db
+    .insert(conversations)
+    .values({ companyId: sql.placeholder('companyId'), lastActivityAt: sql.placeholder('now') })
+    .onConflictDoUpdate({
+      target: conversations.companyId,
+      set: { lastSequence: conversations.lastSequence },
+    })
+    .returning()
+    .prepare('lock_conversation'),
+);
+
 /** Creates the conversation if needed. Holding its lock until commit makes sequences commit in order. */
 export async function lockConversation(
   tx: Transaction,
   companyId: string,
   now: Date,
 ): Promise<ConversationRow> {
-  const rows = await tx
-    .insert(conversations)
-    .values({ companyId, lastActivityAt: now })
-    .onConflictDoUpdate({
-      target: conversations.companyId,
-      set: { lastSequence: conversations.lastSequence },
-    })
-    .returning();
-  return getSingleRow(rows);
+  return getSingleRow(await getLockQuery(tx).execute({ companyId, now }));
 }
 
 /** `conversation` must be the result of `lockConversation`, with no entry appended since. */

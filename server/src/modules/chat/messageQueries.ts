@@ -1,14 +1,25 @@
 import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context.ts';
-import type { Queryable } from '../../db/client.ts';
+import { cachePreparedQuery, type Queryable } from '../../db/client.ts';
 import { readCursors, serviceMessages, type ServiceMessageRow } from '../../db/schema/chat.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
 import { requireFound } from '../../lib/refusal.ts';
-import { getVisibilityConditions, type ReadScope } from './participant.ts';
+import {
+  getVisibilityConditions,
+  type Participant,
+  type ReadScope,
+  type ScopeValues,
+} from './participant.ts';
 import { findRecordCards } from './recordCardQueries.ts';
-import type { MessagePage, MessagePageQuery, MessagePreview, ServiceMessage } from './schemas.ts';
+import {
+  MAX_SEQUENCE,
+  type MessagePage,
+  type MessagePageQuery,
+  type MessagePreview,
+  type ServiceMessage,
+} from './schemas.ts';
 
 export const PREVIEW_LENGTH = 160;
 /** The kinds of entry that can be quoted and previewed. */
@@ -48,20 +59,9 @@ export async function findPreviews(
   return new Map(previews.map((preview) => [preview.id, preview]));
 }
 
-interface MessageFilter {
-  where: SQL | undefined;
-  orderBy?: SQL;
-  limit?: number;
-}
-
-/** Reads the entries that `scope` may see, with their authors, quotes and record cards. */
-export async function findMessages(
-  db: Queryable,
-  scope: ReadScope,
-  now: Date,
-  { where, orderBy = asc(serviceMessages.sequence), limit = 1 }: MessageFilter,
-): Promise<ServiceMessage[]> {
-  const rows = await db
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function selectMessageRows(db: Queryable, scope: ScopeValues, where: SQL | undefined) {
+  return db
     .select({
       entry: serviceMessages,
       userName: users.name,
@@ -74,10 +74,15 @@ export async function findMessages(
     .innerJoin(users, eq(users.id, serviceMessages.userId))
     .leftJoin(photos, eq(photos.id, serviceMessages.photoId))
     .leftJoin(assignees, eq(assignees.id, serviceMessages.assigneeId))
-    .where(and(...getVisibilityConditions(scope), where))
-    .orderBy(orderBy)
-    .limit(limit);
+    .where(and(...getVisibilityConditions(scope), where));
+}
 
+/** Adds each row's quote, record card and photo URLs. */
+async function toMessages(
+  db: Queryable,
+  rows: Awaited<ReturnType<typeof selectMessageRows>>,
+  now: Date,
+): Promise<ServiceMessage[]> {
   const entries = rows.map(({ entry }) => entry);
   const quotes = await findPreviews(
     db,
@@ -97,14 +102,45 @@ export async function findMessages(
   });
 }
 
-export async function findMessage(
+const SCOPE_PLACEHOLDERS = {
+  companyId: sql.placeholder('companyId'),
+  isDesk: sql.placeholder('isDesk'),
+};
+
+const getOwnMessageQuery = cachePreparedQuery((db) =>
+  selectMessageRows(
+    db,
+    SCOPE_PLACEHOLDERS,
+    and(
+      eq(serviceMessages.id, sql.placeholder('id')),
+      eq(serviceMessages.userId, sql.placeholder('userId')),
+    ),
+  ).prepare('find_own_message'),
+);
+
+export async function findOwnMessage(
+  db: Queryable,
+  author: Participant,
+  id: string,
+  now: Date,
+): Promise<ServiceMessage | undefined> {
+  const [message] = await toMessages(
+    db,
+    await getOwnMessageQuery(db).execute({ ...author, id }),
+    now,
+  );
+  return message;
+}
+
+/** Returns the entries that `scope` may see, newest first. */
+export async function findMessagesByIds(
   db: Queryable,
   scope: ReadScope,
+  ids: string[],
   now: Date,
-  ...conditions: SQL[]
-): Promise<ServiceMessage | undefined> {
-  const [message] = await findMessages(db, scope, now, { where: and(...conditions) });
-  return message;
+): Promise<ServiceMessage[]> {
+  const query = selectMessageRows(db, scope, inArray(serviceMessages.id, ids));
+  return toMessages(db, await query.orderBy(desc(serviceMessages.insertionOrder)), now);
 }
 
 export async function getEntryRow(
@@ -120,21 +156,28 @@ export async function getEntryRow(
   return requireFound(rows, 'message');
 }
 
+// These two stay unnamed, so that PostgreSQL plans each run: a plan for the average conversation is slow on a long one.
+const getNewerPageQuery = cachePreparedQuery((db) =>
+  selectMessageRows(db, SCOPE_PLACEHOLDERS, gt(serviceMessages.sequence, sql.placeholder('since')))
+    .orderBy(asc(serviceMessages.sequence))
+    .limit(sql.placeholder('limit'))
+    .prepare(''),
+);
+const getOlderPageQuery = cachePreparedQuery((db) =>
+  selectMessageRows(db, SCOPE_PLACEHOLDERS, lt(serviceMessages.sequence, sql.placeholder('before')))
+    .orderBy(desc(serviceMessages.sequence))
+    .limit(sql.placeholder('limit'))
+    .prepare(''),
+);
+
 export async function listMessages(
   { db, getNow }: ServerContext,
-  scope: ReadScope,
-  { since, before, limit }: MessagePageQuery,
+  reader: Participant,
+  { since, before = MAX_SEQUENCE, limit }: MessagePageQuery,
 ): Promise<MessagePage> {
-  const { sequence } = serviceMessages;
   const isAscending = since !== undefined;
-  const messages = await findMessages(db, scope, getNow(), {
-    where: and(
-      since === undefined ? undefined : gt(sequence, since),
-      before === undefined ? undefined : lt(sequence, before),
-    ),
-    orderBy: isAscending ? asc(sequence) : desc(sequence),
-    limit: limit + 1,
-  });
-  const items = messages.slice(0, limit);
-  return { items: isAscending ? items : items.reverse(), hasMore: messages.length > limit };
+  const query = isAscending ? getNewerPageQuery(db) : getOlderPageQuery(db);
+  const rows = await query.execute({ ...reader, since, before, limit: limit + 1 });
+  const items = await toMessages(db, rows.slice(0, limit), getNow());
+  return { items: isAscending ? items : items.reverse(), hasMore: rows.length > limit };
 }

@@ -10,7 +10,7 @@ import { refuseAccess, refuseByRule } from '../../lib/refusal.ts';
 import { getMessageEffects } from './conversationRules.ts';
 import { appendEntry, lockConversation } from './logService.ts';
 import { notifyOfMessage } from './messageNotifications.ts';
-import { findMessage, findMessages, getEntryRow, HAS_CONTENT } from './messageQueries.ts';
+import { findMessagesByIds, findOwnMessage, getEntryRow, HAS_CONTENT } from './messageQueries.ts';
 import type { Participant, ReadScope } from './participant.ts';
 import { getRecordCard } from './recordCardQueries.ts';
 import type { NewMessage, ServiceMessage } from './schemas.ts';
@@ -22,9 +22,8 @@ export function appendOnce(
   clientId: string | undefined,
   append: (tx: Transaction, id: string) => Promise<void>,
 ): Promise<Creation<ServiceMessage>> {
-  const isOwnEntry = eq(serviceMessages.userId, author.userId);
   return createOnce(db, clientId, {
-    find: (tx, id) => findMessage(tx, author, getNow(), eq(serviceMessages.id, id), isOwnEntry),
+    find: (tx, id) => findOwnMessage(tx, author, id, getNow()),
     insert: append,
   });
 }
@@ -132,8 +131,6 @@ export function removeMessage(
         getSingleRow(changes),
       );
     }
-    return getSingleRow(
-      await findMessages(tx, scope, getNow(), { where: eq(serviceMessages.id, id) }),
-    );
+    return getSingleRow(await findMessagesByIds(tx, scope, [id], getNow()));
   });
 }

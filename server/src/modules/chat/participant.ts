@@ -1,5 +1,6 @@
-import { eq, not, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { cachePreparedQuery } from '../../db/client.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { refuseInput, refuseUnknown, requireFound } from '../../lib/refusal.ts';
@@ -20,6 +21,14 @@ export type ReadScope =
 
 type ChatRequest = FastifyRequest<{ Querystring: { companyId?: string } }>;
 
+const getCompanyQuery = cachePreparedQuery((db) =>
+  db
+    .select()
+    .from(companies)
+    .where(eq(companies.id, sql.placeholder('companyId')))
+    .prepare('find_company'),
+);
+
 /** A customer's conversation comes from the token, and the desk's from the query's `companyId`. */
 export async function resolveParticipant(request: ChatRequest): Promise<Participant> {
   const { db } = request.server.context;
@@ -29,7 +38,7 @@ export async function resolveParticipant(request: ChatRequest): Promise<Particip
 
   const isDesk = user.role === 'desk';
   const company = isDesk
-    ? requireFound(await db.select().from(companies).where(eq(companies.id, companyId)), 'customer')
+    ? requireFound(await getCompanyQuery(db).execute({ companyId }), 'customer')
     : ownCompany;
   if (company?.id !== companyId) throw refuseUnknown('conversation');
   return { companyId, companyName: company.name, userId: user.id, userName: user.name, isDesk };
@@ -41,10 +50,13 @@ export async function resolveReadScope(request: ChatRequest): Promise<ReadScope>
   return isDesk && request.query.companyId === undefined ? { isDesk } : resolveParticipant(request);
 }
 
+/** A `ReadScope`, or its placeholders in a prepared query. */
+export type ScopeValues = ReadScope | Record<keyof ReadScope, Placeholder>;
+
 /** Every read of the log on behalf of an account applies these conditions. They keep notes private. */
-export function getVisibilityConditions({ companyId, isDesk }: ReadScope): SQL[] {
-  return [
-    ...(companyId === undefined ? [] : [eq(serviceMessages.companyId, companyId)]),
-    ...(isDesk ? [] : [not(serviceMessages.isPrivate)]),
-  ];
+export function getVisibilityConditions({ companyId, isDesk }: ScopeValues): SQL[] {
+  const isReadable = sql`(${isDesk} or not ${serviceMessages.isPrivate})`;
+  return companyId === undefined
+    ? [isReadable]
+    : [isReadable, eq(serviceMessages.companyId, companyId)];
 }

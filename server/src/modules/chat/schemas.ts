@@ -12,8 +12,9 @@ import { roleSchema } from '../auth/schemas.ts';
 import { recordCardSchema, recordReferenceSchema, referenceTypeSchema } from './recordSchemas.ts';
 
 export const MAX_MESSAGE_LENGTH = 4_000;
+export const MAX_SEQUENCE = 2 ** 31 - 1;
 
-const sequenceSchema = createIntegerSchema(0, 2 ** 31 - 1);
+const sequenceSchema = createIntegerSchema(0, MAX_SEQUENCE);
 const sequenceParameterSchema = z.coerce.number().pipe(sequenceSchema);
 
 export const personSchema = z.object({ id: z.string(), name: z.string() });

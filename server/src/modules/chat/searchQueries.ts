@@ -1,11 +1,11 @@
-import { and, desc, eq, inArray, like, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, like, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
 import { createContainsPattern } from '../../lib/search.ts';
-import { findMessages } from './messageQueries.ts';
+import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
 import { foldSearchText } from './searchRules.ts';
@@ -37,11 +37,7 @@ export async function searchMessages(
 
   const { items, nextCursor } = buildPage(matches, limit, ({ sortValue }) => [sortValue]);
   const companyNames = new Map(items.map(({ id, companyName }) => [id, companyName]));
-  const messages = await findMessages(db, scope, getNow(), {
-    where: inArray(serviceMessages.id, [...companyNames.keys()]),
-    orderBy: desc(sortColumn),
-    limit,
-  });
+  const messages = await findMessagesByIds(db, scope, [...companyNames.keys()], getNow());
   return {
     items: messages.map((message) => ({
       ...message,
