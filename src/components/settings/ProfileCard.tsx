@@ -25,8 +25,8 @@ export function ProfileCard(): ReactElement {
           <AppText variant="section" numberOfLines={2}>
             {user.name}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {[user.username, user.phone].filter(Boolean).join(' · ')}
+          <AppText variant="caption" color="muted">
+            {[user.username, user.phone].filter(Boolean).join('\n')}
           </AppText>
           <StatusPill {...roleStyles[user.role]} style={styles.role} />
         </View>

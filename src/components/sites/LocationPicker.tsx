@@ -51,7 +51,7 @@ export function LocationPicker({
     <View style={styles.content}>
       <TextBox
         label="Coordinates or map link"
-        placeholder="45.5312, -122.6792"
+        placeholder="Paste or type here"
         icon="location-outline"
         value={text}
         error={isErrorVisible ? error : undefined}
