@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Tank } from '../../src/types/api';
 import type { Unsubscribe } from '../../src/types/dependencies';
 import type { PushGateway, PushHandler, PushMessage } from '../../src/types/push';
+import { getLevelPct } from '../../src/utils/tankFormat';
 
 type AlarmTank = Pick<Tank, 'id' | 'code' | 'capacityT' | 'lowAlarmPct'>;
 
@@ -46,7 +47,7 @@ export class FakePushGateway implements PushGateway {
       id: randomUUID(),
       type: 'tank_alarm',
       title: `Tank ${tank.code} is low`,
-      body: `${remainingT.toFixed(1)} t left (${Math.floor((remainingKg * 100) / capacityKg)}%).`,
+      body: `${remainingT.toFixed(1)} t left (${getLevelPct(remainingT, tank.capacityT)}%).`,
       subjectId: tank.id,
       createdAt: new Date().toISOString(),
     });

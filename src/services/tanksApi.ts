@@ -14,7 +14,10 @@ import type {
 } from '../types/api';
 import type { ApiClient } from './api/apiClient';
 
-const HISTORY_PAGE_SIZE = 5;
+/** A history starts short, so that the sections under it stay in reach. */
+function getHistoryQuery(cursor: string | undefined): { cursor?: string; limit: number } {
+  return { cursor, limit: cursor ? 20 : 3 };
+}
 
 export function fetchTanks(client: ApiClient, query: ListTanksData['query']): Promise<TankPage> {
   return client.get('/tanks', query);
@@ -45,7 +48,7 @@ export function fetchRefills(
   tankId: string,
   cursor?: string,
 ): Promise<TankRefillPage> {
-  return client.get(`/tanks/${tankId}/refills`, { cursor, limit: HISTORY_PAGE_SIZE });
+  return client.get(`/tanks/${tankId}/refills`, getHistoryQuery(cursor));
 }
 
 export function createRefill(
@@ -65,7 +68,7 @@ export function fetchCalibrations(
   tankId: string,
   cursor?: string,
 ): Promise<TankCalibrationPage> {
-  return client.get(`/tanks/${tankId}/calibrations`, { cursor, limit: HISTORY_PAGE_SIZE });
+  return client.get(`/tanks/${tankId}/calibrations`, getHistoryQuery(cursor));
 }
 
 export function createCalibration(

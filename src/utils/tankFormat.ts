@@ -1,6 +1,6 @@
 import type { Tone } from '../theme';
 import type { Tank } from '../types/api';
-import { formatNumber, formatTonnes } from './numberFormat';
+import { formatTonnes } from './numberFormat';
 
 interface TankStatusStyle {
   label: string;
@@ -18,20 +18,16 @@ export function getTankStatusStyles(
     styles.push({ label: tank.sensorId === null ? 'No sensor' : 'No reading yet', tone: 'grey' });
   } else if (tank.sensorStatus === 'silent') {
     styles.push({ label: 'Sensor silent', tone: 'amber', icon: 'cloud-offline' });
-  } else if (tank.isAwaitingSensor) {
+  }
+  if (tank.isAwaitingSensor) {
     styles.push({ label: 'Waiting for the sensor', tone: 'blue', icon: 'time' });
   }
   return styles.length > 0 ? styles : [{ label: 'Level OK', tone: 'green' }];
 }
 
-/** The parts of "4.0 t of 30 · 13%". */
-export function formatLevel({ remainingT, remainingPct, capacityT }: Tank): {
-  value: string;
-  unit: string;
-} {
-  const unit = `t of ${formatNumber(capacityT)}`;
-  if (remainingT === null) return { value: '–', unit };
-  return { value: remainingT.toFixed(1), unit: `${unit} · ${remainingPct}%` };
+/** For a level that the server has not seen. It rounds down, as the server does. */
+export function getLevelPct(levelT: number, capacityT: number): number {
+  return Math.floor(Math.round(levelT * 100_000) / Math.round(capacityT * 1_000));
 }
 
 /** "+1.5 t", "−0.4 t" or "0 t". */

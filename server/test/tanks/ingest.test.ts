@@ -77,6 +77,13 @@ describe('POST /ingest/tank-readings', () => {
     expect(responses.map(({ body }) => body.storedCount)).toEqual(Array(10).fill(2));
   });
 
+  it('coalesces the events of a burst of readings', async () => {
+    const { company, sendLevels } = await setUpTank(server);
+    const socket = await subscribeToEvents(server, company.dispatcher);
+    await sendLevels(20, 19, 18, 17, 16, 15);
+    expect((await socket.drainEvents()).length).toBeLessThan(6);
+  });
+
   it('sends an event only to accounts that can view tanks', async () => {
     const { company, sendLevels } = await setUpTank(server);
     const dispatcherSocket = await subscribeToEvents(server, company.dispatcher);

@@ -32,7 +32,7 @@ export const notificationStyles: Record<NotificationType, NotificationStyle> = {
     icon: 'silo',
     tone: 'red',
     label: 'Tank alarms',
-    description: 'A tank drops below its alarm level',
+    description: 'A tank runs low',
   },
   topup_submitted: {
     icon: 'card',

@@ -9,7 +9,7 @@ import type { Tank, TankCalibration } from '../../types/api';
 import { formatAge } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
 import { createNumberSchema, parseNumberInput } from '../../utils/numberInput';
-import { formatSignedTonnes } from '../../utils/tankFormat';
+import { formatSignedTonnes, getLevelPct } from '../../utils/tankFormat';
 import { AppText, Card, FormSheet, Icon, NumberField, useConfirm } from '../ui';
 import type { TankSheetProps } from './RefillSheet';
 
@@ -53,7 +53,7 @@ function previewCalibration(tank: Tank, actualT: number | null): Tank {
   return {
     ...tank,
     remainingT: actualT,
-    remainingPct: Math.floor(Math.round(actualT * 100_000) / Math.round(tank.capacityT * 1_000)),
+    remainingPct: getLevelPct(actualT, tank.capacityT),
     offsetT: actualT - (tank.lastRawT ?? 0),
   };
 }

@@ -64,7 +64,14 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
               {` · ${formatDateTime(selectedPoint.timeMs, timeZone, chart.to)}`}
             </>
           ) : (
-            'Tonnes'
+            <>
+              {chart.refills.length > 0 && (
+                <AppText variant="caption" tone="green">
+                  {'● Refill   '}
+                </AppText>
+              )}
+              Tonnes
+            </>
           )}
         </AppText>
       </View>

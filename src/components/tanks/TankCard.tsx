@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { Tank } from '../../types/api';
 import { formatAge } from '../../utils/dateFormat';
-import { formatLevel } from '../../utils/tankFormat';
-import { AppText, Card, Figure } from '../ui';
+import { AppText, Card } from '../ui';
 import { SiloGauge } from './SiloGauge';
+import { TankLevel } from './TankLevel';
 import { TankStatusPills } from './TankStatusPills';
 
 interface TankCardProps {
@@ -28,7 +28,7 @@ export function TankCard({ tank, now, onPress }: TankCardProps): ReactElement {
           {tank.projectName} · {tank.material}
         </AppText>
         <View style={styles.row}>
-          <Figure size="small" {...formatLevel(tank)} tone={tank.alarm ? 'red' : undefined} />
+          <TankLevel size="small" tank={tank} tone={tank.alarm ? 'red' : undefined} />
           {tank.lastReadingAt && (
             <AppText
               variant="small"

@@ -12,7 +12,7 @@ const DEFAULT_ALARM_PCT = 15;
 
 const tankSchema = Yup.object({
   code: Yup.string().trim().required('Enter the tank’s code'),
-  projectId: Yup.string().required('Choose the project it stands at'),
+  projectId: Yup.string().required('Choose a project'),
   material: Yup.string().trim().required('Enter the material'),
   capacityT: createNumberSchema({
     requiredMessage: 'Enter the capacity',
@@ -69,14 +69,14 @@ export function TankForm({ tank }: { tank?: Tank }): ReactElement {
           <TextField
             name="code"
             label="Code"
-            placeholder="MT-01"
+            placeholder="e.g. MT-01"
             autoCapitalize="characters"
             autoCorrect={false}
           />
           <NumberField name="capacityT" label="Capacity" suffix="t" />
         </FormRow>
         <ProjectField name="projectId" />
-        <TextField name="material" label="Material" placeholder="M10 masonry mortar" />
+        <TextField name="material" label="Material" placeholder="e.g. M10 masonry mortar" />
       </FormSection>
       <FormSection title="Sensor and alarm">
         <TextField

@@ -19,6 +19,7 @@ import {
   IconButton,
   IconCircle,
   SectionHeader,
+  SectionPlaceholder,
   TitleBlock,
   useConfirm,
   useSnackbar,
@@ -104,7 +105,7 @@ function DeleteRefillButton({ refill }: { refill: TankRefill }): ReactElement {
       isDisabled={!isOnline}
       style={styles.action}
       onPress={() =>
-        confirmDeletion().catch((error: unknown) => snackbar.showError(getErrorMessage(error)))
+        void confirmDeletion().catch((error: unknown) => snackbar.showError(getErrorMessage(error)))
       }
     />
   );

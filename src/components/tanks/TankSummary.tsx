@@ -5,9 +5,9 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { Tank } from '../../types/api';
 import { formatAge } from '../../utils/dateFormat';
-import { formatLevel } from '../../utils/tankFormat';
-import { AppText, Card, Figure, Notice } from '../ui';
+import { AppText, Card, Notice } from '../ui';
 import { SiloGauge } from './SiloGauge';
+import { TankLevel } from './TankLevel';
 import { TankStatusPills } from './TankStatusPills';
 
 const AGE_REFRESH_MS = 15_000;
@@ -41,7 +41,7 @@ export function TankSummary({ tank }: { tank: Tank }): ReactElement {
         <SiloGauge tank={tank} height={114} />
         <View style={styles.content}>
           <TankStatusPills tank={tank} />
-          <Figure size="large" {...formatLevel(tank)} />
+          <TankLevel size="large" tank={tank} />
           {tank.lastReadingAt && (
             <AppText variant="caption" color="muted">
               Last reading {formatAge(tank.lastReadingAt, now)}
@@ -57,5 +57,5 @@ export function TankSummary({ tank }: { tank: Tank }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  content: { flex: 1, gap: spacing.xxs },
+  content: { flex: 1, gap: spacing.xs },
 });

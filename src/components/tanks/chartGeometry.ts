@@ -20,7 +20,6 @@ export interface PlotPoint {
 }
 
 export interface ChartGeometry {
-  getX: ScaleLinear<number, number>;
   getY: ScaleLinear<number, number>;
   points: PlotPoint[];
   linePath: string;
@@ -28,7 +27,7 @@ export interface ChartGeometry {
   /** Bridges the periods in which the sensor was silent. */
   gapPath: string;
   days: { date: string; label: string; x: number }[];
-  refillMarks: { id: string; addedT: number; x: number; y: number }[];
+  refillMarks: { id: string; x: number; y: number }[];
 }
 
 export function findNearest<Item extends { x: number }>(
@@ -55,7 +54,7 @@ function splitAtGaps(points: PlotPoint[]): PlotPoint[][] {
 /** Each weekday is centred on its noon. */
 function getDays(
   chart: TankChart,
-  getX: ChartGeometry['getX'],
+  getX: ScaleLinear<number, number>,
   timeZone: string,
 ): ChartGeometry['days'] {
   const today = toCalendarDate(chart.to, timeZone);
@@ -102,16 +101,15 @@ export function buildChartGeometry(
     .map((run, index) => [...(runs[index]?.slice(-1) ?? []), ...run.slice(0, 1)]);
 
   // A refill is recorded shortly before or after the rise, so its mark sits on the peak nearby.
-  const refillMarks = chart.refills.map(({ id, at, addedT }) => {
+  const refillMarks = chart.refills.map(({ id, at }) => {
     const timeMs = Date.parse(at);
     const nearbyPoints = points.filter((point) => Math.abs(point.timeMs - timeMs) <= HOUR_MS);
     const x = getX(timeMs);
     const nearestY = findNearest(points, x)?.y ?? getY(0);
-    return { id, addedT, x, y: Math.min(nearestY, ...nearbyPoints.map(({ y }) => y)) };
+    return { id, x, y: Math.min(nearestY, ...nearbyPoints.map(({ y }) => y)) };
   });
 
   return {
-    getX,
     getY,
     points,
     linePath: runs.map((run) => drawLine(run)).join(''),

@@ -1,26 +1,28 @@
-import type { EventEnvelope } from '../../lib/events.ts';
+import type { EventEnvelope, ServerEvent } from '../../lib/events.ts';
 
-const POSITION_EVENT_INTERVAL_MS = 2_000;
+/** Trackers and sensors cause these events faster than a screen needs to refetch. */
+const COALESCED_TOPICS: ServerEvent['topic'][] = ['positions', 'tanks'];
+const COALESCE_INTERVAL_MS = 2_000;
 
 type EnvelopeHandler = (envelope: EventEnvelope) => void;
 
-/** Passes on at most one position event per audience and interval, and always one after the last. */
-export function coalescePositionEvents(deliver: EnvelopeHandler): EnvelopeHandler {
-  const pendingCountByAudience = new Map<string, number>();
+/** Passes on at most one such event per topic, audience and interval, and always one after the last. */
+export function coalesceDeviceEvents(deliver: EnvelopeHandler): EnvelopeHandler {
+  const pendingCountByKey = new Map<string, number>();
 
   return function handleEnvelope(envelope): void {
-    if (envelope.event.topic !== 'positions') return deliver(envelope);
+    if (!COALESCED_TOPICS.includes(envelope.event.topic)) return deliver(envelope);
 
-    const audienceKey = envelope.audiences.join();
-    const pendingCount = pendingCountByAudience.get(audienceKey);
-    pendingCountByAudience.set(audienceKey, pendingCount === undefined ? 0 : pendingCount + 1);
+    const key = [envelope.event.topic, ...envelope.audiences].join();
+    const pendingCount = pendingCountByKey.get(key);
+    pendingCountByKey.set(key, pendingCount === undefined ? 0 : pendingCount + 1);
     if (pendingCount !== undefined) return;
 
     deliver(envelope);
     setTimeout(() => {
-      const hasPendingEvent = pendingCountByAudience.get(audienceKey) !== 0;
-      pendingCountByAudience.delete(audienceKey);
+      const hasPendingEvent = pendingCountByKey.get(key) !== 0;
+      pendingCountByKey.delete(key);
       if (hasPendingEvent) handleEnvelope(envelope);
-    }, POSITION_EVENT_INTERVAL_MS).unref();
+    }, COALESCE_INTERVAL_MS).unref();
   };
 }

@@ -1,7 +1,7 @@
 import fastifyWebsocket from '@fastify/websocket';
 import fastifyPlugin from 'fastify-plugin';
 import { serverEventSchema } from '../../lib/events.ts';
-import { coalescePositionEvents } from './coalescing.ts';
+import { coalesceDeviceEvents } from './coalescing.ts';
 import { EventListener } from './listener.ts';
 import { SocketSubscriber } from './socketSubscriber.ts';
 import { Subscriptions } from './subscriptions.ts';
@@ -13,7 +13,7 @@ export const eventsPlugin = fastifyPlugin(async (app) => {
   const listener = new EventListener({
     databaseUrl: app.context.config.DATABASE_URL,
     log: app.log,
-    onEnvelope: coalescePositionEvents((envelope) => subscriptions.deliver(envelope)),
+    onEnvelope: coalesceDeviceEvents((envelope) => subscriptions.deliver(envelope)),
     onConnect: () => subscriptions.broadcast({ topic: 'resync' }),
   });
   let heartbeatTimer: NodeJS.Timeout | undefined;
