@@ -47,6 +47,16 @@ export function formatDateTime(value: Instant, timeZone: string, now?: Instant):
   return `${formatDay(value, timeZone, now)}, ${formatTime(value, timeZone)}`;
 }
 
+/** "10:30" for a time today, and "Yesterday, 10:30" for any other. */
+export function formatDateTimeUnlessToday(
+  value: Instant,
+  timeZone: string,
+  now: Instant = Date.now(),
+): string {
+  const isToday = toCalendarDate(value, timeZone) === toCalendarDate(now, timeZone);
+  return isToday ? formatTime(value, timeZone) : formatDateTime(value, timeZone, now);
+}
+
 /** "45 min", "2 h" or "1 h 5 min". */
 export function formatDuration(minutes: number): string {
   const wholeMinutes = Math.max(0, Math.floor(minutes));

@@ -4,27 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { Task } from '../../types/api';
-import { formatDateTime, formatTime } from '../../utils/dateFormat';
+import { formatDateTimeUnlessToday } from '../../utils/dateFormat';
 import { formatNumber, formatVolume } from '../../utils/numberFormat';
 import { taskStatusStyles } from '../../utils/taskStatus';
-import { toCalendarDate } from '../../utils/timeZone';
 import { AppText, Card, ProgressBar, StatusPill } from '../ui';
 
 interface TaskCardProps {
   task: Task;
-  /** A task required on this date shows only its time. */
-  today: string;
   onPress: () => void;
 }
 
-export function TaskCard({ task, today, onPress }: TaskCardProps): ReactElement {
+export function TaskCard({ task, onPress }: TaskCardProps): ReactElement {
   const timeZone = useTimeZone();
-  const formatRequiredAt =
-    toCalendarDate(task.requiredAt, timeZone) === today ? formatTime : formatDateTime;
   const details = [
     task.grade,
     task.pourPart,
-    formatRequiredAt(task.requiredAt, timeZone),
+    formatDateTimeUnlessToday(task.requiredAt, timeZone),
     task.pump && 'Pump',
   ];
   return (

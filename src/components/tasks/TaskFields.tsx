@@ -45,13 +45,13 @@ export function TaskFields({ task }: { task?: Task }): ReactElement {
           <TextField
             name="otherGrade"
             label="Other grade"
-            placeholder="C30/37"
+            placeholder="e.g. C30/37"
             autoCapitalize="characters"
             autoCorrect={false}
           />
         )}
         <FormRow>
-          <TextField name="pourPart" label="Pour part" placeholder="Footings" />
+          <TextField name="pourPart" label="Pour part" placeholder="e.g. Slab" />
           <NumberField name="slumpMm" label="Slump" suffix="mm" isInteger />
         </FormRow>
       </FormSection>

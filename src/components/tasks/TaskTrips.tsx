@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Task, Trip } from '../../types/api';
-import { describeLoadDue } from '../../utils/loadDue';
+import { formatDateTimeUnlessToday } from '../../utils/dateFormat';
 import { TripCard } from '../trips/TripCard';
 import { Button, EmptyState, SectionHeader, SectionPlaceholder } from '../ui';
 
@@ -16,14 +15,12 @@ interface TaskTripsProps {
 
 export function TaskTrips({ task, query }: TaskTripsProps): ReactElement {
   const navigation = useNavigation();
-  const loadDue = describeLoadDue(task, useNow(15_000), useTimeZone());
+  const timeZone = useTimeZone();
+  const loadDue = task.nextLoadDueAt && formatDateTimeUnlessToday(task.nextLoadDueAt, timeZone);
   const trips = query.data;
   return (
     <>
-      <SectionHeader
-        title="Trips"
-        detail={task.nextLoadDueAt ? `Next truck: ${loadDue.label}` : undefined}
-      />
+      <SectionHeader title="Trips" detail={loadDue ? `Next load due ${loadDue}` : undefined} />
       {trips === undefined && <SectionPlaceholder query={query} />}
       {trips?.length === 0 && (
         <EmptyState

@@ -81,7 +81,6 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
       renderItem={(task) => (
         <TaskCard
           task={task}
-          today={today}
           onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         />
       )}

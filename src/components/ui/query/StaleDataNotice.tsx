@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeZone } from '../../../hooks/useTimeZone';
-import { formatDateTime, formatTime } from '../../../utils/dateFormat';
-import { toCalendarDate } from '../../../utils/timeZone';
+import { formatDateTimeUnlessToday } from '../../../utils/dateFormat';
 import { Notice } from '../display/Notice';
 import type { QueryState } from './queryState';
 
@@ -30,11 +29,7 @@ function LastUpdatedNotice({
 }: StaleDataNoticeProps & { isOnline: boolean }): ReactElement {
   const timeZone = useTimeZone();
   const now = useNow(60_000);
-  const updatedAt = query.dataUpdatedAt;
-  const isToday = toCalendarDate(updatedAt, timeZone) === toCalendarDate(now, timeZone);
-  const lastUpdated = isToday
-    ? formatTime(updatedAt, timeZone)
-    : formatDateTime(updatedAt, timeZone);
+  const lastUpdated = formatDateTimeUnlessToday(query.dataUpdatedAt, timeZone, now);
   const cause = isOnline ? 'Couldn’t refresh' : 'Offline';
   return (
     <Notice

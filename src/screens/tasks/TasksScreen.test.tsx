@@ -1,0 +1,31 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTaskApi } from '../../../dev/fakes/api/taskRoutes';
+import { buildTask } from '../../../dev/testing/factories/dispatch';
+import { renderScreen } from '../../../dev/testing/renderWithProviders';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
+import { TasksScreen } from './TasksScreen';
+
+it('shows the delivered and the ordered volume of a task', async () => {
+  await renderScreen(TasksScreen, { api: createTaskApi([buildTask({ deliveredM3: 12 })]) });
+  expect(await screen.findByText('12 of 20 m³')).toBeVisible();
+});
+
+it('offers New task in the empty state', async () => {
+  const { navigations } = await renderScreen(TasksScreen, { api: createTaskApi() });
+  await screen.findByText('No tasks today');
+  await pressButton('New task');
+  expect(navigations).toMatchObject([{ name: 'TaskEdit' }]);
+});
+
+it('requests today’s tasks with the selected status', async () => {
+  const api = createTaskApi([buildTask()]);
+  await renderScreen(TasksScreen, { api });
+  await selectOption('Status', 'Completed');
+  await waitFor(() =>
+    expect(api.getRequests('GET', '/tasks').at(-1)?.query).toEqual({
+      today: 'true',
+      status: 'completed',
+    }),
+  );
+});
