@@ -56,6 +56,26 @@ test('the inbox follows a conversation live, from the wait to the resolution', a
   await expect(page.getByText('Nothing assigned to you')).toBeVisible();
 });
 
+test('the inbox search opens an old message in its conversation', async ({
+  company,
+  desk,
+  openApp,
+}) => {
+  const code = randomUUID().slice(0, 8);
+  const text = `Tracker ${code} blinks red`;
+  await company.manager.api.post('/service/messages', { text });
+  for (let index = 0; index < 80; index += 1) {
+    await company.manager.api.post('/service/messages', { text: `Later message ${index}` });
+  }
+  const page = await openApp(desk);
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill(code.toUpperCase());
+  await getButton(page, text).click();
+
+  await expect(page.getByRole('heading', { name: company.name })).toBeVisible();
+  await expect(page.getByText(text).filter({ visible: true })).toBeInViewport();
+});
+
 test('the desk creates a first manager, who lands in company setup', async ({ desk, openApp }) => {
   const login = generateLogin();
   const page = await openApp(desk);

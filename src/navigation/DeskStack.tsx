@@ -7,6 +7,7 @@ import { DeskAccountCreateScreen } from '../screens/desk/DeskAccountCreateScreen
 import { DeskAccountsScreen } from '../screens/desk/DeskAccountsScreen';
 import { DeskCustomersScreen } from '../screens/desk/DeskCustomersScreen';
 import { DeskInboxScreen } from '../screens/desk/DeskInboxScreen';
+import { DeskSearchScreen } from '../screens/desk/DeskSearchScreen';
 import { OpeningHoursScreen } from '../screens/desk/OpeningHoursScreen';
 import { SavedRepliesScreen } from '../screens/desk/SavedRepliesScreen';
 import { SavedReplyEditScreen } from '../screens/desk/SavedReplyEditScreen';
@@ -22,6 +23,7 @@ export function DeskStack(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="DeskInbox" component={DeskInboxScreen} />
       <Stack.Screen name="DeskConversation" component={DeskConversationScreen} />
+      <Stack.Screen name="DeskSearch" component={DeskSearchScreen} />
       <Stack.Screen name="DeskCustomers" component={DeskCustomersScreen} />
       <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
       <Stack.Screen name="CustomerCreate" component={CustomerCreateScreen} />

@@ -10,8 +10,6 @@ import type {
   NewSavedReplyInput,
   SavedReply,
   SavedReplyChangesInput,
-  SearchMessagesData,
-  SearchMessagesResponse,
   User,
 } from '../types/api';
 import type { ApiClient } from './api/apiClient';
@@ -29,13 +27,6 @@ export function fetchInbox(
   query: ListInboxData['query'],
 ): Promise<ListInboxResponse> {
   return client.get('/desk/inbox', query);
-}
-
-export function searchAllConversations(
-  client: ApiClient,
-  query: SearchMessagesData['query'],
-): Promise<SearchMessagesResponse> {
-  return client.get('/service/search', query);
 }
 
 export function fetchCustomers(

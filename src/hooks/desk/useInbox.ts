@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchDeskOverview, fetchInbox, searchAllConversations } from '../../services/deskApi';
+import { searchMessages } from '../../services/chatApi';
+import { fetchDeskOverview, fetchInbox } from '../../services/deskApi';
 import type {
   DeskOverview,
   EventTopic,
@@ -41,19 +42,20 @@ export function useInbox(filter: InboxFilter): UseInfiniteQueryResult<InboxItem[
 export type InboxSearchResult = InboxItem | MessageSearchResult;
 
 /** Lists the conversations whose company name matches `term`, then the messages that match it. */
-export function useInboxSearch(term = ''): UseInfiniteQueryResult<InboxSearchResult[]> {
+export function useInboxSearch(term: string): UseInfiniteQueryResult<InboxSearchResult[]> {
   const client = useApiClient();
   return useScreenListQuery<InboxSearchResult>({
     queryKey: ['desk', 'search', term],
     fetchPage: async (cursor) => {
       const [conversations, messages] = await Promise.all([
         cursor ? { items: [] } : fetchInbox(client, { search: term, limit: MAX_NAME_MATCH_COUNT }),
-        searchAllConversations(client, { query: term, cursor }),
+        searchMessages(client, { query: term, cursor }),
       ]);
       return { ...messages, items: [...conversations.items, ...messages.items] };
     },
     enabled: term !== '',
     placeholderData: keepPreviousData,
+    gcTime: 0,
     meta: { topics: ['chat'], persist: false },
   });
 }

@@ -5,9 +5,10 @@ import { replyWithError } from '../../../dev/fakes/api/fakeApi';
 import { buildAccount } from '../../../dev/testing/factories/accounts';
 import { buildInboxItem, buildMessagePreview } from '../../../dev/testing/factories/desk';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
-import { pressButton, pressByRole } from '../../../dev/testing/userActions';
+import { fillFields, pressButton, pressByRole } from '../../../dev/testing/userActions';
 import type { InboxItem } from '../../types/api';
 import { DeskInboxScreen } from './DeskInboxScreen';
+import { DeskSearchScreen } from './DeskSearchScreen';
 
 const account = buildAccount('desk');
 
@@ -72,5 +73,33 @@ describe('the inbox', () => {
 
     expect(await screen.findByText('Not allowed.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('the search', () => {
+  test('requests nothing until there is text', async () => {
+    const { api } = await renderScreen(DeskSearchScreen, { api: createDeskApi(), account });
+
+    expect(await screen.findByText('Search every conversation')).toBeOnTheScreen();
+    expect(api.getRequests('GET', '/service/search')).toEqual([]);
+  });
+
+  test('opens a matching customer at its end, and a matching message at its sequence', async () => {
+    const api = createDeskApi({ conversations: [buildInboxItem({ companyId: 'c1' })] });
+    const match = {
+      ...buildMessagePreview({ sequence: 7, text: 'Summit road is closed' }),
+      companyId: 'c2',
+      companyName: 'Valley Mortar',
+    };
+    api.on('GET', '/service/search', () => ({ items: [match], nextCursor: null }));
+    const { navigations } = await renderScreen(DeskSearchScreen, { api, account });
+    await fillFields({ 'Customer or message': 'summit' });
+    await pressButton(/Summit Concrete/);
+    await pressButton(/Valley Mortar/);
+
+    expect(navigations).toMatchObject([
+      { params: { companyId: 'c1' } },
+      { params: { companyId: 'c2', sequence: 7 } },
+    ]);
   });
 });
