@@ -1,6 +1,7 @@
 import type { CompanyUser, Plant, Project, Vehicle } from '../../../src/types/api';
+import { buildCompanyUser } from '../../testing/factories/accounts';
 import { buildPlant, buildProject } from '../../testing/factories/sites';
-import { buildCompanyUser, buildVehicle } from '../../testing/factories/vehicles';
+import { buildVehicle } from '../../testing/factories/vehicles';
 import { addCollectionRoutes } from './collectionRoutes';
 import { FakeApi } from './fakeApi';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Account, Company, Permission, Role, User } from '../../../src/types/api';
+import type { Account, Company, CompanyUser, Permission, Role, User } from '../../../src/types/api';
 
 const COMPANY_ID = randomUUID();
 
@@ -38,6 +38,15 @@ export function buildUser(overrides: Partial<User> = {}): User {
     role: 'manager',
     tankPermission: false,
     active: true,
+    ...overrides,
+  };
+}
+
+export function buildCompanyUser(overrides: Partial<CompanyUser> = {}): CompanyUser {
+  return {
+    ...buildUser({ name: 'Ken Ito', username: 'ken.ito', role: 'driver' }),
+    vehicle: null,
+    hasOpenTrip: false,
     ...overrides,
   };
 }

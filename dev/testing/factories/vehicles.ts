@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CompanyUser, Vehicle } from '../../../src/types/api';
-import { buildCompany, buildUser } from './accounts';
+import type { Vehicle } from '../../../src/types/api';
+import { buildCompany } from './accounts';
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   const driver = { id: randomUUID(), name: 'Ken Ito', phone: '+1 503 555 0110', active: true };
@@ -26,15 +26,6 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     lastPosition: null,
     offlineAt: null,
     openTrip: null,
-    ...overrides,
-  };
-}
-
-export function buildCompanyUser(overrides: Partial<CompanyUser> = {}): CompanyUser {
-  return {
-    ...buildUser({ name: 'Ken Ito', username: 'ken.ito', role: 'driver' }),
-    vehicle: null,
-    hasOpenTrip: false,
     ...overrides,
   };
 }

@@ -3,8 +3,7 @@ import { Linking } from 'react-native';
 
 import { replyWithError } from '../../../dev/fakes/api/fakeApi';
 import { createMasterDataApi } from '../../../dev/fakes/api/masterDataRoutes';
-import { buildAccount } from '../../../dev/testing/factories/accounts';
-import { buildCompanyUser } from '../../../dev/testing/factories/vehicles';
+import { buildAccount, buildCompanyUser } from '../../../dev/testing/factories/accounts';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
 import {
   fillFields,
