@@ -9,7 +9,8 @@ import type {
 import { buildUser } from '../../testing/factories/accounts';
 import { buildCustomerSummary, buildSavedReply } from '../../testing/factories/desk';
 import { addCollectionRoutes } from './collectionRoutes';
-import { FakeApi, FakeReply } from './fakeApi';
+import { FakeReply, type FakeApi } from './fakeApi';
+import { createMasterDataApi } from './masterDataRoutes';
 
 interface DeskData {
   conversations?: InboxItem[];
@@ -35,7 +36,7 @@ export function createDeskApi({
   savedReplies = [],
   settings = { timeZone: 'UTC', openingHours: [] },
 }: DeskData = {}): FakeApi {
-  const api = new FakeApi();
+  const api = createMasterDataApi();
   addCollectionRoutes(api, '/desk/companies', customers, buildCustomerSummary);
   addCollectionRoutes(api, '/desk/managers', pendingManagers, buildUser);
   addCollectionRoutes(api, '/desk/accounts', accounts, buildUser);
@@ -46,6 +47,5 @@ export function createDeskApi({
   api.on('GET', '/desk/inbox', () => ({ items: conversations, nextCursor: null }));
   api.on('GET', '/desk/settings', () => settings);
   api.on('PUT', '/desk/settings', ({ body }) => body);
-  api.on('GET', '/time-zones', () => ({ items: ['Europe/Berlin', 'UTC'], nextCursor: null }));
   return api;
 }

@@ -10,9 +10,7 @@ export function useDeskSettings(): UseQueryResult<DeskSettings> {
   return useScreenQuery({
     queryKey: ['desk', 'settings'],
     queryFn: () => fetchDeskSettings(client),
-    // The form saves every day at once, so it must not start from a cached copy.
-    gcTime: 0,
-    meta: { persist: false },
+    meta: { topics: ['desk'] },
   });
 }
 
