@@ -23,7 +23,6 @@ import {
   TitleBlock,
   useConfirm,
   useSnackbar,
-  SectionPlaceholder,
 } from '../ui';
 
 interface HistorySectionProps<Entry> {
