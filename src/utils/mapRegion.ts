@@ -3,7 +3,7 @@ import type { Coordinates, MapRegion } from '../types/map';
 export const METERS_PER_DEGREE = 111_195;
 const WORLD_REGION: MapRegion = { lat: 25, lng: 0, latSpan: 100, lngSpan: 100 };
 /** Room for a marker and its label at each edge of the map. */
-const EDGE_PADDING = 48;
+const EDGE_PADDING = 42;
 const MIN_CONTENT_FRACTION = 0.35;
 
 export interface MapSize {

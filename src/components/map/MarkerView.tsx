@@ -55,7 +55,7 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
             <Icon name={icon} size={15} color={color} />
           </View>
         ) : (
-          <View style={[styles.circle, { backgroundColor: color }]}>
+          <View testID="marker-pin" style={[styles.circle, { backgroundColor: color }]}>
             <Icon name={icon} size={19} color={colors.onPrimary} />
           </View>
         )}

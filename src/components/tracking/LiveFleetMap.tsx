@@ -35,9 +35,15 @@ export function LiveFleetMap({
 }: LiveFleetMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [group, setGroup] = useState({ isOpen: false, vehicleIds: [] as string[] });
+  const [pressedMarkerId, setPressedMarkerId] = useState<string>();
   const trail = useTripTrail(selectedVehicle);
 
-  const fixedMarkers = [...plants.map(createPlantMarker), ...sites.map(createSiteMarker)];
+  // Naming every site would hide the plates around it.
+  const namedSiteIds = [pressedMarkerId, selectedVehicle?.trip?.projectId];
+  const siteMarkers = sites
+    .map(createSiteMarker)
+    .map((marker) => (namedSiteIds.includes(marker.id) ? marker : { ...marker, label: undefined }));
+  const fixedMarkers = [...plants.map(createPlantMarker), ...siteMarkers];
   const vehicleMarkers = vehicles.flatMap((vehicle) =>
     createVehicleMarker(vehicle, now, vehicle === selectedVehicle),
   );
@@ -46,6 +52,7 @@ export function LiveFleetMap({
 
   const pressMarker = (markerId: string): void => {
     const fixedMarker = fixedMarkers.find((marker) => marker.id === markerId);
+    setPressedMarkerId(markerId);
     if (fixedMarker) selection.showPoints([fixedMarker]);
     else selection.select(markerId);
   };

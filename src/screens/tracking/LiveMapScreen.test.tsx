@@ -9,6 +9,7 @@ import { LiveMapScreen } from './LiveMapScreen';
 
 const TRIP = {
   id: 'trip-1',
+  projectId: 'project-1',
   projectName: 'Riverside Tower',
   grade: 'C30',
   loadM3: 12,

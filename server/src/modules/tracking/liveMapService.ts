@@ -14,8 +14,14 @@ import type { LiveMap, LiveTrip } from './schemas.ts';
 async function findLiveTrips(db: Queryable, companyId: string): Promise<Map<string, LiveTrip>> {
   const rows = await db
     .select({
-      trip: trips,
-      route: { plantId: tasks.plantId, projectId: tasks.projectId },
+      id: trips.id,
+      vehicleId: trips.vehicleId,
+      status: trips.status,
+      loadM3: trips.loadM3,
+      assignedAt: trips.assignedAt,
+      departedAt: trips.departedAt,
+      plantId: tasks.plantId,
+      projectId: tasks.projectId,
       grade: tasks.grade,
       projectName: projects.name,
     })
@@ -26,12 +32,12 @@ async function findLiveTrips(db: Queryable, companyId: string): Promise<Map<stri
     .where(eq(vehicles.companyId, companyId));
   const getTravelMs = await findTravelTimes(
     db,
-    rows.map((row) => row.route),
+    rows.filter((trip) => trip.status === 'departed'),
   );
   return new Map(
-    rows.map(({ trip, route, ...labels }) => [
+    rows.map((trip) => [
       trip.vehicleId,
-      { ...trip, ...labels, estimatedArrivalAt: getEstimatedArrival(trip, getTravelMs(route)) },
+      { ...trip, estimatedArrivalAt: getEstimatedArrival(trip, getTravelMs(trip)) },
     ]),
   );
 }

@@ -71,6 +71,7 @@ export const trackSchema = z
 const liveTripSchema = z
   .object({
     id: z.string(),
+    projectId: z.string(),
     projectName: z.string(),
     grade: z.string(),
     loadM3: z.number(),

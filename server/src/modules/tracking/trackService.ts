@@ -8,7 +8,7 @@ import { OFFLINE_AFTER_MS } from '../vehicles/vehicleRules.ts';
 import type { Track } from './schemas.ts';
 
 /** A longer track is thinned evenly. Its ends, and the fixes on both sides of a gap, are kept too. */
-export const MAX_TRACK_POINT_COUNT = 3_000;
+export const MAX_TRACK_POINT_COUNT = 2_000;
 
 export async function getTrack(
   { db, getNow }: ServerContext,

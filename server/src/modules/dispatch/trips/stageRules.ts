@@ -93,7 +93,10 @@ export function getConcreteAge(
   return { minutes, level: isNearLimit ? 'warning' : 'fresh' };
 }
 
-export function getEstimatedArrival(trip: StageState, travelMs: number | null): Date | null {
+export function getEstimatedArrival(
+  trip: Pick<StageState, 'status' | 'departedAt'>,
+  travelMs: number | null,
+): Date | null {
   if (trip.status !== 'departed' || trip.departedAt === null || travelMs === null) return null;
   return new Date(trip.departedAt.getTime() + travelMs);
 }
