@@ -48,7 +48,8 @@ export function LiveFleetMap({
     createVehicleMarker(vehicle, now, vehicle === selectedVehicle),
   );
   const followPoint = selection.isFollowing ? selectedVehicle?.lastPosition : null;
-  const overview = vehicleMarkers.length > 0 ? vehicleMarkers : fixedMarkers;
+  const hasVehicleMarkers = vehicleMarkers.length > 0;
+  const overview = hasVehicleMarkers ? vehicleMarkers : fixedMarkers;
 
   const pressMarker = (markerId: string): void => {
     const fixedMarker = fixedMarkers.find((marker) => marker.id === markerId);
@@ -65,7 +66,8 @@ export function LiveFleetMap({
         circles={[...plants.map(createPlantCircle), ...sites.map(createSiteCircle)]}
         polylines={trail}
         focus={followPoint ? [followPoint] : (selection.focus.points ?? overview)}
-        focusKey={selection.focus.key}
+        // The first truck to report may be outside the view.
+        focusKey={`${selection.focus.key}:${hasVehicleMarkers}`}
         minSpanM={MIN_SPAN_M}
         followPoint={followPoint}
         bottomInset={selectedVehicle ? PANEL_OVERLAP : 0}
