@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { nativeDependencies } from './src/adapters/nativeDependencies';
+import { defineLocationTask } from './src/adapters/nativeLocation';
 import { defineNotificationTask } from './src/adapters/push/notificationTask';
 import { createServices } from './src/services/createServices';
 
@@ -13,5 +14,7 @@ defineNotificationTask(async () => {
   const session = await services.sessionManager.restore();
   await session?.push.receive();
 });
+
+defineLocationTask(services.receiveFixes);
 
 registerRootComponent(() => createElement(App, { dependencies: nativeDependencies, services }));

@@ -9,6 +9,7 @@ import { createServices } from '../src/services/createServices';
 import type { AppDependencies } from '../src/types/dependencies';
 import { BrowserDateTimeInput } from './fakes/BrowserDateTimeInput';
 import { browserDeviceMonitor } from './fakes/browserDeviceMonitor';
+import { createBrowserLocationGateway } from './fakes/browserLocationGateway';
 import { browserPhotoGateway } from './fakes/browserPhotoGateway';
 import { downloadPdfSource } from './fakes/downloadPdfSource';
 import { FakeNotifier } from './fakes/fakeNotifier';
@@ -33,6 +34,7 @@ const dependencies: AppDependencies = {
   tokenStore: createFakeTokenStore(AsyncStorage),
   storage: AsyncStorage,
   photos: browserPhotoGateway,
+  location: createBrowserLocationGateway((fixes) => services.receiveFixes(fixes)),
   createPushGateway: createPreviewPushGateway,
   notifier: new FakeNotifier(),
   sharePdf: downloadPdfSource,

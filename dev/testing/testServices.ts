@@ -8,6 +8,7 @@ import { addAuthRoutes } from '../fakes/api/authRoutes';
 import { FakeApi } from '../fakes/api/fakeApi';
 import { FakeDateTimeInput } from '../fakes/FakeDateTimeInput';
 import { FakeDeviceMonitor } from '../fakes/fakeDeviceMonitor';
+import { FakeLocationGateway } from '../fakes/fakeLocationGateway';
 import { FakeNotifier } from '../fakes/fakeNotifier';
 import { FakePhotoGateway } from '../fakes/fakePhotoGateway';
 import { FakePushGateway } from '../fakes/fakePushGateway';
@@ -21,6 +22,7 @@ export interface TestDependencies extends AppDependencies {
   device: FakeDeviceMonitor;
   storage: MemoryStorage;
   photos: FakePhotoGateway;
+  location: FakeLocationGateway;
   notifier: FakeNotifier;
 }
 
@@ -56,6 +58,7 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
     tokenStore: createFakeTokenStore(new MemoryStorage()),
     storage: new MemoryStorage(),
     photos: new FakePhotoGateway(),
+    location: new FakeLocationGateway(),
     createPushGateway: () => new FakePushGateway(),
     notifier: new FakeNotifier(),
     sharePdf: jest.fn(async () => undefined),

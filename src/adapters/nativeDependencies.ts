@@ -6,6 +6,7 @@ import { getBuildSettings } from './buildSettings';
 import { deviceMonitor } from './deviceMonitor';
 import { NativeMapSurface } from './map/NativeMapSurface';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { nativeLocationGateway } from './nativeLocation';
 import { nativePhotoGateway } from './nativePhotoGateway';
 import { openWebSocket } from './openWebSocket';
 import { nativeNotifier } from './push/nativeNotifier';
@@ -22,6 +23,7 @@ export const nativeDependencies: AppDependencies = {
   tokenStore: secureTokenStore,
   storage: AsyncStorage,
   photos: nativePhotoGateway,
+  location: nativeLocationGateway,
   createPushGateway: (backend) => new ServerPushGateway(backend),
   notifier: nativeNotifier,
   sharePdf,

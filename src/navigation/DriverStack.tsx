@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { TripDetailScreen } from '../screens/dispatch/TripDetailScreen';
+import { CurrentTripScreen } from '../screens/driver/CurrentTripScreen';
+import { DriverTripsScreen } from '../screens/driver/DriverTripsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { TanksScreen } from '../screens/tanks/TanksScreen';
@@ -9,6 +12,9 @@ import { screenOptions, Stack } from './stack';
 export function DriverStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="CurrentTrip" component={CurrentTripScreen} />
+      <Stack.Screen name="DriverTrips" component={DriverTripsScreen} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Tanks" component={TanksScreen} />

@@ -8,7 +8,7 @@ import type {
   TripCancellationInput,
   TripPage,
 } from '../types/api';
-import type { ApiClient } from './api/apiClient';
+import type { ApiClient, PhotoUpload } from './api/apiClient';
 
 export function fetchTrips(client: ApiClient, query: ListTripsData['query']): Promise<TripPage> {
   return client.get('/trips', query);
@@ -52,4 +52,16 @@ export function reviewDelivery(
   review: DeliveryReviewInput,
 ): Promise<Trip> {
   return client.post(`/trips/${tripId}/delivery-review`, review);
+}
+
+export function markTripSeen(client: ApiClient, tripId: string): Promise<Trip> {
+  return client.post(`/trips/${tripId}/seen`);
+}
+
+export function uploadSignature(
+  client: ApiClient,
+  tripId: string,
+  upload: PhotoUpload,
+): Promise<Trip> {
+  return client.uploadPhoto(`/trips/${tripId}/signature`, upload);
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { LocationGateway } from './location';
 import type { MapSurfaceProps } from './map';
 import type { PushBackend, PushGateway, SystemNotifier } from './push';
 
@@ -100,6 +101,7 @@ export interface AppDependencies {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   photos: PhotoGateway;
+  location: LocationGateway;
   createPushGateway: (backend: PushBackend) => PushGateway;
   notifier: SystemNotifier;
   /** Prints the document to a file, and opens the share sheet. */

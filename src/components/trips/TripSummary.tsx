@@ -7,7 +7,8 @@ import type { Trip } from '../../types/api';
 import { formatDay, formatTime } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
 import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
-import { AppText, Card, Figure, Notice, StatusPill } from '../ui';
+import { AppText, Card, Figure, StatusPill } from '../ui';
+import { ConcreteAgeNotice } from './ConcreteAgeNotice';
 import { StageBar } from './StageBar';
 
 export function TripSummary({ trip }: { trip: Trip }): ReactElement {
@@ -42,16 +43,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
           />
         )}
       </View>
-      {ageOnBoard && ageTone && (
-        <Notice
-          tone={ageTone}
-          message={
-            ageOnBoard.level === 'over_limit'
-              ? 'This concrete is past the age limit.'
-              : 'This concrete is close to the age limit.'
-          }
-        />
-      )}
+      <ConcreteAgeNotice trip={trip} />
       <AppText variant="caption" color="muted">
         {`${formatDay(trip.stageTimes.assigned ?? task.requiredAt, timeZone)} · from ${trip.plant.name}`}
       </AppText>

@@ -32,7 +32,14 @@ import { POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from '../useScre
 type TripFilter = Pick<NonNullable<ListTripsData['query']>, 'taskId' | 'state'>;
 type TripMutation<Input> = UseMutationResult<Trip, Error, Input>;
 
-const SOURCE_TOPICS: EventTopic[] = ['trips', 'vehicles', 'users', 'projects', 'plants', 'company'];
+export const TRIP_SOURCE_TOPICS: EventTopic[] = [
+  'trips',
+  'vehicles',
+  'users',
+  'projects',
+  'plants',
+  'company',
+];
 
 function getTripKey(tripId: string): string[] {
   return ['trips', 'detail', tripId];
@@ -45,7 +52,7 @@ export function useTrips(filter: TripFilter): UseInfiniteQueryResult<Trip[]> {
     queryKey: ['trips', 'list', filter],
     fetchPage: (cursor) => fetchTrips(client, { ...filter, cursor }),
     refetchInterval: POLL_INTERVAL_MS,
-    meta: { topics: SOURCE_TOPICS },
+    meta: { topics: TRIP_SOURCE_TOPICS },
   });
 }
 
@@ -55,7 +62,7 @@ export function useTrip(tripId: string): UseQueryResult<Trip> {
     queryKey: getTripKey(tripId),
     queryFn: () => fetchTrip(client, tripId),
     refetchInterval: POLL_INTERVAL_MS,
-    meta: { topics: SOURCE_TOPICS },
+    meta: { topics: TRIP_SOURCE_TOPICS },
   });
 }
 

@@ -16,7 +16,7 @@ export interface ApiClientOptions {
   onUnauthorized?: () => void;
 }
 
-interface PhotoUpload {
+export interface PhotoUpload {
   /** Sent as the form part `photo`. */
   photoUri: string;
   method?: 'post' | 'put';

@@ -14,6 +14,7 @@ import type { Connectivity } from '../api/connectivity';
 import { EventStream } from '../api/eventStream';
 import type { ServerClock } from '../api/serverClock';
 import { fetchAccount } from '../authApi';
+import { LocationReporter } from '../driver/locationReporter';
 import { createPushBackend } from '../notificationsApi';
 import { Outbox } from '../outbox/outbox';
 import { outboxKinds } from '../outbox/outboxKinds';
@@ -52,6 +53,7 @@ export class Session {
   readonly drafts: DraftStore;
   readonly outbox: Outbox;
   readonly push: PushReceiver;
+  readonly location: LocationReporter;
   private readonly outboxRepository: OutboxRepository;
   private readonly persister: QueryPersister;
   private readonly endListeners: EndListener[] = [];
@@ -83,11 +85,25 @@ export class Session {
       events: this.events,
       storage: this.storage,
     });
+    this.location = new LocationReporter({
+      gateway: dependencies.location,
+      account: this.account,
+      client: this.client,
+      clock,
+      outbox: this.outbox,
+      queryClient: this.queryClient,
+      storage: this.storage,
+    });
   }
 
   /** Loads the stored data and starts synchronizing. It does not wait for the network. */
   async start(): Promise<void> {
-    await Promise.all([this.persister.restore(), this.drafts.restore(), this.outbox.restore()]);
+    await Promise.all([
+      this.persister.restore(),
+      this.drafts.restore(),
+      this.outbox.restore(),
+      this.location.restore(),
+    ]);
     this.subscriptions = [
       this.persister.start(),
       this.observeAccount(),
@@ -107,6 +123,7 @@ export class Session {
         void this.persister.flush();
       }),
     ];
+    this.location.start();
     void this.outbox.flush();
   }
 
@@ -131,6 +148,7 @@ export class Session {
     this.invalidator.stop();
     await Promise.allSettled([
       outboxStopped,
+      this.location.stop(),
       ...this.endListeners.map(async (listener) => listener(reason)),
     ]);
   }

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useAccount, useHasPermission } from '../../context/session';
+import { useNow } from '../../hooks/useNow';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import {
+  formatDay,
+  formatShortDuration,
+  formatTime,
+  getElapsedMinutes,
+} from '../../utils/dateFormat';
+import { formatGreeting } from '../../utils/greeting';
+import { formatVolume } from '../../utils/numberFormat';
+import { toCalendarDate } from '../../utils/timeZone';
+import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
+import { DashboardHeader, IconButton } from '../ui';
+
+type HeaderStat = NonNullable<ComponentProps<typeof DashboardHeader>['stats']>[number];
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+function HeaderActions(): ReactElement {
+  const navigation = useNavigation();
+  const canViewTanks = useHasPermission('view_tanks');
+  return (
+    <>
+      {canViewTanks && (
+        <IconButton
+          icon="silo"
+          label="Tanks"
+          variant="inverse"
+          onPress={() => navigation.navigate('Tanks')}
+        />
+      )}
+      <IconButton
+        icon="list"
+        label="My trips"
+        variant="inverse"
+        onPress={() => navigation.navigate('DriverTrips')}
+      />
+      <IconButton
+        icon="settings"
+        label="Settings"
+        variant="inverse"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+}
+
+/** The slump matters at the plant, the concrete's age on the road, and the way back after that. */
+function getStageStat(progress: TripProgress, now: Date): HeaderStat {
+  const stage = hasPassedStage(progress, 'unloaded') ? 'unloaded' : getFirstStage(progress);
+  const stageTime = stage && progress.stageTimes[stage];
+  if (!stageTime) return { value: `${progress.trip.task.slumpMm} mm`, label: 'Slump' };
+  return { value: formatShortDuration(getElapsedMinutes(stageTime, now)), label: `Since ${stage}` };
+}
+
+export function TripHeader({ progress }: { progress: TripProgress }): ReactElement {
+  const timeZone = useTimeZone();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const { vehicle, site, task, loadM3 } = progress.trip;
+  const isDueToday = toCalendarDate(task.requiredAt, timeZone) === toCalendarDate(now, timeZone);
+  const dueDay = isDueToday ? '' : `${formatDay(task.requiredAt, timeZone, now)}, `;
+  const dueText = `due ${dueDay}${formatTime(task.requiredAt, timeZone)}`;
+  return (
+    <DashboardHeader
+      overline={`${vehicle.plate} · Current trip`}
+      title={site.name}
+      subtitle={[task.pourPart, dueText, task.pump && 'Pump'].filter(Boolean).join(' · ')}
+      actions={<HeaderActions />}
+      stats={[
+        { value: formatVolume(loadM3), label: 'Load' },
+        { value: task.grade, label: 'Grade' },
+        getStageStat(progress, now),
+      ]}
+    />
+  );
+}
+
+export function WaitingHeader(): ReactElement {
+  const { user, company } = useAccount();
+  const timeZone = useTimeZone();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  return (
+    <DashboardHeader
+      overline={company?.name ?? ''}
+      title={formatGreeting(user.name, now, timeZone)}
+      actions={<HeaderActions />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { TripStage } from '../../types/api';
+import { formatTime } from '../../utils/dateFormat';
+import { hasPassedStage, type TripProgress } from '../../utils/tripProgress';
+import { TRIP_STAGES, tripStatusStyles } from '../../utils/tripStatus';
+import { StageTimeline, type TimelineStep } from '../trips/StageTimeline';
+import { useConfirm } from '../ui';
+
+interface DriverTimelineProps {
+  progress: TripProgress;
+  onSkip: (stage: TripStage) => void;
+}
+
+export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): ReactElement {
+  const timeZone = useTimeZone();
+  const confirm = useConfirm();
+  const { trip, stageTimes, queuedStages, nextStage } = progress;
+
+  async function confirmSkip(stage: TripStage): Promise<void> {
+    const { label } = tripStatusStyles[stage];
+    const skippedLabels = TRIP_STAGES.slice(0, TRIP_STAGES.indexOf(stage))
+      .filter((earlierStage) => !hasPassedStage(progress, earlierStage))
+      .map((skippedStage) => tripStatusStyles[skippedStage].label);
+    const isConfirmed = await confirm({
+      title: `Skip to ${label}?`,
+      message: `No time will be recorded for ${skippedLabels.join(', ')}.`,
+      confirmLabel: `Mark ${label}`,
+    });
+    if (isConfirmed) onSkip(stage);
+  }
+
+  function buildStep(stage: TripStage): TimelineStep {
+    const time = stageTimes[stage] && formatTime(stageTimes[stage], timeZone);
+    if (queuedStages.includes(stage)) {
+      return { status: stage, state: 'queued', value: `${time} · waiting to send` };
+    }
+    if (time) {
+      const source = trip.stageAuthors[stage]?.source;
+      const note = { driver: '', office: ' · by dispatch', geofence: ' · automatic' };
+      return { status: stage, state: 'done', value: time + note[source ?? 'driver'] };
+    }
+    if (hasPassedStage(progress, stage))
+      return { status: stage, state: 'skipped', value: 'Skipped' };
+    if (stage === nextStage) return { status: stage, state: 'next' };
+    return { status: stage, state: 'upcoming', onPress: () => void confirmSkip(stage) };
+  }
+
+  return <StageTimeline steps={TRIP_STAGES.map(buildStep)} />;
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocationState } from '../../hooks/driver/useLocationSharing';
+import { spacing } from '../../theme';
+import type { Trip } from '../../types/api';
+import { Card, EmptyState, SectionHeader, StatusPill } from '../ui';
+import { DriverTripCard } from './DriverTripCard';
+import { LocationCard } from './LocationCard';
+import { SignatureCard } from './SignatureCard';
+
+export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): ReactElement {
+  const navigation = useNavigation();
+  const vehicle = useLocationState().assignment?.vehicle;
+  return (
+    <>
+      <Card style={styles.card}>
+        {vehicle === null ? (
+          <EmptyState
+            isCompact
+            icon="mixer-truck"
+            tone="grey"
+            title="No truck yet"
+            hint="Ask dispatch to give you a truck. Your trips will appear here."
+          />
+        ) : (
+          <EmptyState
+            isCompact
+            icon="mixer-truck"
+            tone="green"
+            title="Waiting for a trip"
+            hint="Your next trip appears here as soon as dispatch assigns it."
+          />
+        )}
+        {vehicle && (
+          <View style={styles.vehicle}>
+            <StatusPill label={`Your truck: ${vehicle.plate}`} tone="blue" />
+          </View>
+        )}
+      </Card>
+      <LocationCard />
+      {lastTrip && (
+        <>
+          <SectionHeader
+            title="Last trip"
+            action={{ label: 'See all', onPress: () => navigation.navigate('DriverTrips') }}
+          />
+          <DriverTripCard
+            trip={lastTrip}
+            onPress={() => navigation.navigate('TripDetail', { tripId: lastTrip.id })}
+          />
+          {lastTrip.status !== 'cancelled' && <SignatureCard trip={lastTrip} />}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  vehicle: { alignSelf: 'center', paddingBottom: spacing.lg },
+});

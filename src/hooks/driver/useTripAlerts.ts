@@ -1,0 +1,33 @@
+import { useSession } from '../../context/session';
+import { stageOutboxKind } from '../../services/driver/tripOutbox';
+import type { Trip } from '../../types/api';
+import { listTripAlerts, type TripAlert } from '../../utils/tripAlerts';
+import { useDraft } from '../useDraft';
+import { useNow } from '../useNow';
+import { useOutboxEntries } from '../useOutboxEntries';
+import { useSignatureEntries } from './useSignature';
+
+interface TripAlerts {
+  alerts: TripAlert[];
+  dismissAlert: (alert: TripAlert) => void;
+}
+
+export function useTripAlerts(trips: Trip[]): TripAlerts {
+  const { outbox } = useSession();
+  const { draft: dismissedTripIds, setDraft } = useDraft<string[]>('dismissedCancellations', []);
+  const alerts = listTripAlerts({
+    trips,
+    stageEntries: useOutboxEntries(stageOutboxKind),
+    signatureEntries: useSignatureEntries(),
+    dismissedTripIds,
+    now: useNow(60_000),
+  });
+
+  function dismissAlert(alert: TripAlert): void {
+    const cancelledIds = trips.filter(({ status }) => status === 'cancelled').map(({ id }) => id);
+    setDraft(cancelledIds.filter((id) => id === alert.id || dismissedTripIds.includes(id)));
+    alert.entryIds.forEach((entryId) => void outbox.remove(entryId));
+  }
+
+  return { alerts, dismissAlert };
+}
