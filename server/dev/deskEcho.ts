@@ -17,7 +17,7 @@ import { advanceReadCursor } from '../src/modules/chat/readCursorService.ts';
 import { DESK_GRANTS } from '../src/modules/users/accountService.ts';
 import { seedAccount } from './seed/accounts.ts';
 
-const ECHO_NAME = 'Desk Echo';
+const ECHO_NAME = 'Echo Agent';
 const POLL_INTERVAL_MS = 1_000;
 const REPLY_DELAY_SECONDS = 4;
 const REPLY_TEXT = 'Thanks, we have your message and are looking into it.';

@@ -27,7 +27,7 @@ export function AccountCard({ user, pills, extraAction }: AccountCardProps): Rea
     <>
       <DeskListCard name={name} pills={pills} hasMenu onPress={() => setOpenSheet('actions')}>
         <AppText variant="bodySmall" color="muted" numberOfLines={2}>
-          {phone ? `${username} · ${phone}` : username}
+          {phone ? `${username}\n${phone}` : username}
         </AppText>
       </DeskListCard>
       <ActionSheet

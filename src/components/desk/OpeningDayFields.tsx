@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { describeOpeningDay, WEEKDAY_NAMES, type OpeningDay } from '../../utils/openingHours';
-import { DateTimeField, FormRow, SwitchField } from '../ui';
+import { DateTimeField, SwitchField } from '../ui';
 
 /** Edits `days[index]` of the enclosing form. */
 export function OpeningDayFields({ day, index }: { day: OpeningDay; index: number }): ReactElement {
@@ -17,14 +17,19 @@ export function OpeningDayFields({ day, index }: { day: OpeningDay; index: numbe
       />
       {day.isOpen && (
         <View style={styles.times}>
-          <FormRow>
+          <View style={styles.time}>
             <DateTimeField name={`days.${index}.opensAt`} label="Opens" mode="time" />
+          </View>
+          <View style={styles.time}>
             <DateTimeField name={`days.${index}.closesAt`} label="Closes" mode="time" />
-          </FormRow>
+          </View>
         </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ times: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.lg },
+  time: { flex: 1 },
+});
