@@ -86,12 +86,9 @@ export async function findTasks(
     .filter(({ task, totals }) => isTaskOpen(task) && totals.producedM3 === 0)
     .map(({ task }) => task);
   const getTravelMs = await findTravelTimes(db, unstartedTasks);
-  return rows.map(({ task, names, totals }) => ({
-    ...task,
-    ...names,
-    ...totals,
-    ...deriveTaskFields(task, totals, getTravelMs(task)),
-  }));
+  return rows.map(({ task, names, totals }) =>
+    Object.assign(task, names, totals, deriveTaskFields(task, totals, getTravelMs(task))),
+  );
 }
 
 export async function getTask(db: Queryable, companyId: string, taskId: string): Promise<Task> {
