@@ -15,7 +15,7 @@ import { Composer, type ComposerHandle } from './composer/Composer';
 import { EmptyThread } from './EmptyThread';
 import { LatestButton } from './LatestButton';
 import { MessageMenu } from './MessageMenu';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer } from '../photos/PhotoViewer';
 import { SearchSheet } from './SearchSheet';
 import { ThreadContext, type ThreadActions } from './threadContext';
 import { ThreadList } from './ThreadList';
@@ -123,7 +123,7 @@ export function Thread({
         onReply={(message) => composer.current?.quote(message)}
         onClose={() => setMenuMessage(undefined)}
       />
-      <PhotoViewer message={photoMessage} onClose={() => setPhotoMessage(undefined)} />
+      <PhotoViewer photo={photoMessage} onClose={() => setPhotoMessage(undefined)} />
       <SearchSheet
         companyId={companyId}
         isVisible={isSearchOpen}

@@ -4,11 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { useRemotePhoto } from '../../hooks/useRemotePhoto';
 import { colors, radii } from '../../theme';
-import { Notice } from '../ui';
+import type { Trip } from '../../types/api';
+import { PhotoViewer } from '../photos/PhotoViewer';
+import { Notice, Touchable } from '../ui';
 
-export function SignaturePhoto({ photoUrl }: { photoUrl: string }): ReactElement {
-  const source = useRemotePhoto(photoUrl);
+export function SignaturePhoto({ trip, photoUrl }: { trip: Trip; photoUrl: string }): ReactElement {
+  const thumbnailUrl = `${photoUrl}?size=thumbnail`;
+  const thumbnail = useRemotePhoto(thumbnailUrl);
+  const [photoSize, setPhotoSize] = useState({ width: 4, height: 3 });
   const [hasFailed, setHasFailed] = useState(false);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   if (hasFailed) {
     return (
       <Notice
@@ -18,15 +23,30 @@ export function SignaturePhoto({ photoUrl }: { photoUrl: string }): ReactElement
       />
     );
   }
+  const photo = {
+    photoUrl,
+    thumbnailUrl,
+    photoSize,
+    userName: trip.driver.name,
+    at: trip.stageTimes.unloaded,
+  };
   return (
-    <Image
-      source={source}
-      accessible
-      accessibilityLabel="Signature photo"
-      contentFit="contain"
-      onError={() => setHasFailed(true)}
-      style={styles.photo}
-    />
+    <>
+      <Touchable aria-label="Signature photo" onPress={() => setIsViewerOpen(true)}>
+        <Image
+          source={thumbnail}
+          alt=""
+          contentFit="contain"
+          onLoad={({ source }) => setPhotoSize(source)}
+          onError={() => setHasFailed(true)}
+          style={styles.photo}
+        />
+      </Touchable>
+      <PhotoViewer
+        photo={isViewerOpen ? photo : undefined}
+        onClose={() => setIsViewerOpen(false)}
+      />
+    </>
   );
 }
 

@@ -89,7 +89,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
           {trip.signaturePhotoUrl ? (
             <>
               <SectionHeader title="Signature" />
-              <SignaturePhoto photoUrl={trip.signaturePhotoUrl} />
+              <SignaturePhoto trip={trip} photoUrl={trip.signaturePhotoUrl} />
             </>
           ) : null}
         </>

@@ -9,25 +9,34 @@ import { useDependencies } from '../../context/dependencies';
 import { useRemotePhoto } from '../../hooks/useRemotePhoto';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, spacing } from '../../theme';
-import type { ServiceMessage } from '../../types/api';
 import { formatDateTime } from '../../utils/dateFormat';
 import { AppText, Backdrop, IconButton, Overlay, useSnackbar } from '../ui';
 
+interface ViewedPhoto {
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  photoSize: { width: number; height: number } | null;
+  /** Who sent it, and when. */
+  userName: string;
+  at: string | undefined;
+  text?: string;
+}
+
 interface ViewerPanelProps {
-  message: ServiceMessage;
+  viewedPhoto: ViewedPhoto;
   onClose: () => void;
 }
 
-function ViewerPanel({ message, onClose }: ViewerPanelProps): ReactElement {
+function ViewerPanel({ viewedPhoto, onClose }: ViewerPanelProps): ReactElement {
   const { photos } = useDependencies();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const timeZone = useTimeZone();
   const snackbar = useSnackbar();
-  const photo = useRemotePhoto(message.photoUrl);
-  const thumbnail = useRemotePhoto(message.thumbnailUrl);
+  const photo = useRemotePhoto(viewedPhoto.photoUrl);
+  const thumbnail = useRemotePhoto(viewedPhoto.thumbnailUrl);
   const [isLoading, setIsLoading] = useState(true);
-  const { width = 1, height = 1 } = message.photoSize ?? {};
+  const { width = 1, height = 1 } = viewedPhoto.photoSize ?? {};
 
   const sharePhoto = (): void => {
     if (photo)
@@ -53,7 +62,7 @@ function ViewerPanel({ message, onClose }: ViewerPanelProps): ReactElement {
             <Image source={thumbnail} alt="" style={StyleSheet.absoluteFill} />
             <Image
               source={photo}
-              alt={`Photo from ${message.userName}`}
+              alt={`Photo from ${viewedPhoto.userName}`}
               allowDownscaling={false}
               onLoadEnd={() => setIsLoading(false)}
               style={StyleSheet.absoluteFill}
@@ -64,19 +73,19 @@ function ViewerPanel({ message, onClose }: ViewerPanelProps): ReactElement {
           <IconButton icon="close" label="Close" variant="inverse" onPress={onClose} />
           <View style={styles.title}>
             <AppText variant="cardTitle" color="onPrimary" numberOfLines={1}>
-              {message.userName}
+              {viewedPhoto.userName}
             </AppText>
             <AppText variant="caption" color="onPrimary">
-              {formatDateTime(message.at, timeZone)}
+              {viewedPhoto.at && formatDateTime(viewedPhoto.at, timeZone)}
             </AppText>
           </View>
           {isLoading && <ActivityIndicator aria-label="Loading" color={colors.onPrimary} />}
           <IconButton icon="share-outline" label="Share" variant="inverse" onPress={sharePhoto} />
         </View>
-        {message.text !== '' && (
+        {Boolean(viewedPhoto.text) && (
           <View style={[styles.bar, styles.caption, { paddingBottom: insets.bottom + spacing.lg }]}>
             <AppText color="onPrimary" numberOfLines={4}>
-              {message.text}
+              {viewedPhoto.text}
             </AppText>
           </View>
         )}
@@ -86,15 +95,15 @@ function ViewerPanel({ message, onClose }: ViewerPanelProps): ReactElement {
 }
 
 export function PhotoViewer({
-  message,
+  photo,
   onClose,
 }: {
-  message: ServiceMessage | undefined;
+  photo: ViewedPhoto | undefined;
   onClose: () => void;
 }): ReactElement {
   return (
-    <Overlay isVisible={message !== undefined}>
-      {message && <ViewerPanel message={message} onClose={onClose} />}
+    <Overlay isVisible={photo !== undefined}>
+      {photo && <ViewerPanel viewedPhoto={photo} onClose={onClose} />}
     </Overlay>
   );
 }
