@@ -127,11 +127,11 @@ describe('reading orders', () => {
     expect(response.body.items).toEqual([order]);
   });
 
-  it('finds and counts an order by its reference', async () => {
+  it.each(['reference', 'plate'])('finds and counts an order by its %s', async (field) => {
     const fixture = await createPricedCompany(server);
     const order = (await fixture.submitOrder()).body;
     await submitOrders(fixture, 1);
-    const query = `search=${order.reference.toLowerCase()}`;
+    const query = `search=${order[field].toLowerCase()}`;
 
     expect((await fixture.desk.get(`/topups?${query}`)).body.items).toEqual([order]);
     expect((await fixture.desk.get(`/topups/counts?${query}`)).body.submitted).toBe(1);

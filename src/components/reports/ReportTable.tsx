@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { ReportView } from '../../utils/reports/reportView';
 import { AppText, Button, RowGroup } from '../ui';
 
 const ROWS_PER_PAGE = 30;
+const LAST_COLUMN_WIDTH = 84;
 
 const textStylesByKind = {
   heading: { variant: 'small', color: 'muted' },
@@ -21,6 +22,7 @@ interface TableRowProps {
 }
 
 function TableRow({ kind, name, detail, cells }: TableRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const textStyle = textStylesByKind[kind];
   return (
     <View accessible testID="report-row" style={styles.row}>
@@ -40,7 +42,7 @@ function TableRow({ kind, name, detail, cells }: TableRowProps): ReactElement {
             color={isLast || kind === 'total' ? 'text' : 'muted'}
             {...textStyle}
             align="right"
-            style={[styles.cell, isLast && styles.lastCell]}
+            style={[styles.cell, isLast && { minWidth: LAST_COLUMN_WIDTH * fontScale }]}
           >
             {cell}
           </AppText>
@@ -76,5 +78,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 11 },
   name: { flex: 1 },
   cell: { fontVariant: ['tabular-nums'] },
-  lastCell: { minWidth: 84 },
 });

@@ -46,7 +46,7 @@ function VehicleRow({
 
 export function ExpiringVehicles(): ReactElement | null {
   const vehicles = useAllVehicles('expiring').data ?? [];
-  const submittedOrders = useTopUpOrders({ status: 'submitted' }).data ?? [];
+  const submittedOrders = useTopUpOrders({ status: 'submitted', limit: 200 }).data ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
   if (vehicles.length === 0) return null;
 

@@ -21,7 +21,7 @@ import {
   type TopUpFilter,
 } from '../../services/topUpsApi';
 import type { NewTopUpOrderInput, TopUpCounts, TopUpOrder, TopUpQuote } from '../../types/api';
-import { useScreenListQuery, useScreenQuery } from '../useScreenQuery';
+import { POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from '../useScreenQuery';
 
 type OrderMutation<Input> = UseMutationResult<TopUpOrder, Error, Input>;
 
@@ -54,6 +54,7 @@ export function useTopUpOrder(orderId: string): UseQueryResult<TopUpOrder> {
   return useScreenQuery({
     queryKey: getOrderKey(orderId),
     queryFn: () => fetchTopUpOrder(client, orderId),
+    refetchInterval: ({ state }) => state.data?.status === 'submitted' && POLL_INTERVAL_MS,
     meta: { topics: ['topups'] },
   });
 }

@@ -25,9 +25,8 @@ const STYLES = `
   .figures { display: flex; gap: 32pt; margin: 16pt 0 12pt; }
   .figures strong { font-size: 22pt; }
   .summary { margin: auto 0 4pt auto; }
-  .bars { display: flex; align-items: center; gap: 12pt; margin-bottom: 7pt; break-inside: avoid; }
-  .bars > p { width: 30%; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-  .bars > div { flex: 1; }
+  .chart { display: grid; grid-template-columns: fit-content(35%) 1fr; align-items: center; gap: 7pt 12pt; margin-bottom: 7pt; }
+  .chart > p { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .bar { display: flex; align-items: center; font-size: 9pt; font-weight: 700; }
   .bar svg { flex: 1; width: 0; height: 10pt; }
   .bar span { width: 64pt; text-align: right; }
@@ -61,9 +60,9 @@ function renderChart(view: ReportView): string {
       const shape = renderShape(index, `${getBarPercentage(value, maxValue)}%`);
       return `<div class="bar">${shape}<span>${formatNumber(value)}</span></div>`;
     });
-    return `<div class="bars"><p>${escapeHtml(name)}</p><div>${bars.join('')}</div></div>`;
+    return `<p>${escapeHtml(name)}</p><div>${bars.join('')}</div>`;
   });
-  return `<section>${groups.join('')}<small>${caption}</small></section>`;
+  return `<section class="chart">${groups.join('')}</section><small>${caption}</small>`;
 }
 
 function renderCells(tagName: 'th' | 'td', texts: string[]): string {

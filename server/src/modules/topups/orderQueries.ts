@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -19,7 +19,6 @@ import { getExtendedExpiry, getOrderHistory } from './topUpRules.ts';
 
 const creators = alias(users, 'creators');
 const deciders = alias(users, 'deciders');
-const SEARCHED_COLUMNS = [topUpOrders.reference, vehicles.plate, companies.name];
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 interface OrderFilter {
@@ -31,6 +30,24 @@ interface OrderFilter {
 /** The desk sees the orders of every company. */
 function matchVisibleOrders({ company }: Actor): SQL | undefined {
   return company === null ? undefined : eq(topUpOrders.companyId, company.id);
+}
+
+/** Subqueries compare each plate and company name once, instead of once per order. */
+function matchSearch(db: Queryable, search: string | undefined): SQL | undefined {
+  if (!search) return undefined;
+  const vehicleIds = db
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(matchText(search, [vehicles.plate]));
+  const companyIds = db
+    .select({ id: companies.id })
+    .from(companies)
+    .where(matchText(search, [companies.name]));
+  return or(
+    matchText(search, [topUpOrders.reference]),
+    inArray(topUpOrders.vehicleId, vehicleIds),
+    inArray(topUpOrders.companyId, companyIds),
+  );
 }
 
 async function findOrders(
@@ -121,7 +138,7 @@ export async function listOrders(
     matchVisibleOrders(actor),
     vehicleId ? eq(topUpOrders.vehicleId, vehicleId) : undefined,
     status && eq(topUpOrders.status, status),
-    matchText(search, SEARCHED_COLUMNS),
+    matchSearch(db, search),
     sortKey &&
       sql`(${topUpOrders.createdAt}, ${topUpOrders.id}) ${isOldestFirst ? sql`>` : sql`<`} ${sortKey}`,
   );
@@ -137,10 +154,7 @@ export async function countOrders(
   const rows = await db
     .select({ status: topUpOrders.status, orderCount: count() })
     .from(topUpOrders)
-    // PostgreSQL skips a left join whose columns are unused, as they are without `search`.
-    .leftJoin(companies, eq(companies.id, topUpOrders.companyId))
-    .leftJoin(vehicles, eq(vehicles.id, topUpOrders.vehicleId))
-    .where(and(matchVisibleOrders(actor), matchText(search, SEARCHED_COLUMNS)))
+    .where(and(matchVisibleOrders(actor), matchSearch(db, search)))
     .groupBy(topUpOrders.status);
   const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.orderCount]));
   return { submitted: 0, applied: 0, rejected: 0, ...countsByStatus };
