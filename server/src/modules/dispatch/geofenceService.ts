@@ -1,6 +1,6 @@
 import { startOfSecond } from 'date-fns';
 import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/client.ts';
+import { cachePreparedQuery, type Transaction } from '../../db/client.ts';
 import {
   IS_OPEN_TRIP,
   tasks,
@@ -28,6 +28,22 @@ const RETURN_PLANTS = sql<PlantLocation[]>`coalesce((
   from ${plants} where ${plants.companyId} = ${trips.companyId} and ${trips.status} = 'unloaded'
 ), '[]')`;
 
+const getCandidateQuery = cachePreparedQuery((db) =>
+  db
+    .select({ trip: trips, site: SITE_COLUMNS, plants: RETURN_PLANTS })
+    .from(trips)
+    .innerJoin(tasks, eq(tasks.id, trips.taskId))
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(
+      and(
+        sql`${trips.vehicleId} = any(${sql.placeholder('vehicleIds')}::uuid[])`,
+        IS_OPEN_TRIP,
+        AWAITS_GEOFENCE,
+      ),
+    )
+    .prepare('find_geofence_candidates'),
+);
+
 export interface VehicleFix extends Fix {
   vehicleId: string;
 }
@@ -43,15 +59,9 @@ export async function applyGeofences(
 ): Promise<void> {
   if (fixes.length === 0) return;
   const fixesByVehicle = groupBy(fixes, (fix) => fix.vehicleId);
-  const vehicleIds = sql.param([...fixesByVehicle.keys()]);
-  const candidates = await tx
-    .select({ trip: trips, site: SITE_COLUMNS, plants: RETURN_PLANTS })
-    .from(trips)
-    .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
-    .where(
-      and(sql`${trips.vehicleId} = any(${vehicleIds}::uuid[])`, IS_OPEN_TRIP, AWAITS_GEOFENCE),
-    );
+  const candidates = await getCandidateQuery(tx).execute({
+    vehicleIds: [...fixesByVehicle.keys()],
+  });
 
   const changedTrips: TripRow[] = [];
   for (const { trip, ...geofences } of candidates) {
