@@ -12,7 +12,7 @@ const services = createServices(nativeDependencies);
 
 defineNotificationTask(async () => {
   const session = await services.sessionManager.restore();
-  await session?.push.receive();
+  await Promise.all([session?.push.receive(), session?.outbox.flush()]);
 });
 
 defineLocationTask(services.receiveFixes);

@@ -1,27 +1,34 @@
-import type { Trip, TripStage } from '../types/api';
+import type { Trip, TripStage, TripStatus } from '../types/api';
 import type { StageEntry } from '../types/driver';
 import { countReachedStages, TRIP_STAGES } from './tripStatus';
 
 /** A trip as its driver sees it: the server's record, advanced by the stages in the outbox. */
 export interface TripProgress {
   trip: Trip;
+  status: TripStatus;
   stageTimes: Trip['stageTimes'];
   /** The stages whose time the server does not have yet. */
   queuedStages: TripStage[];
   nextStage: TripStage | null;
 }
 
-function getTripProgress(trip: Trip, entries: StageEntry[]): TripProgress {
+export function getTripProgress(trip: Trip, entries: StageEntry[]): TripProgress {
+  const { status, stageTimes, nextStage } = trip;
+  if (nextStage === null) return { trip, status, stageTimes, queuedStages: [], nextStage };
+
   const queuedEntries = entries.filter(
-    ({ payload, status }) =>
-      payload.tripId === trip.id && status !== 'failed' && !trip.stageTimes[payload.stage],
+    (entry) =>
+      entry.payload.tripId === trip.id &&
+      entry.status !== 'failed' &&
+      !stageTimes[entry.payload.stage],
   );
   const queuedStages = queuedEntries.map(({ payload }) => payload.stage);
   const queuedTimes = queuedEntries.map(({ payload, createdAt }) => [payload.stage, createdAt]);
-  const reachedCount = Math.max(...[trip.status, ...queuedStages].map(countReachedStages));
+  const reachedCount = Math.max(...[status, ...queuedStages].map(countReachedStages));
   return {
     trip,
-    stageTimes: { ...trip.stageTimes, ...Object.fromEntries(queuedTimes) },
+    status: TRIP_STAGES[reachedCount - 1] ?? status,
+    stageTimes: { ...stageTimes, ...Object.fromEntries(queuedTimes) },
     queuedStages,
     nextStage: TRIP_STAGES[reachedCount] ?? null,
   };
@@ -43,7 +50,7 @@ export function getCurrentProgress(
   entries: StageEntry[],
   undoableEntry: StageEntry | undefined,
 ): TripProgress | undefined {
-  if (trip.nextStage === null) return undefined;
   const progress = getTripProgress(trip, entries);
-  return progress.nextStage || undoableEntry?.payload.tripId === trip.id ? progress : undefined;
+  const isUndoable = trip.nextStage !== null && undoableEntry?.payload.tripId === trip.id;
+  return progress.nextStage || isUndoable ? progress : undefined;
 }

@@ -57,7 +57,7 @@ describe('GET /positions/sharing', () => {
     const { vehicle } = await createTrackedVehicle(server, values);
 
     expect((await vehicle.driver.get('/positions/sharing')).body).toEqual({
-      vehicle: { id: vehicle.id, plate: vehicle.plate },
+      vehicle: { id: vehicle.id, plate: vehicle.plate, active: vehicle.active },
       shouldReport,
     });
   });

@@ -15,7 +15,17 @@ export function LocationCard({ destination }: { destination?: Destination }): Re
   const now = useNow(15_000);
   const [isExplaining, setIsExplaining] = useState(false);
 
-  if (!assignment?.vehicle || !assignment.shouldReport || !access) return null;
+  if (!assignment?.vehicle?.active) return null;
+  if (!assignment.shouldReport) {
+    return (
+      <Notice
+        tone="grey"
+        icon="radio"
+        message="This truck has a tracker, so your phone’s location isn’t used."
+      />
+    );
+  }
+  if (!access) return null;
   const { plate } = assignment.vehicle;
 
   if (access === 'denied') {
@@ -64,9 +74,7 @@ export function LocationCard({ destination }: { destination?: Destination }): Re
           tone={isSharing ? 'green' : 'amber'}
           label={isSharing ? 'Sharing location' : NOT_SHARED_TITLE}
           description={
-            isSharing
-              ? describeSharing(lastFix, destination, now)
-              : `Turn on so dispatch sees ${plate}`
+            isSharing ? describeSharing(lastFix, destination, now) : 'Turn on to show on the map'
           }
           value={isSharing}
           onChange={(shouldShare) => void changeSharing(shouldShare)}

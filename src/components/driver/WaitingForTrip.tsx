@@ -4,11 +4,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocationState } from '../../hooks/driver/useLocationSharing';
 import { spacing } from '../../theme';
-import type { Trip } from '../../types/api';
-import { Card, EmptyState, SectionHeader, StatusPill } from '../ui';
+import type { LocationSharing, Trip } from '../../types/api';
+import { Card, EmptyState, SectionHeader, StatusPill, type EmptyStateProps } from '../ui';
 import { DriverTripCard } from './DriverTripCard';
 import { LocationCard } from './LocationCard';
 import { SignatureCard } from './SignatureCard';
+
+/** `vehicle` is undefined until the server has been asked. */
+function describeWaiting(
+  vehicle: LocationSharing['vehicle'] | undefined,
+): Omit<EmptyStateProps, 'icon'> {
+  if (vehicle === null) {
+    return {
+      tone: 'grey',
+      title: 'No truck yet',
+      hint: 'Ask dispatch to give you a truck. Your trips will appear here.',
+    };
+  }
+  if (vehicle?.active === false) {
+    return {
+      tone: 'amber',
+      title: 'Truck out of service',
+      hint: 'You get trips again once it is back in service, or you have another truck.',
+    };
+  }
+  return {
+    tone: 'green',
+    title: 'Waiting for a trip',
+    hint: 'Your next trip appears here as soon as dispatch assigns it.',
+  };
+}
 
 export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): ReactElement {
   const navigation = useNavigation();
@@ -16,23 +41,7 @@ export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): Re
   return (
     <>
       <Card style={styles.card}>
-        {vehicle === null ? (
-          <EmptyState
-            isCompact
-            icon="mixer-truck"
-            tone="grey"
-            title="No truck yet"
-            hint="Ask dispatch to give you a truck. Your trips will appear here."
-          />
-        ) : (
-          <EmptyState
-            isCompact
-            icon="mixer-truck"
-            tone="green"
-            title="Waiting for a trip"
-            hint="Your next trip appears here as soon as dispatch assigns it."
-          />
-        )}
+        <EmptyState isCompact icon="mixer-truck" {...describeWaiting(vehicle)} />
         {vehicle && (
           <View style={styles.vehicle}>
             <StatusPill label={`Your truck: ${vehicle.plate}`} tone="blue" />

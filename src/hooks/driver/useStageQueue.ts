@@ -20,10 +20,14 @@ export interface StageQueue {
   undoStage: (entry: StageEntry) => Promise<void>;
 }
 
+export function useStageEntries(): StageEntry[] {
+  return useOutboxEntries(stageOutboxKind);
+}
+
 export function useStageQueue(): StageQueue {
   const { outbox } = useSession();
   const snackbar = useSnackbar();
-  const entries = useOutboxEntries(stageOutboxKind);
+  const entries = useStageEntries();
   const [undoableId, setUndoableId] = useState<string>();
 
   useEffect(() => {

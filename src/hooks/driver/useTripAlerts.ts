@@ -1,11 +1,10 @@
 import { useSession } from '../../context/session';
-import { stageOutboxKind } from '../../services/driver/tripOutbox';
 import type { Trip } from '../../types/api';
 import { listTripAlerts, type TripAlert } from '../../utils/tripAlerts';
 import { useDraft } from '../useDraft';
 import { useNow } from '../useNow';
-import { useOutboxEntries } from '../useOutboxEntries';
 import { useSignatureEntries } from './useSignature';
+import { useStageEntries } from './useStageQueue';
 
 interface TripAlerts {
   alerts: TripAlert[];
@@ -17,7 +16,7 @@ export function useTripAlerts(trips: Trip[]): TripAlerts {
   const { draft: dismissedTripIds, setDraft } = useDraft<string[]>('dismissedCancellations', []);
   const alerts = listTripAlerts({
     trips,
-    stageEntries: useOutboxEntries(stageOutboxKind),
+    stageEntries: useStageEntries(),
     signatureEntries: useSignatureEntries(),
     dismissedTripIds,
     now: useNow(60_000),

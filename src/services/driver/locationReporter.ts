@@ -61,7 +61,8 @@ export class LocationReporter {
   async stop(): Promise<void> {
     this.isStopped = true;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    await this.reconcile();
+    await this.lastTask;
+    await this.stopUpdates();
   }
 
   async enableSharing(): Promise<void> {
@@ -77,7 +78,8 @@ export class LocationReporter {
   async reportFixes(fixes: DeviceFix[]): Promise<void> {
     const { clock, outbox } = this.options;
     const vehicleId = this.getVehicleId();
-    if (!vehicleId || !this.state.get().isEnabled) return this.reconcile();
+    const { isEnabled, access } = this.state.get();
+    if (!vehicleId || !isEnabled) return this.reconcile();
 
     const positions = fixes.map(({ timestampMs, ...fix }) => ({
       ...fix,
@@ -85,6 +87,7 @@ export class LocationReporter {
     }));
     this.updateState({ lastFix: positions.at(-1) });
     if (this.fixTimer) this.restartFixTimer();
+    if (access === 'services_off') void this.reconcile();
     await this.runInOrder(() => enqueueFixes(outbox, { vehicleId, positions }));
     await outbox.flush();
   }
@@ -96,8 +99,7 @@ export class LocationReporter {
   /** The vehicle that this phone may report for. */
   private getVehicleId(): string | undefined {
     const { assignment } = this.state.get();
-    const mayReport = !this.isStopped && this.isDriver() && assignment?.shouldReport;
-    return mayReport ? assignment.vehicle?.id : undefined;
+    return this.isDriver() && assignment?.shouldReport ? assignment.vehicle?.id : undefined;
   }
 
   private observeAssignment(): Unsubscribe[] {
@@ -108,7 +110,7 @@ export class LocationReporter {
       enabled: this.isDriver(),
       refetchInterval: ASSIGNMENT_POLL_INTERVAL_MS,
       notifyOnChangeProps: ['data'],
-      meta: { topics: ['account', 'vehicles'], persist: false },
+      meta: { topics: ['account', 'vehicles', 'trips'], persist: false },
     });
     return [
       observer.subscribe(({ data: assignment }) => {
@@ -168,13 +170,16 @@ export class LocationReporter {
   }
 
   private async reportRefusal(refusedVehicleId: string | undefined): Promise<void> {
-    if (this.isStopped || refusedVehicleId === this.state.get().refusedVehicleId) return;
+    if (refusedVehicleId === this.state.get().refusedVehicleId) return;
     if (refusedVehicleId) await enqueuePermissionRefusal(this.options.outbox);
     await this.saveState({ refusedVehicleId });
   }
 
+  /** No task starts after `stop`: the device's updates may belong to the next session by then. */
   private runInOrder(task: () => Promise<void>): Promise<void> {
-    this.lastTask = this.lastTask.then(task).catch(console.warn);
+    this.lastTask = this.lastTask
+      .then(() => (this.isStopped ? undefined : task()))
+      .catch(console.warn);
     return this.lastTask;
   }
 

@@ -48,7 +48,7 @@ export const ingestResultSchema = z
 
 export const locationSharingSchema = z
   .object({
-    vehicle: vehicleSchema.pick({ id: true, plate: true }).nullable(),
+    vehicle: vehicleSchema.pick({ id: true, plate: true, active: true }).nullable(),
     shouldReport: z.boolean().describe('The driver has an active vehicle without a tracker'),
   })
   .meta({ id: 'LocationSharing' });
