@@ -7,6 +7,8 @@ const server = setUpTestServer();
 describe('message search', () => {
   it.each([
     ['上海', '我家在上海东边', '海上'],
+    ['3号', '3号搅拌车', '3 号搅拌车'],
+    ['トラック', 'ﾄﾗｯｸが遅い', 'トランク'],
     ['100%', 'Tank is 100% full', '1000 kg'],
     ['a_b', 'Sensor a_b', 'Sensor axb'],
     ['\\', 'C:\\logs', 'C:/logs'],

@@ -1,3 +1,5 @@
+const CJK_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
+
 /** Folds case and character width in JavaScript, so that search does not depend on the database's locale. */
 export function foldSearchText(text: string): string {
   return (
@@ -7,5 +9,7 @@ export function foldSearchText(text: string): string {
       // toLowerCase() yields a second form of two letters: the final sigma, and Turkish İ.
       .replaceAll('ς', 'σ')
       .replaceAll('i\u0307', 'i')
+      // CJK words are often too short for a trigram. A character between spaces has its own.
+      .replace(CJK_CHARACTER, ' $& ')
   );
 }
