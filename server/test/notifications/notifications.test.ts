@@ -44,6 +44,10 @@ async function createManager() {
   return (await createCompany(server)).manager;
 }
 
+async function signInAgain(user) {
+  return server.createClient(await createSession(server.db, user.id, server.now));
+}
+
 describe('delivery', () => {
   it('repeats a notification until it is acknowledged', async () => {
     const manager = await createManager();
@@ -57,7 +61,7 @@ describe('delivery', () => {
   it('reaches each installation of an account', async () => {
     const manager = await createManager();
     const phone = await registerInstallation(manager);
-    const tablet = await registerInstallation(manager);
+    const tablet = await registerInstallation(await signInAgain(manager));
     await notifyUser(manager, 'A');
     await phone.receiveTitles();
     expect(await tablet.receiveTitles()).toEqual(['A']);
@@ -77,6 +81,13 @@ describe('delivery', () => {
     await notifyUser(manager, 'A');
     await registerInstallation(manager, phone.installationToken);
     expect(await phone.receiveTitles()).toEqual(['A']);
+  });
+
+  it('keeps one installation for each session', async () => {
+    const manager = await createManager();
+    const replaced = await registerInstallation(manager);
+    await registerInstallation(manager);
+    expect(await replaced.getUndelivered()).toMatchObject({ code: 'not_found' });
   });
 
   it('does not skip a notification that commits after a later one', async () => {
@@ -103,7 +114,7 @@ describe('delivery', () => {
     const { installationToken } = await registerInstallation(manager);
     await manager.post('/auth/logout');
     await notifyUser(manager, 'A');
-    const client = server.createClient(await createSession(server.db, manager.id, server.now));
+    const client = await signInAgain(manager);
     expect(await (await registerInstallation(client, installationToken)).receiveTitles()).toEqual(
       [],
     );

@@ -97,7 +97,7 @@ export function CalibrationSheet({ tank, isVisible, onClose }: TankSheetProps): 
             name="actualT"
             label="Measured amount"
             suffix="t"
-            hint={`What is really in the tank now, from 0 to ${formatTonnes(tank.capacityT)}.`}
+            hint={`In the tank now, from 0 to ${formatTonnes(tank.capacityT)}.`}
           />
           <Card isFlat style={styles.preview}>
             <LevelPreview label="Now" tank={tank} />

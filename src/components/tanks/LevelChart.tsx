@@ -66,9 +66,12 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
           ) : (
             <>
               {chart.refills.length > 0 && (
-                <AppText variant="caption" tone="green">
-                  {'● Refill   '}
-                </AppText>
+                <>
+                  <AppText variant="caption" tone="green">
+                    ●
+                  </AppText>
+                  {' Refill · '}
+                </>
               )}
               Tonnes
             </>

@@ -83,10 +83,10 @@ export function LevelPlot({ tank, geometry, width, selectedPoint }: LevelPlotPro
         <Line x1={selectedPoint.x} x2={selectedPoint.x} y1={0} y2={getY(0)} stroke={colors.muted} />
       )}
       <G stroke={colors.surface} strokeWidth={2}>
+        {markedPoint && <Circle cx={markedPoint.x} cy={markedPoint.y} r={4.5} fill={colors.deep} />}
         {refillMarks.map(({ id, x, y }) => (
           <Circle key={id} cx={x} cy={y} r={5.5} fill={tones.green.text} />
         ))}
-        {markedPoint && <Circle cx={markedPoint.x} cy={markedPoint.y} r={4.5} fill={colors.deep} />}
       </G>
     </Svg>
   );

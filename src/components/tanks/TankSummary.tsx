@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
@@ -11,6 +11,7 @@ import { TankLevel } from './TankLevel';
 import { TankStatusPills } from './TankStatusPills';
 
 const AGE_REFRESH_MS = 15_000;
+const NARROW_SCREEN_WIDTH = 360;
 
 function SensorNotice({ tank }: { tank: Tank }): ReactElement | null {
   if (tank.sensorStatus === 'reporting') return null;
@@ -35,10 +36,11 @@ function SensorNotice({ tank }: { tank: Tank }): ReactElement | null {
 
 export function TankSummary({ tank }: { tank: Tank }): ReactElement {
   const now = useNow(AGE_REFRESH_MS);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <SiloGauge tank={tank} height={114} />
+        <SiloGauge tank={tank} height={isNarrow ? 76 : 114} />
         <View style={styles.content}>
           <TankStatusPills tank={tank} />
           <TankLevel size="large" tank={tank} />

@@ -66,8 +66,10 @@ export function TankDetailScreen({ navigation, route }: ScreenProps<'TankDetail'
             <SectionPlaceholder query={chartQuery} />
           )}
           <TankHistory tankId={tankId} />
-          <SectionHeader title="Sensor" />
+          <SectionHeader title="Details" />
           <RowGroup>
+            <DetailRow label="Project" value={tank.projectName} />
+            <DetailRow label="Material" value={tank.material} />
             <DetailRow label="Sensor ID" value={tank.sensorId ?? 'None'} />
             {tank.lastRawT !== null && (
               <DetailRow label="Raw reading" value={formatTonnes(tank.lastRawT)} />

@@ -31,7 +31,7 @@ test('opens a tank from its card', async () => {
   const tank = buildTank();
   const { navigations } = await renderTanks([tank]);
 
-  await pressButton(/5\.0 t of 30 · 16%/);
+  await pressButton(/5\.0\s+t of 30 · 16%/);
 
   expect(navigations).toMatchObject([{ name: 'TankDetail', params: { tankId: tank.id } }]);
 });

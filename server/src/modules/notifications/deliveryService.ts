@@ -1,6 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
-import type { Queryable } from '../../db/client.ts';
+import { runTransaction, type Queryable } from '../../db/client.ts';
 import { installations, notifications, pendingDeliveries } from '../../db/schema/notifications.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import type { Actor } from '../auth/sessionService.ts';
@@ -10,19 +10,27 @@ import {
   type UndeliveredNotifications,
 } from './schemas.ts';
 
-/** An installation receives only the notifications created after its first registration. */
-export async function registerInstallation(
+/**
+ * An installation receives only the notifications created after its first registration. It replaces
+ * the session's previous one, which bounds the deliveries that a notification creates.
+ */
+export function registerInstallation(
   { db }: ServerContext,
   { user, sessionId }: Actor,
   token: string,
 ): Promise<void> {
-  await db
-    .insert(installations)
-    .values({ userId: user.id, sessionId, token })
-    .onConflictDoUpdate({
-      target: [installations.userId, installations.token],
-      set: { sessionId },
-    });
+  return runTransaction(db, async (tx) => {
+    await tx
+      .delete(installations)
+      .where(and(eq(installations.sessionId, sessionId), ne(installations.token, token)));
+    await tx
+      .insert(installations)
+      .values({ userId: user.id, sessionId, token })
+      .onConflictDoUpdate({
+        target: [installations.userId, installations.token],
+        set: { sessionId },
+      });
+  });
 }
 
 async function getInstallationId(db: Queryable, userId: string, token: string): Promise<string> {
