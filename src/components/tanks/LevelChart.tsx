@@ -5,8 +5,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { Tank, TankChart } from '../../types/api';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatCalendarDate, formatTime } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
+import { toCalendarDate } from '../../utils/timeZone';
 import { AppText, Card, EmptyState } from '../ui';
 import { buildChartGeometry, findNearest, PLOT_HEIGHT } from './chartGeometry';
 import { LevelPlot } from './LevelPlot';
@@ -17,6 +18,11 @@ const DRAG_THRESHOLD = 8;
 function describeChart({ points }: TankChart): string {
   const levelsT = points.map(({ remainingT }) => remainingT);
   return `Level chart. Lowest ${formatTonnes(Math.min(...levelsT))}, highest ${formatTonnes(Math.max(...levelsT))}.`;
+}
+
+/** "Wed 6, 10:30": short enough to share a line with the title on the narrowest phone. */
+function formatPointTime(timeMs: number, timeZone: string): string {
+  return `${formatCalendarDate(toCalendarDate(timeMs, timeZone), 'EEE d')}, ${formatTime(timeMs, timeZone)}`;
 }
 
 export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): ReactElement {
@@ -61,7 +67,7 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
               <AppText variant="caption" weight="bold">
                 {selectedPoint.remainingT.toFixed(1)} t
               </AppText>
-              {` · ${formatDateTime(selectedPoint.timeMs, timeZone, chart.to)}`}
+              {` · ${formatPointTime(selectedPoint.timeMs, timeZone)}`}
             </>
           ) : (
             <>

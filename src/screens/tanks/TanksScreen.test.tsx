@@ -27,11 +27,19 @@ test.each([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
+test('shows the site, the material, the level and its age', async () => {
+  await renderTanks([buildTank()]);
+
+  expect(await screen.findByRole('button', { name: /MT-03/ })).toHaveTextContent(
+    /Riverside Tower · M10 masonry mortar.*5\.0 t of 30 · 16%.*just now/,
+  );
+});
+
 test('opens a tank from its card', async () => {
   const tank = buildTank();
   const { navigations } = await renderTanks([tank]);
 
-  await pressButton(/5\.0\s+t of 30 · 16%/);
+  await pressButton(/MT-03/);
 
   expect(navigations).toMatchObject([{ name: 'TankDetail', params: { tankId: tank.id } }]);
 });
