@@ -94,7 +94,7 @@ CREATE TABLE "tasks" (
 	"plant_id" uuid NOT NULL,
 	"grade" text NOT NULL,
 	"pour_part" text NOT NULL,
-	"ordered_m_3" numeric(6, 1) NOT NULL,
+	"ordered_m3" numeric(6, 1) NOT NULL,
 	"slump_mm" integer NOT NULL,
 	"required_at" timestamp (3) with time zone NOT NULL,
 	"pump" boolean DEFAULT false NOT NULL,
@@ -102,7 +102,7 @@ CREATE TABLE "tasks" (
 	"status" text DEFAULT 'planned' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "tasks_code_key" UNIQUE("company_id","code"),
-	CONSTRAINT "tasks_ordered_check" CHECK ("tasks"."ordered_m_3" > 0),
+	CONSTRAINT "tasks_ordered_check" CHECK ("tasks"."ordered_m3" > 0),
 	CONSTRAINT "tasks_status_check" CHECK ("tasks"."status" in ('planned', 'active', 'completed', 'cancelled'))
 );
 --> statement-breakpoint
@@ -112,7 +112,7 @@ CREATE TABLE "trips" (
 	"task_id" uuid NOT NULL,
 	"vehicle_id" uuid NOT NULL,
 	"driver_id" uuid NOT NULL,
-	"load_m_3" numeric(4, 1) NOT NULL,
+	"load_m3" numeric(4, 1) NOT NULL,
 	"status" text DEFAULT 'assigned' NOT NULL,
 	"assigned_at" timestamp (3) with time zone NOT NULL,
 	"loaded_at" timestamp (3) with time zone,
@@ -128,7 +128,7 @@ CREATE TABLE "trips" (
 	"refused_unloaded_at" timestamp (3) with time zone,
 	"signature_photo_id" uuid,
 	"delivered_at" timestamp (3) with time zone GENERATED ALWAYS AS (case when status in ('unloaded', 'returned') then coalesce(unloaded_at, returned_at) end) STORED,
-	CONSTRAINT "trips_load_check" CHECK ("trips"."load_m_3" > 0),
+	CONSTRAINT "trips_load_check" CHECK ("trips"."load_m3" > 0),
 	CONSTRAINT "trips_status_check" CHECK ("trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded', 'returned', 'cancelled'))
 );
 --> statement-breakpoint
@@ -348,7 +348,7 @@ CREATE TABLE "vehicles" (
 	"company_id" uuid NOT NULL,
 	"plate" text NOT NULL,
 	"tracker_id" text,
-	"capacity_m_3" numeric(4, 1) NOT NULL,
+	"capacity_m3" numeric(4, 1) NOT NULL,
 	"plant_id" uuid NOT NULL,
 	"driver_id" uuid,
 	"active" boolean DEFAULT true NOT NULL,
@@ -358,7 +358,7 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "vehicles_driver_key" UNIQUE("driver_id"),
 	CONSTRAINT "vehicles_plate_key" UNIQUE("company_id","plate"),
 	CONSTRAINT "vehicles_tracker_key" UNIQUE("company_id","tracker_id"),
-	CONSTRAINT "vehicles_capacity_check" CHECK ("vehicles"."capacity_m_3" > 0)
+	CONSTRAINT "vehicles_capacity_check" CHECK ("vehicles"."capacity_m3" > 0)
 );
 --> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

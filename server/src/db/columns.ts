@@ -12,6 +12,11 @@ export function defineDecimal(precision: number, scale: number) {
   return numeric({ precision, scale, mode: 'number' });
 }
 
+/** Cubic metres. The name is explicit, because Drizzle's casing turns `loadM3` into `load_m_3`. */
+export function defineVolume(name: string, precision: number) {
+  return numeric(name, { precision, scale: 1, mode: 'number' });
+}
+
 /** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */
 export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
   return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;

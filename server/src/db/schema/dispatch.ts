@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineDecimal, defineInstant, isOneOf } from '../columns.ts';
+import { defineInstant, defineVolume, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { plants, projects } from './sites.ts';
@@ -57,7 +57,7 @@ export const tasks = pgTable(
       .references(() => plants.id),
     grade: text().notNull(),
     pourPart: text().notNull(),
-    orderedM3: defineDecimal(6, 1).notNull(),
+    orderedM3: defineVolume('ordered_m3', 6).notNull(),
     slumpMm: integer().notNull(),
     requiredAt: defineInstant().notNull(),
     pump: boolean().notNull().default(false),
@@ -105,7 +105,7 @@ export const trips = pgTable(
     driverId: uuid()
       .notNull()
       .references(() => users.id),
-    loadM3: defineDecimal(4, 1).notNull(),
+    loadM3: defineVolume('load_m3', 4).notNull(),
     status: text({ enum: TRIP_STATUSES }).notNull().default('assigned'),
     assignedAt: defineInstant().notNull(),
     loadedAt: defineInstant(),

@@ -10,7 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineDecimal, defineInstant, isOneOf } from '../columns.ts';
+import { defineInstant, defineVolume, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { plants } from './sites.ts';
 import { users } from './users.ts';
@@ -26,7 +26,7 @@ export const vehicles = pgTable(
       .references(() => companies.id),
     plate: text().notNull(),
     trackerId: text(),
-    capacityM3: defineDecimal(4, 1).notNull(),
+    capacityM3: defineVolume('capacity_m3', 4).notNull(),
     plantId: uuid()
       .notNull()
       .references(() => plants.id),
