@@ -48,7 +48,10 @@ export function getIngestClient(request: FastifyRequest): IngestClient {
   return request.ingestClient;
 }
 
-/** Enforces each route's `config.access` before its body is read. A route without one fails at startup. */
+/**
+ * Identifies the caller on request, and enforces the route's `config.access` before the body is read.
+ * The rate limit runs between the two. A route without `config.access` fails at startup.
+ */
 export const authenticationPlugin = fastifyPlugin(async (app) => {
   const ingestKeyLoader = createIngestKeyLoader(app.context.db);
   app.decorateRequest('actor');
@@ -61,18 +64,21 @@ export const authenticationPlugin = fastifyPlugin(async (app) => {
   });
 
   app.addHook<{ Params: { ingestKey?: string } }>('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
-    if (access === undefined || access === 'public') return;
-
+    const { access = 'public' } = request.routeOptions.config;
     if (access === 'ingest_key') {
       const ingestKey = request.params.ingestKey ?? getBearerToken(request);
       if (ingestKey) request.ingestClient = await ingestKeyLoader.load(hashSecret(ingestKey));
-      getIngestClient(request);
-      return;
+    } else if (access !== 'public') {
+      const token = getBearerToken(request);
+      if (token) request.actor = await authenticateToken(app.context, token);
     }
+  });
 
-    const token = getBearerToken(request);
-    if (token) request.actor = await authenticateToken(app.context, token);
-    if (!getActor(request).permissions.includes(access)) throw refuseAccess();
+  app.addHook('preParsing', async (request) => {
+    const { access = 'public' } = request.routeOptions.config;
+    if (access === 'ingest_key') getIngestClient(request);
+    else if (access !== 'public' && !getActor(request).permissions.includes(access)) {
+      throw refuseAccess();
+    }
   });
 });
