@@ -44,6 +44,23 @@ export function refuseByRule(code: string, userMessage: string, field?: string):
   return new Refusal({ statusCode: 409, code, userMessage, fieldErrors });
 }
 
+export function refuseUnavailable(): Refusal {
+  return new Refusal({
+    statusCode: 503,
+    code: 'service_unavailable',
+    userMessage: 'Drumway is unavailable for a moment. Try again shortly.',
+    retryAfterSeconds: 2,
+  });
+}
+
+export function refuseMalformed(): Refusal {
+  return new Refusal({
+    statusCode: 400,
+    code: 'malformed_request',
+    userMessage: 'The request couldn’t be read. Check its address, content type and body.',
+  });
+}
+
 export function requireFound<Row>(rows: Row[], recordLabel: string): Row {
   const [row] = rows;
   if (row === undefined) throw refuseUnknown(recordLabel);

@@ -1,4 +1,7 @@
 import { expect, it } from 'vitest';
+import { sessions, signInFailures } from '../../src/db/schema/users.ts';
+import { deleteExpiredSessions } from '../../src/modules/auth/sessionService.ts';
+import { deleteExpiredFailures } from '../../src/modules/auth/signInLockService.ts';
 import { createDeskUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -26,4 +29,24 @@ it('revokes the token on sign-out', async () => {
   const user = await createDeskUser(server);
   await user.post('/auth/logout');
   expect((await user.get('/auth/account')).status).toBe(401);
+});
+
+it('deletes only expired sessions', async () => {
+  await createDeskUser(server);
+  server.advanceClock({ days: 100 });
+  const user = await createDeskUser(server);
+  await deleteExpiredSessions(server.app.context);
+  expect(await server.db.select().from(sessions)).toMatchObject([{ userId: user.id }]);
+});
+
+it('deletes only sign-in failures older than 30 days', async () => {
+  const failSignIn = (identifier) =>
+    server.createClient().post('/auth/login', { identifier, password: 'incorrect' });
+  await failSignIn('older');
+  server.advanceClock({ days: 31 });
+  await failSignIn('newer');
+  await deleteExpiredFailures(server.app.context);
+  expect(await server.db.select().from(signInFailures)).toMatchObject([
+    { lastAttemptAt: server.now },
+  ]);
 });

@@ -65,4 +65,20 @@ describe('a change by the user', () => {
       body: { fieldErrors: { currentPassword: 'That isn’t your current password.' } },
     });
   });
+
+  it('is locked after five wrong current passwords', async () => {
+    for (let attempt = 0; attempt < 5; attempt++) await changePassword('wrong');
+    expect(await changePassword()).toMatchObject({ status: 429, body: { code: 'account_locked' } });
+  });
+
+  it('shares its five tries with sign-in', async () => {
+    for (let attempt = 0; attempt < 4; attempt++) await signIn(company.dispatcher, 'wrong');
+    await changePassword('wrong');
+    expect((await signIn(company.dispatcher, PASSWORD)).status).toBe(429);
+  });
+
+  it('accepts only one of two concurrent changes', async () => {
+    const responses = await Promise.all([changePassword(), changePassword()]);
+    expect(responses.filter(({ status }) => status === 204)).toHaveLength(1);
+  });
 });

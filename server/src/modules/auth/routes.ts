@@ -1,11 +1,16 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { noContentSchema } from '../../lib/schemas.ts';
 import { getActor } from '../../plugins/authentication.ts';
+import { scheduleMaintenance } from '../../plugins/maintenance.ts';
 import { accountSchema, credentialsSchema, signInResultSchema } from './schemas.ts';
-import { endSession } from './sessionService.ts';
+import { deleteExpiredSessions, endSession } from './sessionService.ts';
+import { deleteExpiredFailures } from './signInLockService.ts';
 import { signIn } from './signInService.ts';
 
 export const authRoutes: FastifyPluginAsyncZod = async (app) => {
+  scheduleMaintenance(app, deleteExpiredSessions);
+  scheduleMaintenance(app, deleteExpiredFailures);
+
   app.post(
     '/auth/login',
     {

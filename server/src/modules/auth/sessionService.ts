@@ -1,5 +1,5 @@
 import { subDays, subSeconds } from 'date-fns';
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { cachePreparedQuery, runTransaction, type Queryable } from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
@@ -9,7 +9,7 @@ import { generateSecret, hashSecret } from '../../lib/secrets.ts';
 import { getPermissions } from './permissionRules.ts';
 import type { Account, Company } from './schemas.ts';
 
-export const SESSION_IDLE_DAYS = 30;
+const SESSION_IDLE_DAYS = 30;
 const ACTIVITY_RESOLUTION_SECONDS = 30;
 
 /** The authenticated caller of a request. */
@@ -87,4 +87,8 @@ export async function revokeSessions(
     exceptSessionId === undefined ? undefined : ne(sessions.id, exceptSessionId);
   await db.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
   await publishAccountChange(db, userId);
+}
+
+export async function deleteExpiredSessions({ db, getNow }: ServerContext): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.lastUsedAt, subDays(getNow(), SESSION_IDLE_DAYS)));
 }

@@ -1,11 +1,11 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
-import { getSingleRow, runTransaction, type Transaction } from '../../db/client.ts';
+import { getSingleRow, runTransaction, type Queryable, type Transaction } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
 import { refuseByRule, refuseInput } from '../../lib/refusal.ts';
 import { hashPassword, verifyPassword } from '../auth/passwords.ts';
 import { revokeSessions, type Actor } from '../auth/sessionService.ts';
-import { clearSignInLock } from '../auth/signInService.ts';
+import { clearSignInLock, recordPasswordAttempt } from '../auth/signInLockService.ts';
 import type { PasswordChange } from './schemas.ts';
 import { requireUser } from './userQueries.ts';
 
@@ -34,20 +34,29 @@ export async function resetPassword(
   });
 }
 
-export function changePassword(
-  { db }: ServerContext,
+/** In a transaction, the lock keeps the holder of the old password from overwriting a concurrent reset. */
+async function lockPasswordHash(db: Queryable, userId: string): Promise<string> {
+  const rows = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return getSingleRow(rows).passwordHash;
+}
+
+/** A wrong `currentPassword` counts towards the sign-in lock, so that a token cannot be used to guess it. */
+export async function changePassword(
+  { db, getNow }: ServerContext,
   { user, sessionId }: Actor,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
-  return runTransaction(db, async (tx) => {
-    // The lock keeps a concurrent reset from being overwritten by the holder of the old password.
-    const { passwordHash } = getSingleRow(
-      await tx.select().from(users).where(eq(users.id, user.id)).for('no key update'),
-    );
-    if (!(await verifyPassword(passwordHash, currentPassword))) {
-      throw refuseInput('currentPassword', 'That isn’t your current password.');
+  const verifiedHash = await lockPasswordHash(db, user.id);
+  const isMatch = await verifyPassword(verifiedHash, currentPassword);
+
+  const isChanged = await runTransaction(db, async (tx) => {
+    const isCorrect = (await lockPasswordHash(tx, user.id)) === verifiedHash && isMatch;
+    await recordPasswordAttempt(tx, user.id, isCorrect, getNow());
+    if (isCorrect) {
+      await storePassword(tx, user.id, newPassword);
+      await revokeSessions(tx, user.id, sessionId);
     }
-    await storePassword(tx, user.id, newPassword);
-    await revokeSessions(tx, user.id, sessionId);
+    return isCorrect;
   });
+  if (!isChanged) throw refuseInput('currentPassword', 'That isn’t your current password.');
 }
