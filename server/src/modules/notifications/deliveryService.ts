@@ -4,6 +4,7 @@ import { runTransaction, type Queryable } from '../../db/client.ts';
 import { installations, notifications, pendingDeliveries } from '../../db/schema/notifications.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import type { Actor } from '../auth/sessionService.ts';
+import { listReceivableTypes } from './recipientRules.ts';
 import {
   DELIVERY_BATCH_SIZE,
   type DeliveryReceipt,
@@ -44,14 +45,19 @@ async function getInstallationId(db: Queryable, userId: string, token: string): 
 /** Oldest first. A notification is returned again until its delivery is acknowledged. */
 export async function listUndelivered(
   { db }: ServerContext,
-  userId: string,
+  { user, permissions }: Actor,
   token: string,
 ): Promise<UndeliveredNotifications> {
   const rows = await db
     .select({ notification: notifications })
     .from(pendingDeliveries)
     .innerJoin(notifications, eq(notifications.id, pendingDeliveries.notificationId))
-    .where(eq(pendingDeliveries.installationId, await getInstallationId(db, userId, token)))
+    .where(
+      and(
+        eq(pendingDeliveries.installationId, await getInstallationId(db, user.id, token)),
+        inArray(notifications.type, listReceivableTypes(permissions)),
+      ),
+    )
     .orderBy(notifications.insertionOrder)
     .limit(DELIVERY_BATCH_SIZE + 1);
   return {

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, desc, eq, lt, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, notExists, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Queryable } from '../../db/client.ts';
@@ -13,6 +13,8 @@ import {
 import { users } from '../../db/schema/users.ts';
 import { getUserAudience, publishEvents, type EventEnvelope } from '../../lib/events.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../lib/pagination.ts';
+import type { Actor } from '../auth/sessionService.ts';
+import { listReceivableTypes } from './recipientRules.ts';
 import type { AccountNotification } from './schemas.ts';
 
 const RETENTION_DAYS = 30;
@@ -75,7 +77,7 @@ export async function notifyUsers(
 /** Newest first. */
 export async function listNotifications(
   { db }: ServerContext,
-  userId: string,
+  { user, permissions }: Actor,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AccountNotification>> {
   const sortKey = decodeCursor(cursor, z.tuple([z.int()]));
@@ -84,7 +86,8 @@ export async function listNotifications(
     .from(notifications)
     .where(
       and(
-        eq(notifications.userId, userId),
+        eq(notifications.userId, user.id),
+        inArray(notifications.type, listReceivableTypes(permissions)),
         sortKey && lt(notifications.insertionOrder, sortKey[0]),
       ),
     )

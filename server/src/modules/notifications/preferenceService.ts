@@ -1,22 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
-import {
-  mutedNotificationTypes,
-  NOTIFICATION_TYPES,
-  type NotificationType,
-} from '../../db/schema/notifications.ts';
-import type { Permission } from '../auth/permissionRules.ts';
+import { mutedNotificationTypes, type NotificationType } from '../../db/schema/notifications.ts';
 import type { Actor } from '../auth/sessionService.ts';
+import { listReceivableTypes } from './recipientRules.ts';
 import type { NotificationPreferences } from './schemas.ts';
-
-const RECIPIENT_PERMISSIONS: Record<NotificationType, Permission> = {
-  service_message: 'chat',
-  trip_assigned: 'drive',
-  trip_cancelled: 'drive',
-  tank_alarm: 'operate_tanks',
-  topup_submitted: 'desk',
-  topup_decided: 'top_up',
-};
 
 /** Lists only the types that the account can receive. */
 export async function getPreferences(
@@ -27,9 +14,10 @@ export async function getPreferences(
     .select()
     .from(mutedNotificationTypes)
     .where(eq(mutedNotificationTypes.userId, user.id));
-  const items = NOTIFICATION_TYPES.filter((type) =>
-    permissions.includes(RECIPIENT_PERMISSIONS[type]),
-  ).map((type) => ({ type, isEnabled: !mutedRows.some((row) => row.type === type) }));
+  const items = listReceivableTypes(permissions).map((type) => ({
+    type,
+    isEnabled: !mutedRows.some((row) => row.type === type),
+  }));
   return { items };
 }
 

@@ -30,7 +30,7 @@ export const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: notificationPageSchema },
       },
     },
-    (request) => listNotifications(context, getActor(request).user.id, request.query),
+    (request) => listNotifications(context, getActor(request), request.query),
   );
 
   app.put(
@@ -59,8 +59,7 @@ export const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: undeliveredNotificationsSchema },
       },
     },
-    (request) =>
-      listUndelivered(context, getActor(request).user.id, request.query.installationToken),
+    (request) => listUndelivered(context, getActor(request), request.query.installationToken),
   );
 
   app.post(

@@ -31,7 +31,9 @@ export const installationSchema = z.object({
 });
 
 export const deliveryReceiptSchema = installationSchema.extend({
-  notificationIds: z.array(idSchema).max(DELIVERY_BATCH_SIZE),
+  notificationIds: z
+    .array(idSchema)
+    .max(DELIVERY_BATCH_SIZE, `Send at most ${DELIVERY_BATCH_SIZE} ids at once.`),
 });
 
 export const preferenceParamsSchema = z.object({ type: z.enum(NOTIFICATION_TYPES) });
