@@ -36,6 +36,8 @@ export function getLoggerOptions(
   return {
     level: config.LOG_LEVEL,
     stream,
+    // @fastify/websocket logs the whole URL as `path` when a client upgrades another route.
+    redact: ['path'],
     serializers: { err: serializeError, req: serializeRequest },
   };
 }
