@@ -1,7 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config.ts';
 import type { Clock, ServerContext } from './context.ts';
 import { openDatabase } from './db/client.ts';
@@ -15,6 +14,7 @@ import { getLoggerOptions, type LogStream } from './plugins/logging.ts';
 import { multipartPlugin } from './plugins/multipart.ts';
 import { openApiPlugin } from './plugins/openApi.ts';
 import { rateLimitPlugin } from './plugins/rateLimit.ts';
+import { validationPlugin } from './plugins/validation.ts';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -48,8 +48,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.decorate('context', { config, db, getNow });
   app.addHook('onClose', () => db.$client.end());
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw refuseUnknown('address');
@@ -66,6 +64,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     threshold: 4_096,
     globalDecompression: false,
   });
+  await app.register(validationPlugin);
   await app.register(openApiPlugin);
   await app.register(authenticationPlugin);
   await app.register(rateLimitPlugin);

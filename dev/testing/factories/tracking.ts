@@ -13,6 +13,8 @@ export function buildTrackPoint(overrides: Partial<TrackPoint> = {}): TrackPoint
     headingDeg: null,
     ignition: null,
     source: 'tracker',
+    vehicleId: 'vehicle-1',
+    trackerId: 'tracker-1',
     isAfterGap: false,
     ...overrides,
   };

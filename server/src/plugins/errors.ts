@@ -1,8 +1,13 @@
 import { errorCodes, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { getViolatedConstraint, isDatabaseUnavailable } from '../db/errors.ts';
-import { MAX_PHOTO_MEGABYTES, refuseLargePhoto } from '../lib/photoEncoding.ts';
-import { Refusal, refuseByRule, refuseInput, type FieldErrors } from '../lib/refusal.ts';
+import {
+  Refusal,
+  refuseByRule,
+  refuseMalformed,
+  refuseUnavailable,
+  type FieldErrors,
+} from '../lib/refusal.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
@@ -26,25 +31,10 @@ function classifyError(error: FastifyError): Refusal | undefined {
       userMessage: 'That is too much to send at once. The limit is 1 MB.',
     });
   }
-  const { code, statusCode }: FastifyError = error;
-  if (code === 'FST_REQ_FILE_TOO_LARGE') return refuseLargePhoto(`${MAX_PHOTO_MEGABYTES} MB`);
-  if (code === 'FST_FILES_LIMIT') return refuseInput('photo', 'Send one photo at a time.');
-  if (statusCode !== undefined && statusCode < 500) {
-    // A parser's own message can quote the request, so it is not passed on.
-    return new Refusal({
-      statusCode: 400,
-      code: 'malformed_request',
-      userMessage: 'The request couldn’t be read. Check its address, content type and body.',
-    });
-  }
-  if (isDatabaseUnavailable(error)) {
-    return new Refusal({
-      statusCode: 503,
-      code: 'service_unavailable',
-      userMessage: 'Drumway is unavailable for a moment. Try again shortly.',
-      retryAfterSeconds: 2,
-    });
-  }
+  const { statusCode }: FastifyError = error;
+  // A parser's own message can quote the request, so it is not passed on.
+  if (statusCode !== undefined && statusCode < 500) return refuseMalformed();
+  if (isDatabaseUnavailable(error)) return refuseUnavailable();
   if (getViolatedConstraint(error)?.endsWith('_pkey')) {
     return refuseByRule('id_conflict', 'This couldn’t be saved. Start again with a new entry.');
   }

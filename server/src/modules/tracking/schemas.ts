@@ -62,7 +62,11 @@ export const trackSchema = z
     plate: z.string(),
     items: z.array(
       positionSchema
-        .extend({ isAfterGap: z.boolean().describe('The vehicle was offline before this fix') })
+        .extend({
+          vehicleId: z.string(),
+          trackerId: z.string().nullable(),
+          isAfterGap: z.boolean().describe('The vehicle was offline before this fix'),
+        })
         .meta({ id: 'TrackPoint' }),
     ),
   })

@@ -39,9 +39,7 @@ const osmandJsonSchema = z.object({
 });
 
 /** Older clients post their parameters in the query, with an empty body. */
-export const osmandBodySchema = z
-  .union([osmandJsonSchema, osmandParametersSchema, z.literal('')])
-  .nullish();
+export const osmandBodySchema = z.union([osmandJsonSchema, osmandParametersSchema]).nullish();
 
 type OsmandParameters = z.infer<typeof osmandParametersSchema>;
 type OsmandJson = z.infer<typeof osmandJsonSchema>;
