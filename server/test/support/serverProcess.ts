@@ -5,9 +5,13 @@ import { fileURLToPath } from 'node:url';
 
 const COMPILED_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 
-/** Starts the compiled server on loopback. `npm run build` must have run. */
-export async function startServerProcess(databaseUrl: string, environment = {}) {
-  const child = spawn(process.execPath, [COMPILED_ENTRY], {
+/** Starts a server on loopback: by default the compiled one, for which `npm run build` must have run. */
+export async function startServerProcess(
+  databaseUrl: string,
+  environment = {},
+  nodeArguments = [COMPILED_ENTRY],
+) {
+  const child = spawn(process.execPath, nodeArguments, {
     env: {
       DATABASE_URL: databaseUrl,
       PORT: '0',
