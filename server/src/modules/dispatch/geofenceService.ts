@@ -1,6 +1,6 @@
 import { startOfSecond } from 'date-fns';
 import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import { cachePreparedQuery, type Transaction } from '../../db/client.ts';
+import { cachePreparedQuery, getSingleRow, type Transaction } from '../../db/client.ts';
 import {
   IS_OPEN_TRIP,
   tasks,
@@ -13,7 +13,7 @@ import { plants, projects } from '../../db/schema/sites.ts';
 import { groupBy } from '../../lib/groupBy.ts';
 import { publishTripEvents } from './events.ts';
 import { findGeofenceTransitions, type Fix, type PlantLocation } from './geofenceRules.ts';
-import { SITE_COLUMNS } from './trips/tripQueries.ts';
+import { SITE_COLUMNS, STAGE_COLUMNS } from './trips/tripQueries.ts';
 import { releaseVehicle, saveStage } from './trips/tripWrites.ts';
 
 const GEOFENCE_AUTHOR: StageAuthor = { source: 'geofence', userName: null };
@@ -30,7 +30,11 @@ const RETURN_PLANTS = sql<PlantLocation[]>`coalesce((
 
 const getCandidateQuery = cachePreparedQuery((db) =>
   db
-    .select({ trip: trips, site: SITE_COLUMNS, plants: RETURN_PLANTS })
+    .select({
+      trip: { id: trips.id, vehicleId: trips.vehicleId, ...STAGE_COLUMNS },
+      site: SITE_COLUMNS,
+      plants: RETURN_PLANTS,
+    })
     .from(trips)
     .innerJoin(tasks, eq(tasks.id, trips.taskId))
     .innerJoin(projects, eq(projects.id, tasks.projectId))
@@ -66,12 +70,15 @@ export async function applyGeofences(
   const changedTrips: TripRow[] = [];
   for (const { trip, ...geofences } of candidates) {
     const vehicleFixes = fixesByVehicle.get(trip.vehicleId) ?? [];
-    let savedTrip = trip;
-    for (const transition of findGeofenceTransitions(trip, geofences, vehicleFixes)) {
+    const transitions = findGeofenceTransitions(trip, geofences, vehicleFixes);
+    if (transitions.length === 0) continue;
+
+    let savedTrip = getSingleRow(await tx.select().from(trips).where(eq(trips.id, trip.id)));
+    for (const transition of transitions) {
       savedTrip = await saveStage(tx, savedTrip, { ...transition, author: GEOFENCE_AUTHOR }, now);
       if (transition.stage === 'returned') await releaseVehicle(tx, savedTrip, transition.plantId);
     }
-    if (savedTrip !== trip) changedTrips.push(savedTrip);
+    changedTrips.push(savedTrip);
   }
   await publishTripEvents(tx, changedTrips);
 }

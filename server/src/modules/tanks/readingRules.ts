@@ -1,3 +1,5 @@
+import { isInFuture } from '../tracking/fixRules.ts';
+
 export const DISCARD_REASONS = [
   'unknown_sensor',
   'out_of_range',
@@ -7,7 +9,6 @@ export const DISCARD_REASONS = [
 export type DiscardReason = (typeof DISCARD_REASONS)[number];
 
 const MAX_RAW_MAGNITUDE_T = 10_000;
-const MAX_CLOCK_SKEW_MS = 2 * 60_000;
 /** A sensor that lost its clock restarts at an epoch such as 1970 or 2000. */
 const EARLIEST_READING_TIME = new Date('2020-01-01T00:00:00Z');
 
@@ -18,7 +19,7 @@ export interface SensorReading {
 
 export function getDiscardReason(reading: SensorReading, now: Date): DiscardReason | undefined {
   if (Math.abs(reading.rawT) > MAX_RAW_MAGNITUDE_T) return 'out_of_range';
-  if (reading.at.getTime() - now.getTime() > MAX_CLOCK_SKEW_MS) return 'future_time';
+  if (isInFuture(reading.at, now)) return 'future_time';
   if (reading.at < EARLIEST_READING_TIME) return 'clock_not_set';
   return undefined;
 }

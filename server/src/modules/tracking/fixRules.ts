@@ -45,6 +45,11 @@ export function isStationary(speedKmh: number | null | undefined): boolean {
   return (speedKmh ?? 0) <= MAX_STATIONARY_SPEED_KMH;
 }
 
+/** A device's clock may run slightly ahead of ours. */
+export function isInFuture(at: Date, now: Date): boolean {
+  return at.getTime() - now.getTime() > MAX_CLOCK_LEAD_MS;
+}
+
 /** Returns the time to store, or the reason why `reportedAt` cannot be used. */
 export function validateFixTime(reportedAt: Date, now: Date): Date | DiscardReason {
   const reportedMs = reportedAt.getTime();
@@ -52,7 +57,7 @@ export function validateFixTime(reportedAt: Date, now: Date): Date | DiscardReas
   const correctedMs = reportedMs + GPS_WEEK_ROLLOVER_MS;
   const hasRolledOver = Math.abs(correctedMs - now.getTime()) < ROLLOVER_TOLERANCE_MS;
   const at = hasRolledOver ? new Date(correctedMs) : reportedAt;
-  return at.getTime() - now.getTime() > MAX_CLOCK_LEAD_MS ? 'future_time' : at;
+  return isInFuture(at, now) ? 'future_time' : at;
 }
 
 /** A negative or implausible measurement means "unknown", and does not cost the fix. */

@@ -75,6 +75,28 @@ async function lockSenders(
   };
 }
 
+/** Each result starts with all its fixes stored, and is corrected as they are discarded. */
+function matchSubmissions(
+  requests: readonly IngestRequest[],
+  findVehicle: VehicleFinder,
+): { submissions: Submission[]; results: IngestResult[] } {
+  const submissions: Submission[] = [];
+  const results = requests.map((request) => {
+    const result: IngestResult = { storedCount: request.fixes.length, discardedItems: [] };
+    for (const [index, reported] of request.fixes.entries()) {
+      const discard = (reason: DiscardReason): void => {
+        result.storedCount--;
+        result.discardedItems.push({ index, reason });
+      };
+      const vehicle = findVehicle(request, index);
+      if (typeof vehicle === 'string') discard(vehicle);
+      else submissions.push({ reported, vehicle, discard });
+    }
+    return result;
+  });
+  return { submissions, results };
+}
+
 /** Stores the submissions that `getFix` accepts, and returns their rows. */
 async function storeSubmissions(
   tx: Transaction,
@@ -117,6 +139,17 @@ function isHeartbeat({ reported }: Submission): boolean {
   return reported.allowsHeartbeat === true && reported.lat == null && reported.lng == null;
 }
 
+function publishPositionEvents(tx: Transaction, requests: IngestRequest[]): Promise<void> {
+  const companyIds = listDistinct(requests.map((request) => request.companyId));
+  return publishEvents(
+    tx,
+    ...companyIds.map((companyId) => ({
+      event: { topic: 'positions' as const },
+      audiences: [getCompanyAudience(companyId, 'dispatch')],
+    })),
+  );
+}
+
 /** Validates and stores the fixes of every source, and applies geofences, in one transaction. */
 export function ingestFixes(
   { db, getNow }: ServerContext,
@@ -126,40 +159,20 @@ export function ingestFixes(
     const findVehicle = await lockSenders(tx, requests);
     const now = getNow();
 
-    const submissions: Submission[] = [];
-    const results = requests.map((request) => {
-      const result: IngestResult = { storedCount: request.fixes.length, discardedItems: [] };
-      for (const [index, reported] of request.fixes.entries()) {
-        const discard = (reason: DiscardReason): void => {
-          result.storedCount--;
-          result.discardedItems.push({ index, reason });
-        };
-        const vehicle = findVehicle(request, index);
-        if (typeof vehicle === 'string') discard(vehicle);
-        else submissions.push({ reported, vehicle, discard });
-      }
-      return result;
-    });
-
+    const { submissions, results } = matchSubmissions(requests, findVehicle);
     const fixes = submissions.filter((submission) => !isHeartbeat(submission));
     const storedRows = [
       ...(await storeSubmissions(tx, fixes, ({ reported }) => validateFix(reported, now))),
       ...(await storeHeartbeats(tx, submissions.filter(isHeartbeat), now)),
     ];
-    for (const result of results) result.discardedItems.sort((a, b) => a.index - b.index);
+    await applyGeofences(tx, storedRows, now);
+    await publishPositionEvents(
+      tx,
+      requests.filter((_request, index) => results[index]?.storedCount),
+    );
 
-    if (storedRows.length > 0) {
-      await applyGeofences(tx, storedRows, now);
-      const companyIds = requests
-        .filter((_request, index) => results[index]?.storedCount)
-        .map((request) => request.companyId);
-      await publishEvents(
-        tx,
-        ...listDistinct(companyIds).map((companyId) => ({
-          event: { topic: 'positions' as const },
-          audiences: [getCompanyAudience(companyId, 'dispatch')],
-        })),
-      );
+    for (const { discardedItems } of results) {
+      discardedItems.sort((first, second) => first.index - second.index);
     }
     return results;
   });

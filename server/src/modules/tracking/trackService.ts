@@ -10,6 +10,11 @@ import type { Track } from './schemas.ts';
 /** A longer track is thinned evenly. Its ends, and the fixes on both sides of a gap, are kept too. */
 export const MAX_TRACK_POINT_COUNT = 2_000;
 
+const IN_TIME_ORDER = sql`over (order by ${positions.at})`;
+const MAX_INTERVAL = sql`${OFFLINE_AFTER_MS} * interval '1 millisecond'`;
+const IS_AFTER_GAP = sql<boolean>`coalesce(${positions.at} - lag(${positions.at}) ${IN_TIME_ORDER} > ${MAX_INTERVAL}, false)`;
+const ENDS_SEGMENT = sql<boolean>`coalesce(lead(${positions.at}) ${IN_TIME_ORDER} - ${positions.at} > ${MAX_INTERVAL}, true)`;
+
 export async function getTrack(
   { db, getNow }: ServerContext,
   company: Company,
@@ -25,29 +30,22 @@ export async function getTrack(
   );
   const stride = Math.ceil((await db.$count(positions, isInPeriod)) / MAX_TRACK_POINT_COUNT) || 1;
 
-  const inTimeOrder = sql`over (order by ${positions.at})`;
-  const maxInterval = sql`${OFFLINE_AFTER_MS} * interval '1 millisecond'`;
   const fixes = db
     .select({
       ...getTableColumns(positions),
-      index: sql<number>`row_number() ${inTimeOrder} - 1`.as('index'),
-      isAfterGap:
-        sql<boolean>`coalesce(${positions.at} - lag(${positions.at}) ${inTimeOrder} > ${maxInterval}, false)`.as(
-          'is_after_gap',
-        ),
-      endsSegment:
-        sql<boolean>`coalesce(lead(${positions.at}) ${inTimeOrder} - ${positions.at} > ${maxInterval}, true)`.as(
-          'ends_segment',
-        ),
+      index: sql<number>`row_number() ${IN_TIME_ORDER} - 1`.as('index'),
+      isAfterGap: IS_AFTER_GAP.as('is_after_gap'),
+      endsSegment: ENDS_SEGMENT.as('ends_segment'),
     })
     .from(positions)
     .where(isInPeriod)
     .as('fixes');
 
+  const { at, lat, lng, speedKmh, headingDeg, ignition, source, isAfterGap } = fixes;
   const items = await db
-    .select()
+    .select({ at, lat, lng, speedKmh, headingDeg, ignition, source, isAfterGap })
     .from(fixes)
-    .where(sql`${fixes.index} % ${stride} = 0 or ${fixes.isAfterGap} or ${fixes.endsSegment}`)
-    .orderBy(fixes.at);
+    .where(sql`${fixes.index} % ${stride} = 0 or ${isAfterGap} or ${fixes.endsSegment}`)
+    .orderBy(at);
   return { plate, items };
 }
