@@ -43,3 +43,9 @@ export function getServiceStyle({
     tone: isServiceExpiring ? 'amber' : 'grey',
   };
 }
+
+export function getOfflineAdvice(hasTracker: boolean): string {
+  return hasTracker
+    ? 'If the tracker is dead, remove it and the driver’s phone reports instead.'
+    : 'Ask the driver to open Drumway and share their location.';
+}

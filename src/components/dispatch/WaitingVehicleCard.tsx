@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { BoardVehicle } from '../../types/api';
 import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
-import { unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, unavailableReasonStyles } from '../../utils/vehicleStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
 
@@ -66,9 +66,7 @@ export function WaitingVehicleCard({
       )}
       {isOffline && (
         <AppText variant="small" color="muted">
-          {vehicle.trackerId
-            ? 'If the tracker is dead, remove it and the driver’s phone reports instead.'
-            : 'Ask the driver to open Drumway and share their location.'}
+          {getOfflineAdvice(vehicle.trackerId !== null)}
         </AppText>
       )}
     </VehicleCardFrame>

@@ -9,7 +9,7 @@ import type { LiveTrip, LiveVehicle } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { describeLastFix } from '../../utils/liveMap';
 import { formatVolume } from '../../utils/numberFormat';
-import { vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, vehicleStatusStyles } from '../../utils/vehicleStatus';
 import {
   AppText,
   Button,
@@ -18,6 +18,7 @@ import {
   Icon,
   IconButton,
   IconCircle,
+  Notice,
   StatusPill,
   TitleBlock,
 } from '../ui';
@@ -70,6 +71,14 @@ export function LiveVehiclePanel({ vehicle, now, onClose }: LiveVehiclePanelProp
           style={styles.close}
         />
       </View>
+
+      {vehicle.status === 'offline' && (
+        <Notice
+          tone="amber"
+          icon="cloud-offline"
+          message={getOfflineAdvice(vehicle.lastPosition?.source === 'tracker')}
+        />
+      )}
 
       <Card
         isFlat

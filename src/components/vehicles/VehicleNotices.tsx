@@ -3,12 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useHasPermission } from '../../context/session';
 import type { Vehicle } from '../../types/api';
-import { getCurrentStatus } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, getCurrentStatus } from '../../utils/vehicleStatus';
 import { Notice } from '../ui';
-
-const TRACKER_OFFLINE_MESSAGE =
-  'If the tracker is dead, remove it and the driver’s phone reports instead.';
-const PHONE_OFFLINE_MESSAGE = 'Ask the driver to open Drumway and share their location.';
 
 /** Everything that keeps an active truck from taking a trip, each with its remedy. */
 export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }): ReactElement {
@@ -39,7 +35,7 @@ export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }
           tone="amber"
           icon="cloud-offline"
           title={`The ${trackerId ? 'tracker' : 'driver’s phone'} has stopped reporting`}
-          message={trackerId ? TRACKER_OFFLINE_MESSAGE : PHONE_OFFLINE_MESSAGE}
+          message={getOfflineAdvice(trackerId !== null)}
           action={trackerId ? { label: 'Edit tracker', onPress: openEditor } : undefined}
         />
       )}
