@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useSession } from '../context/session';
 
@@ -8,22 +8,12 @@ interface DraftState<Draft> {
   clearDraft: () => void;
 }
 
-/** State that is stored for the account under `key`. `key` must not change while mounted. */
+/** State that is stored for the account under `key`, and shared by every screen that uses `key`. */
 export function useDraft<Draft>(key: string, emptyDraft: Draft): DraftState<Draft> {
   const { drafts } = useSession();
-  const [storedDraft, setStoredDraft] = useState(() => drafts.get<Draft>(key));
-
-  const setDraft = useCallback(
-    (draft: Draft) => {
-      drafts.set(key, draft);
-      setStoredDraft(draft);
-    },
-    [drafts, key],
-  );
-  const clearDraft = useCallback(() => {
-    drafts.remove(key);
-    setStoredDraft(undefined);
-  }, [drafts, key]);
-
-  return { draft: storedDraft ?? emptyDraft, setDraft, clearDraft };
+  return {
+    draft: useSyncExternalStore(drafts.subscribe, () => drafts.get<Draft>(key)) ?? emptyDraft,
+    setDraft: (draft) => drafts.set(key, draft),
+    clearDraft: () => drafts.remove(key),
+  };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../context/session';
 import { useConversationCommands } from '../../hooks/chat/useConversationCommands';
@@ -78,14 +78,7 @@ export function DeskConversationHeader({
       }
     >
       <View style={styles.summary}>
-        <ScrollView
-          horizontal
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.pills}
-        >
-          {summary && <CustomerStatusPills summary={summary} />}
-        </ScrollView>
+        <View style={styles.pills}>{summary && <CustomerStatusPills summary={summary} />}</View>
         <IconButton
           icon="ellipsis-horizontal"
           label="More actions"
@@ -137,5 +130,13 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     paddingRight: spacing.sm,
   },
-  pills: { alignItems: 'center', gap: 6, paddingLeft: spacing.lg },
+  pills: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useThreadScroll, type Viewport } from '../../hooks/chat/useThreadScroll';
@@ -15,6 +15,7 @@ import { DaySeparator, UnreadSeparator } from './rows/Separators';
 import { TypingRow } from './rows/TypingRow';
 import { UnsentRow } from './rows/UnsentRow';
 
+const HIGHLIGHT_DURATION_MS = 3_000;
 const POSITIONING = { startRenderingFromBottom: true };
 /** Leaves some of the earlier messages in view above the anchor. */
 const ANCHOR_PARAMS = { viewOffset: -120 };
@@ -57,7 +58,14 @@ export function ThreadList({
     refreshedAtMs,
     onMeasure,
   });
-  const highlightedSequence = anchor.type === 'message' ? anchor.sequence : undefined;
+  const [highlightedSequence, setHighlightedSequence] = useState(
+    anchor.type === 'message' ? anchor.sequence : undefined,
+  );
+  useEffect(() => {
+    if (highlightedSequence === undefined) return undefined;
+    const timer = setTimeout(() => setHighlightedSequence(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedSequence]);
   const { peerReadSequence = 0, unratedResolutionId } = conversation ?? {};
 
   const renderRow = useCallback(

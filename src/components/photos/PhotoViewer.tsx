@@ -59,10 +59,10 @@ function ViewerPanel({ viewedPhoto, onClose }: ViewerPanelProps): ReactElement {
         <ResumableZoom extendGestures>
           <View style={fitContainer(width / height, windowSize)}>
             {/* The cached thumbnail shows until the photo has loaded, and stays if it cannot. */}
-            <Image source={thumbnail} alt="" style={StyleSheet.absoluteFill} />
+            <Image source={thumbnail} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             <Image
               source={photo}
-              alt={`Photo from ${viewedPhoto.userName}`}
+              accessibilityLabel={`Photo from ${viewedPhoto.userName}`}
               allowDownscaling={false}
               onLoadEnd={() => setIsLoading(false)}
               style={StyleSheet.absoluteFill}

@@ -1,15 +1,9 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { findSequenceAt, type ThreadRow } from '../../utils/chat/threadRows';
+import { useThrottledCallback } from '../useThrottledCallback';
 
 const END_TOLERANCE_PX = 32;
 /** How much of a row must be on screen before it counts as seen. */
@@ -42,12 +36,16 @@ type ScrollProps = Pick<
 function measureViewport(list: FlashListRef<ThreadRow>, rows: ThreadRow[]): Viewport {
   const bottom =
     list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const isLastRowSeen = bottom - (list.getLayout(endIndex)?.y ?? 0) >= MIN_VISIBLE_HEIGHT_PX;
+  const isAtEnd = list.getChildContainerDimensions().height - bottom <= END_TOLERANCE_PX;
+  const visibleIndices = list.computeVisibleIndices();
+  // Until the first scroll event, FlashList's offset can lie past the end of a short list.
+  const endIndex = isAtEnd ? rows.length - 1 : visibleIndices.endIndex;
+  const isLastRowSeen =
+    isAtEnd || bottom - (list.getLayout(endIndex)?.y ?? 0) >= MIN_VISIBLE_HEIGHT_PX;
   return {
     visibleSequence: findSequenceAt(rows, isLastRowSeen ? endIndex : endIndex - 1),
-    isAtEnd: list.getChildContainerDimensions().height - bottom <= END_TOLERANCE_PX,
-    isNearFirstRow: startIndex < PREFETCH_ROW_COUNT,
+    isAtEnd,
+    isNearFirstRow: visibleIndices.startIndex < PREFETCH_ROW_COUNT,
     isNearLastRow: endIndex >= rows.length - PREFETCH_ROW_COUNT,
   };
 }
@@ -68,29 +66,16 @@ export function useThreadScroll({
   const isFollowingEnd = useRef(startsAtEnd);
   const hasSettled = useRef(false);
   const lastOffset = useRef(0);
-  const [isMeasureDue, setIsMeasureDue] = useState(true);
   const isMotionReduced = useReducedMotion();
 
-  const measure = useEffectEvent(() => {
-    setIsMeasureDue(false);
+  const requestMeasurement = useThrottledCallback(() => {
     if (!ref.current) return;
     const viewport = measureViewport(ref.current, rows);
     hasSettled.current = true;
     if (viewport.isAtEnd && !hasNewer) isFollowingEnd.current = true;
     onMeasure({ ...viewport, isAtEnd: isFollowingEnd.current });
-  });
-
-  const [inputs, setInputs] = useState({ rows, refreshedAtMs });
-  if (rows !== inputs.rows || refreshedAtMs !== inputs.refreshedAtMs) {
-    setInputs({ rows, refreshedAtMs });
-    setIsMeasureDue(true);
-  }
-
-  useEffect(() => {
-    if (!isMeasureDue) return undefined;
-    const timer = setTimeout(measure, MEASURE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isMeasureDue]);
+  }, MEASURE_DELAY_MS);
+  useEffect(requestMeasurement, [requestMeasurement, rows, refreshedAtMs]);
 
   useLayoutEffect(() => {
     if (hasNewer) isFollowingEnd.current = false;
@@ -99,7 +84,7 @@ export function useThreadScroll({
   const followEnd = (isAnimated: boolean): void => {
     if (isFollowingEnd.current)
       ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
-    setIsMeasureDue(true);
+    requestMeasurement();
   };
 
   return {
@@ -111,7 +96,7 @@ export function useThreadScroll({
       if (distanceToEnd <= END_TOLERANCE_PX) isFollowingEnd.current = !hasNewer;
       else if (contentOffset.y < lastOffset.current) isFollowingEnd.current = false;
       lastOffset.current = contentOffset.y;
-      setIsMeasureDue(true);
+      requestMeasurement();
     },
   };
 }

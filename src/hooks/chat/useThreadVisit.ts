@@ -32,23 +32,25 @@ export function useThreadVisit({
 
   const beginVisit = useEffectEvent(async (signal: AbortSignal) => {
     const { threadWindow, tailQuery } = thread;
-    const { jumpCount } = threadWindow.state.get();
-    const [{ data: conversation }, { data: tail }] = await Promise.all([
+    const { anchor, jumpCount } = threadWindow.state.get();
+    const cachedSequence = tailQuery.data?.through ?? 0;
+    const [{ data: conversation, isSuccess }, { data: tail }] = await Promise.all([
       conversationQuery.refetch({ cancelRefetch: false }),
       tailQuery.refetch({ cancelRefetch: false }),
     ]);
     if (signal.aborted) return;
 
     // A first-time reader of a long conversation starts at its end, not years back.
-    const isNewReader = conversation?.readSequence === 0 && tail?.after !== 0;
+    const isNewReader = !anchor && conversation?.readSequence === 0 && tail?.after !== 0;
     const divider = conversation?.unreadCount && !isNewReader ? conversation : undefined;
     if (divider) threadWindow.setDivider(divider);
 
-    const state = threadWindow.state.get();
+    const isUnmoved = isAtEnd && threadWindow.state.get().jumpCount === jumpCount;
     try {
-      if (!state.anchor && initialSequence) await threadWindow.showMessage(initialSequence);
-      else if (divider && isAtEnd && state.jumpCount === jumpCount)
-        await threadWindow.showDivider(divider);
+      // The log is shorter than the cache only after the database was restored from a backup.
+      if (isSuccess && conversation.lastSequence < cachedSequence) await threadWindow.reload();
+      if (!anchor && initialSequence) await threadWindow.showMessage(initialSequence);
+      else if (divider && isUnmoved) await threadWindow.showDivider(divider);
     } catch {
       // The position could not be fetched, and the cached end is shown instead.
     }

@@ -61,6 +61,10 @@ export class LogCache {
     return this.fetchSegment({});
   }
 
+  async replaceTail(): Promise<void> {
+    this.queryClient.setQueryData(this.queryKey, await this.fetchSegment({}));
+  }
+
   /** Leaves the cursor alone, since entries before `message` may not have been fetched yet. */
   addSentMessage(message: ServiceMessage): void {
     this.queryClient.setQueryData<LogSegment>(this.queryKey, (tail) =>

@@ -55,6 +55,12 @@ export class ThreadWindow {
     this.jump({ type: 'end' }, this.cache.getTail());
   }
 
+  /** Discards every entry held, for when the server's log no longer contains them. */
+  async reload(): Promise<void> {
+    await this.cache.replaceTail();
+    this.showEnd();
+  }
+
   showMessage(sequence: number): Promise<void> {
     return this.jumpToSequence({ type: 'message', sequence }, sequence);
   }

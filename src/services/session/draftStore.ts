@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../types/dependencies';
+import type { KeyValueStorage, Unsubscribe } from '../../types/dependencies';
 import { parseRecord, serializeRecord } from '../../utils/versionedRecord';
 
 const KEY_PREFIX = 'draft/';
@@ -7,6 +7,7 @@ const FORMAT_VERSION = 1;
 /** Unsent input that survives a restart. Values are JSON, and reads are synchronous. */
 export class DraftStore {
   private readonly drafts = new Map<string, unknown>();
+  private readonly listeners = new Set<() => void>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -18,12 +19,18 @@ export class DraftStore {
     }
   }
 
+  readonly subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
   get<Draft>(key: string): Draft | undefined {
     return this.drafts.get(key) as Draft | undefined;
   }
 
   set(key: string, draft: unknown): void {
     this.drafts.set(key, draft);
+    this.listeners.forEach((listener) => listener());
     this.storage
       .setItem(KEY_PREFIX + key, serializeRecord(FORMAT_VERSION, draft))
       .catch(console.warn);
@@ -31,6 +38,7 @@ export class DraftStore {
 
   remove(key: string): void {
     this.drafts.delete(key);
+    this.listeners.forEach((listener) => listener());
     this.storage.removeItem(KEY_PREFIX + key).catch(console.warn);
   }
 }

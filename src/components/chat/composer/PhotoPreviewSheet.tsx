@@ -20,7 +20,7 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
       <View style={styles.preview}>
         <Image
           source={selectedPhoto?.uri}
-          alt="Selected photo"
+          accessibilityLabel="Selected photo"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
@@ -48,7 +48,7 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
             onPress={() => setSelectedUri(photo.uri)}
             style={[styles.thumbnail, photo === selectedPhoto && styles.selected]}
           >
-            <Image source={photo.uri} alt="" style={styles.thumbnailImage} />
+            <Image source={photo.uri} accessibilityLabel="" style={styles.thumbnailImage} />
           </Touchable>
         ))}
         {photos.length < MAX_PHOTO_COUNT && (

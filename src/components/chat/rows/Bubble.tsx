@@ -73,7 +73,8 @@ export function Bubble(props: BubbleProps): ReactElement {
         styles.bubble,
         appearances[appearance],
         hasTail && (isOutgoing ? styles.outgoingTail : styles.incomingTail),
-        Boolean(card || photo) && styles.wide,
+        Boolean(photo) && styles.withPhoto,
+        Boolean(card) && styles.withCard,
       ]}
     >
       {isPrivate ? (
@@ -145,7 +146,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card + 2,
     borderWidth: 1,
   },
-  wide: { width: 290 },
+  withPhoto: { width: 250 },
+  withCard: { width: 290 },
   outgoingTail: { borderBottomRightRadius: TAIL_RADIUS },
   incomingTail: { borderBottomLeftRadius: TAIL_RADIUS },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -18,6 +18,7 @@ interface BubblePhotoProps {
 /** Takes its final size before the image loads, so that no row moves. */
 export function BubblePhoto({ source, size, uploadProgress }: BubblePhotoProps): ReactElement {
   const isOnline = useIsOnline();
+  const [failedUri, setFailedUri] = useState<string>();
   const aspectRatio = Math.min(
     MAX_ASPECT_RATIO,
     Math.max(MIN_ASPECT_RATIO, size.width / size.height),
@@ -25,12 +26,13 @@ export function BubblePhoto({ source, size, uploadProgress }: BubblePhotoProps):
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       <Icon name="image-outline" size={32} color={colors.faint} />
-      {/* The key repeats a load that failed while offline. */}
+      {/* The key repeats a failed load: at once, and after each reconnect. */}
       <Image
-        key={String(isOnline)}
+        key={String(isOnline && failedUri === source.uri)}
+        onError={() => setFailedUri(source.uri)}
         source={source}
         recyclingKey={source.uri}
-        alt="Photo"
+        accessibilityLabel="Photo"
         style={StyleSheet.absoluteFill}
       />
       {uploadProgress !== undefined && (

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../../context/session';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import { colors, spacing } from '../../../theme';
@@ -67,6 +68,7 @@ export const UnsentRow = memo(function UnsentRow({
   const { companyId } = useThreadActions();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
+  const copyText = useCopyText();
   const { payload, photo, status } = message;
   const isSending = status === 'sending';
   const isFailed = !isSending && (!isOnline || message.error !== undefined);
@@ -93,6 +95,7 @@ export const UnsentRow = memo(function UnsentRow({
         }
         text={payload.text}
         time={formatTime(message.createdAt, timeZone)}
+        onLongPress={payload.text ? () => void copyText('Message', payload.text) : undefined}
         delivery={isFailed ? undefined : 'Sending'}
       />
       {isFailed && <FailureActions message={message} />}
