@@ -4,16 +4,12 @@ import type { Page } from '@playwright/test';
 
 import type { Conversation } from '../src/types/api';
 import { createAccount, generateLogin, type Login } from './support/accounts';
+import { muteDeskNotifications } from './support/chatActions';
 import { expect, test } from './support/fixtures';
 
 // The desk's lists are shared by all tests, so each test finds its own rows by a unique name.
 
-// Other tests' customers notify the whole desk, and a banner would cover the header.
-test.beforeEach(async ({ desk }) => {
-  for (const type of ['service_message', 'topup_submitted']) {
-    await desk.api.sendRequest('PUT', `/notifications/preferences/${type}`, { isEnabled: false });
-  }
-});
+test.beforeEach(({ desk }) => muteDeskNotifications(desk));
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });
