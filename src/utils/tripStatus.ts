@@ -1,6 +1,6 @@
 import type { Tone } from '../theme';
 import type { ConcreteAge, Trip, TripStage, TripStatus } from '../types/api';
-import { formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
+import { formatDay, formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
 
 export const TRIP_STAGES: TripStage[] = [
   'loaded',
@@ -40,6 +40,11 @@ export function getAgeOnBoard({
   concreteAge,
 }: Pick<Trip, 'status' | 'concreteAge'>): ConcreteAge | null {
   return countReachedStages(status) < countReachedStages('unloaded') ? concreteAge : null;
+}
+
+/** The day on which the trip was assigned, such as "Yesterday". */
+export function formatTripDay({ stageTimes, task }: Trip, timeZone: string): string {
+  return formatDay(stageTimes.assigned ?? task.requiredAt, timeZone);
 }
 
 /** The latest facts of a trip, such as "Loaded 09:28 · Departed 09:33 · Arrives about 09:52". */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAccount, useHasPermission } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
@@ -19,6 +20,8 @@ import { DashboardHeader, IconButton } from '../ui';
 type HeaderStat = NonNullable<ComponentProps<typeof DashboardHeader>['stats']>[number];
 
 const CLOCK_INTERVAL_MS = 10_000;
+/** In a shorter window, the tiles would leave too little room between header and button. */
+const MIN_TILES_WINDOW_HEIGHT = 620;
 
 function HeaderActions(): ReactElement {
   const navigation = useNavigation();
@@ -60,21 +63,26 @@ function getStageStat(progress: TripProgress, now: Date): HeaderStat {
 export function TripHeader({ progress }: { progress: TripProgress }): ReactElement {
   const timeZone = useTimeZone();
   const now = useNow(CLOCK_INTERVAL_MS);
+  const { height, fontScale } = useWindowDimensions();
+  const hasTiles = height / fontScale >= MIN_TILES_WINDOW_HEIGHT;
   const { vehicle, site, task, loadM3 } = progress.trip;
   const isDueToday = toCalendarDate(task.requiredAt, timeZone) === toCalendarDate(now, timeZone);
   const dueDay = isDueToday ? '' : `${formatDay(task.requiredAt, timeZone, now)}, `;
   const dueText = `due ${dueDay}${formatTime(task.requiredAt, timeZone)}`;
+  const load = formatVolume(loadM3);
+  const facts = [!hasTiles && `${load} ${task.grade}`, task.pourPart, dueText, task.pump && 'Pump'];
+  const stats = [
+    { value: load, label: 'Load' },
+    { value: task.grade, label: 'Grade' },
+    getStageStat(progress, now),
+  ];
   return (
     <DashboardHeader
       overline={`${vehicle.plate} · Current trip`}
       title={site.name}
-      subtitle={[task.pourPart, dueText, task.pump && 'Pump'].filter(Boolean).join(' · ')}
+      subtitle={facts.filter(Boolean).join(' · ')}
       actions={<HeaderActions />}
-      stats={[
-        { value: formatVolume(loadM3), label: 'Load' },
-        { value: task.grade, label: 'Grade' },
-        getStageStat(progress, now),
-      ]}
+      stats={hasTiles ? stats : undefined}
     />
   );
 }

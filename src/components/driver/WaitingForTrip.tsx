@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocationState } from '../../hooks/driver/useLocationSharing';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { LocationSharing, Trip } from '../../types/api';
+import { formatTripDay } from '../../utils/tripStatus';
 import { Card, EmptyState, SectionHeader, StatusPill, type EmptyStateProps } from '../ui';
 import { DriverTripCard } from './DriverTripCard';
 import { LocationCard } from './LocationCard';
@@ -37,6 +39,7 @@ function describeWaiting(
 
 export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): ReactElement {
   const navigation = useNavigation();
+  const timeZone = useTimeZone();
   const vehicle = useLocationState().assignment?.vehicle;
   return (
     <>
@@ -53,6 +56,7 @@ export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): Re
         <>
           <SectionHeader
             title="Last trip"
+            detail={formatTripDay(lastTrip, timeZone)}
             action={{ label: 'See all', onPress: () => navigation.navigate('DriverTrips') }}
           />
           <DriverTripCard

@@ -11,36 +11,34 @@ import {
   getAgeOnBoard,
   tripStatusStyles,
 } from '../../utils/tripStatus';
-import { AppText, Card, StatusPill } from '../ui';
+import { AppText, Card, StatusPill, TitleBlock } from '../ui';
 import { StageBar } from './StageBar';
 
 interface TripCardProps {
   trip: Trip;
   onPress: () => void;
-  /** Defaults to the plate. */
-  title?: string;
-  /** Precedes the load. Defaults to the driver's name. */
-  detail?: string;
+  /** With it, the card leads with the site over this text, in place of the plate and driver. */
+  siteDetail?: string;
 }
 
-export function TripCard({
-  trip,
-  onPress,
-  title = trip.vehicle.plate,
-  detail = trip.driver.name,
-}: TripCardProps): ReactElement {
+export function TripCard({ trip, onPress, siteDetail }: TripCardProps): ReactElement {
   const timeZone = useTimeZone();
   const age = getAgeOnBoard(trip);
   const ageTone = age && concreteAgeTones[age.level];
+  const load = formatVolume(trip.loadM3);
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <AppText variant="bodySmall" color="muted" numberOfLines={2} style={styles.title}>
-          <AppText variant="cardTitle" weight="bold">
-            {title}
+        {siteDetail ? (
+          <TitleBlock title={trip.site.name} subtitle={`${load} ${siteDetail}`} weight="bold" />
+        ) : (
+          <AppText variant="bodySmall" color="muted" numberOfLines={2} style={styles.title}>
+            <AppText variant="cardTitle" weight="bold">
+              {trip.vehicle.plate}
+            </AppText>
+            {` ${trip.driver.name} · ${load}`}
           </AppText>
-          {` ${detail} · ${formatVolume(trip.loadM3)}`}
-        </AppText>
+        )}
         <StatusPill {...tripStatusStyles[trip.status]} />
       </View>
       {trip.status !== 'cancelled' && <StageBar status={trip.status} />}

@@ -4,9 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
-import { formatDay, formatTime } from '../../utils/dateFormat';
+import { formatTime } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
-import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
+import {
+  concreteAgeTones,
+  formatTripDay,
+  getAgeOnBoard,
+  tripStatusStyles,
+} from '../../utils/tripStatus';
 import { AppText, Card, Figure, StatusPill } from '../ui';
 import { ConcreteAgeNotice } from './ConcreteAgeNotice';
 import { StageBar } from './StageBar';
@@ -45,7 +50,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
       </View>
       <ConcreteAgeNotice trip={trip} />
       <AppText variant="caption" color="muted">
-        {`${formatDay(trip.stageTimes.assigned ?? task.requiredAt, timeZone)} · from ${trip.plant.name}`}
+        {`${formatTripDay(trip, timeZone)} · from ${trip.plant.name}`}
       </AppText>
     </Card>
   );

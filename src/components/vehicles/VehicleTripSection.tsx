@@ -13,7 +13,7 @@ export function VehicleTripSection({ tripId }: { tripId: string }): ReactElement
     <>
       <SectionHeader title="Current trip" detail={trip?.task.code} />
       {trip ? (
-        <TripCard trip={trip} title={trip.site.name} detail={trip.task.grade} onPress={openTrip} />
+        <TripCard trip={trip} siteDetail={trip.task.grade} onPress={openTrip} />
       ) : (
         <RowGroup>
           <MenuRow icon="navigate" label="Open the trip" onPress={openTrip} />

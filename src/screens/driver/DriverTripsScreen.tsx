@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DriverTripCard } from '../../components/driver/DriverTripCard';
-import { ListScaffold } from '../../components/ui';
+import { ListScaffold, SectionHeader } from '../../components/ui';
+import { useAccount } from '../../context/session';
 import { useTrips } from '../../hooks/trips/useTrips';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
+import { formatTripDay } from '../../utils/tripStatus';
 
 export function DriverTripsScreen({ navigation }: ScreenProps<'DriverTrips'>): ReactElement {
+  const { user } = useAccount();
+  const timeZone = useTimeZone();
   const query = useTrips({});
 
   function openTrip({ id, nextStage }: Trip): void {
@@ -14,13 +21,25 @@ export function DriverTripsScreen({ navigation }: ScreenProps<'DriverTrips'>): R
     else navigation.navigate('TripDetail', { tripId: id });
   }
 
+  function renderTrip(trip: Trip, index: number): ReactElement {
+    const day = formatTripDay(trip, timeZone);
+    const newerTrip = query.data?.[index - 1];
+    const isFirstOfDay = !newerTrip || formatTripDay(newerTrip, timeZone) !== day;
+    return (
+      <View style={styles.item}>
+        {isFirstOfDay && <SectionHeader title={day} />}
+        <DriverTripCard trip={trip} onPress={() => openTrip(trip)} />
+      </View>
+    );
+  }
+
   return (
     <ListScaffold
       title="My trips"
-      subtitle="Newest first"
+      subtitle={user.name}
       query={query}
       getItemKey={(trip: Trip) => trip.id}
-      renderItem={(trip) => <DriverTripCard trip={trip} onPress={() => openTrip(trip)} />}
+      renderItem={renderTrip}
       empty={{
         icon: 'mixer-truck',
         title: 'No trips yet',
@@ -29,3 +48,5 @@ export function DriverTripsScreen({ navigation }: ScreenProps<'DriverTrips'>): R
     />
   );
 }
+
+const styles = StyleSheet.create({ item: { gap: spacing.sm } });
