@@ -38,6 +38,8 @@ const dependencies: AppDependencies = {
   createPushGateway: createPreviewPushGateway,
   notifier: new FakeNotifier(),
   sharePdf: downloadPdfSource,
+  // A page can delete neither its downloads nor the browser's HTTP cache.
+  clearFileCache: () => Promise.resolve(),
   DateTimeInput: BrowserDateTimeInput,
   MapSurface: SchematicMapSurface,
 };

@@ -41,7 +41,4 @@ export const browserPhotoGateway: PhotoGateway = {
     form.append(fieldName, await fetchBlob(uri), 'photo.jpg'),
 
   share: async ({ uri, headers }) => downloadBlob(await fetchBlob(uri, headers), 'photo.jpg'),
-
-  // A page cannot clear the browser's HTTP cache.
-  clearCache: () => Promise.resolve(),
 };

@@ -43,8 +43,4 @@ export class FakePhotoGateway implements PhotoGateway {
   async share(photo: RemotePhoto): Promise<void> {
     this.sharedPhotos.push(photo);
   }
-
-  async clearCache(): Promise<void> {
-    this.sharedPhotos.length = 0;
-  }
 }

@@ -62,6 +62,7 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
     createPushGateway: () => new FakePushGateway(),
     notifier: new FakeNotifier(),
     sharePdf: jest.fn(async () => undefined),
+    clearFileCache: jest.fn(async () => undefined),
     DateTimeInput: FakeDateTimeInput,
     MapSurface: SchematicMapSurface,
   };

@@ -4,6 +4,7 @@ import { getAdapter } from 'axios';
 import type { AppDependencies } from '../types/dependencies';
 import { getBuildSettings } from './buildSettings';
 import { deviceMonitor } from './deviceMonitor';
+import { clearFileCache } from './fileCache';
 import { NativeMapSurface } from './map/NativeMapSurface';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeLocationGateway } from './nativeLocation';
@@ -27,6 +28,7 @@ export const nativeDependencies: AppDependencies = {
   createPushGateway: (backend) => new ServerPushGateway(backend),
   notifier: nativeNotifier,
   sharePdf,
+  clearFileCache,
   DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,
 };

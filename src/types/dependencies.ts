@@ -80,8 +80,6 @@ export interface PhotoGateway {
   deleteCopy(name: string): Promise<void>;
   appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>;
   share(photo: RemotePhoto): Promise<void>;
-  /** Deletes the photos that were downloaded for display or sharing. */
-  clearCache(): Promise<void>;
 }
 
 export interface PdfDocument {
@@ -106,6 +104,8 @@ export interface AppDependencies {
   notifier: SystemNotifier;
   /** Prints the document to a file, and opens the share sheet. */
   sharePdf: (document: PdfDocument) => Promise<void>;
+  /** Deletes the files that were picked, downloaded or exported. */
+  clearFileCache: () => Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapSurface: ComponentType<MapSurfaceProps>;
 }

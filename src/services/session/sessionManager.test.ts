@@ -111,6 +111,14 @@ test('signing out offline erases the token and all data of the account', async (
   expect(await dependencies.tokenStore.read()).toBeNull();
 });
 
+test('signing out deletes the exported and downloaded files', async () => {
+  const { services, dependencies } = await startTestSession();
+
+  await services.sessionManager.signOut();
+
+  expect(dependencies.clearFileCache).toHaveBeenCalledTimes(1);
+});
+
 test('signing out revokes the token after the end listeners have finished', async () => {
   const { api, services, session } = await startTestSession();
   const logoutCounts: number[] = [];

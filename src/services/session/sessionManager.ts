@@ -74,14 +74,14 @@ export class SessionManager {
     // A late 401 for an earlier token must not end the current session.
     if (session !== this.currentSession) return;
     this.currentSession = null;
-    const { tokenStore, photos } = this.options.dependencies;
+    const { tokenStore, clearFileCache } = this.options.dependencies;
     try {
       await session.end(reason);
       await tokenStore.clear();
       if (reason === 'sign_out') {
         // Offline, the token cannot be revoked. It has been deleted here, and expires when idle.
         revokeToken(session.client).catch(() => undefined);
-        await Promise.all([session.eraseData(), photos.clearCache()]);
+        await Promise.all([session.eraseData(), clearFileCache()]);
       }
     } finally {
       this.state.set({ status: 'signed_out', reason });
