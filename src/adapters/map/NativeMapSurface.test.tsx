@@ -5,6 +5,7 @@ import type { MapCamera, MapMarker, MapSurfaceProps } from '../../types/map';
 import { NativeMapSurface } from './NativeMapSurface';
 
 const mockRenderMarker = jest.fn();
+const mockRedrawMarker = jest.fn();
 const mockNativeMap = { animateToRegion: jest.fn(), animateCamera: jest.fn() };
 
 // Only the native views are replaced; the clustering library is the real one.
@@ -15,7 +16,8 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => mockNativeMap);
     return <View testID="map" {...props} />;
   }
-  function Marker(props: { identifier: string }) {
+  function Marker({ ref, ...props }: { ref: unknown; identifier: string }) {
+    useImperativeHandle(ref, () => ({ redraw: mockRedrawMarker }));
     mockRenderMarker(props.identifier);
     return <View {...props} />;
   }
@@ -85,6 +87,17 @@ it('tracks view changes only while a new appearance is drawn', () => {
   finishDrawing();
 
   expect([wasTracked, isTracked()]).toEqual([true, false]);
+});
+
+it('redraws a marker whose colour alone has changed', () => {
+  render(buildMap({ markers: [buildMarker(0)] }));
+  finishDrawing();
+  mockRedrawMarker.mockClear();
+
+  screen.rerender(buildMap({ markers: [buildMarker(0, { tone: 'grey' })] }));
+  finishDrawing();
+
+  expect(mockRedrawMarker).toHaveBeenCalledTimes(1);
 });
 
 it('reports the markers of a pressed cluster, which leaves out an unclustered one', () => {

@@ -1,5 +1,5 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { Marker, type LatLng } from 'react-native-maps';
+import { memo, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { Marker, type LatLng, type MapMarker as MarkerHandle } from 'react-native-maps';
 
 import {
   ClusterView,
@@ -13,14 +13,26 @@ import type { MapMarker } from '../../types/map';
 
 const DRAW_TIMEOUT_MS = 500;
 
-/** Android redraws a tracked marker on every frame, so it is tracked only after `appearance` changes. */
-function useViewTracking(appearance: string | number): boolean {
+interface DrawingProps {
+  ref: RefObject<MarkerHandle | null>;
+  tracksViewChanges: boolean;
+}
+
+/**
+ * Android draws a marker into a bitmap. Tracking is costly, so it lasts only while a new
+ * `appearance` is laid out; it misses a change of colour alone, which the final redraw covers.
+ */
+function useDrawingProps(appearance: string | number): DrawingProps {
+  const ref = useRef<MarkerHandle>(null);
   const [drawnAppearance, setDrawnAppearance] = useState<string | number>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnAppearance(appearance), DRAW_TIMEOUT_MS);
+    const timer = setTimeout(() => {
+      ref.current?.redraw();
+      setDrawnAppearance(appearance);
+    }, DRAW_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [appearance]);
-  return drawnAppearance !== appearance;
+  return { ref, tracksViewChanges: drawnAppearance !== appearance };
 }
 
 interface NativeMarkerProps {
@@ -41,7 +53,7 @@ export const NativeMarker = memo(function NativeMarker({
   coordinate,
 }: NativeMarkerProps): ReactElement {
   const { icon, tone, label, shape, isSelected } = marker;
-  const isTracked = useViewTracking([icon, tone, label, shape, isSelected].join());
+  const drawingProps = useDrawingProps([icon, tone, label, shape, isSelected].join());
   const height = getMarkerHeight(marker);
   const anchorY = getMarkerAnchorY(marker);
   return (
@@ -53,7 +65,7 @@ export const NativeMarker = memo(function NativeMarker({
       anchor={{ x: 0.5, y: anchorY / height }}
       centerOffset={{ x: 0, y: height / 2 - anchorY }}
       zIndex={getMarkerZIndex(marker)}
-      tracksViewChanges={isTracked}
+      {...drawingProps}
     >
       <MarkerView marker={marker} />
     </Marker>
@@ -67,14 +79,14 @@ interface NativeClusterProps {
 }
 
 export function NativeCluster({ markerCount, ...markerProps }: NativeClusterProps): ReactElement {
-  const isTracked = useViewTracking(markerCount);
+  const drawingProps = useDrawingProps(markerCount);
   return (
     <Marker
       {...markerProps}
       accessibilityLabel={getClusterName(markerCount)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={1}
-      tracksViewChanges={isTracked}
+      {...drawingProps}
     >
       <ClusterView markerCount={markerCount} />
     </Marker>

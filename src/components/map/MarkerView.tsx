@@ -44,7 +44,9 @@ export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
   const color = getMarkerColor(tone);
   const isSquare = shape === 'square';
   return (
+    // Both maps take a marker's size from its first native child, so this one is not flattened.
     <View
+      collapsable={false}
       style={[styles.marker, isSquare && styles.labelAbove, { height: getMarkerHeight(marker) }]}
     >
       <View
@@ -86,7 +88,7 @@ export function getClusterName(markerCount: number): string {
 
 export function ClusterView({ markerCount }: { markerCount: number }): ReactElement {
   return (
-    <View style={[styles.pin, styles.clusterHalo]}>
+    <View collapsable={false} style={[styles.pin, styles.clusterHalo]}>
       <View style={styles.cluster}>
         <AppText variant="label" weight="bold" color="onPrimary" allowFontScaling={false}>
           {markerCount}
