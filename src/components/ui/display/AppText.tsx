@@ -31,12 +31,15 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const { lineHeight, ...font } = typography[variant];
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        typography[variant],
+        font,
+        // With a fixed line height, a rounding error makes iOS shrink the text to its minimum.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: tone ? tones[tone].text : colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
         style,

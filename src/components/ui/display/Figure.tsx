@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { typography, type Tone } from '../../../theme';
+import type { Tone } from '../../../theme';
 import { AppText } from './AppText';
 
 const textVariants = {
@@ -36,7 +36,8 @@ export function Figure({
           <AppText
             variant={variants.unit}
             color="muted"
-            style={{ letterSpacing: 0, lineHeight: typography[variants.value].lineHeight }}
+            adjustsFontSizeToFit
+            style={{ letterSpacing: 0 }}
           >{` ${unit}`}</AppText>
         ) : null}
       </AppText>
