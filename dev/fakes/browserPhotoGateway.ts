@@ -7,6 +7,15 @@ function openCopies(): Promise<Cache> {
   return caches.open('photoCopies');
 }
 
+// A reload aborts a fetch of an object URL, which the outbox would record as a failed photo.
+const blobsByUri = new Map<string, Blob>();
+
+function createCopyUri(blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  blobsByUri.set(uri, blob);
+  return uri;
+}
+
 async function fetchBlob(uri: string, headers?: Record<string, string>): Promise<Blob> {
   const response = await fetch(uri, { headers });
   if (!response.ok) throw new Error(`Fetching uri=${uri} returned status=${response.status}`);
@@ -20,7 +29,7 @@ export const browserPhotoGateway: PhotoGateway = {
   saveCopy: async (name, uri) => {
     const blob = await fetchBlob(uri);
     await (await openCopies()).put(`/${name}`, new Response(blob));
-    return URL.createObjectURL(blob);
+    return createCopyUri(blob);
   },
 
   listCopies: async () => {
@@ -28,7 +37,7 @@ export const browserPhotoGateway: PhotoGateway = {
     const copies = new Map<string, string>();
     for (const request of await cache.keys()) {
       const blob = await (await cache.match(request))?.blob();
-      if (blob) copies.set(new URL(request.url).pathname.slice(1), URL.createObjectURL(blob));
+      if (blob) copies.set(new URL(request.url).pathname.slice(1), createCopyUri(blob));
     }
     return copies;
   },
@@ -38,7 +47,7 @@ export const browserPhotoGateway: PhotoGateway = {
   },
 
   appendToForm: async (form, fieldName, uri) =>
-    form.append(fieldName, await fetchBlob(uri), 'photo.jpg'),
+    form.append(fieldName, blobsByUri.get(uri) ?? (await fetchBlob(uri)), 'photo.jpg'),
 
   share: async ({ uri, headers }) => downloadBlob(await fetchBlob(uri, headers), 'photo.jpg'),
 };

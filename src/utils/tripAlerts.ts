@@ -13,6 +13,7 @@ export interface TripAlert {
   message: string;
   /** The refused outbox entries, which are discarded with the alert. */
   entryIds: string[];
+  canRetry: boolean;
 }
 
 interface AlertSources {
@@ -39,6 +40,7 @@ function buildCancellationAlert(trip: Trip, refusedEntries: StageEntry[]): TripA
     title: `Your trip to ${trip.site.name} was cancelled`,
     message: lines.filter(Boolean).join('\n'),
     entryIds: refusedEntries.map(({ id }) => id),
+    canRetry: false,
   };
 }
 
@@ -66,6 +68,7 @@ export function listTripAlerts(sources: AlertSources): TripAlert[] {
       title: `Not recorded: ${listStageLabels(entries)}`,
       message: entries.at(-1)?.error?.message ?? '',
       entryIds: entries.map(({ id }) => id),
+      canRetry: true,
     };
   });
   const signatureAlerts = signatureEntries
@@ -75,6 +78,7 @@ export function listTripAlerts(sources: AlertSources): TripAlert[] {
       title: 'A signature photo wasn’t saved',
       message: error?.message ?? '',
       entryIds: [id],
+      canRetry: true,
     }));
   return [...stageAlerts, ...signatureAlerts];
 }

@@ -5,7 +5,7 @@ import type { Trip } from '../../types/api';
 import { Notice } from '../ui';
 
 export function TripAlerts({ trips }: { trips: Trip[] }): ReactElement {
-  const { alerts, dismissAlert } = useTripAlerts(trips);
+  const { alerts, dismissAlert, retryAlert } = useTripAlerts(trips);
   return (
     <>
       {alerts.map((alert) => (
@@ -15,6 +15,11 @@ export function TripAlerts({ trips }: { trips: Trip[] }): ReactElement {
           title={alert.title}
           message={alert.message}
           action={{ label: 'Dismiss', onPress: () => dismissAlert(alert) }}
+          secondaryAction={
+            alert.canRetry
+              ? { label: 'Try again', onPress: () => void retryAlert(alert) }
+              : undefined
+          }
         />
       ))}
     </>

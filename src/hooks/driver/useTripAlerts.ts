@@ -9,6 +9,7 @@ import { useStageEntries } from './useStageQueue';
 interface TripAlerts {
   alerts: TripAlert[];
   dismissAlert: (alert: TripAlert) => void;
+  retryAlert: (alert: TripAlert) => Promise<void>;
 }
 
 export function useTripAlerts(trips: Trip[]): TripAlerts {
@@ -28,5 +29,9 @@ export function useTripAlerts(trips: Trip[]): TripAlerts {
     alert.entryIds.forEach((entryId) => void outbox.remove(entryId));
   }
 
-  return { alerts, dismissAlert };
+  async function retryAlert({ entryIds }: TripAlert): Promise<void> {
+    for (const entryId of entryIds) await outbox.retry(entryId);
+  }
+
+  return { alerts, dismissAlert, retryAlert };
 }

@@ -247,6 +247,17 @@ describe('the signature photo', () => {
     expect(screen.getByText('Too large.')).toBeOnTheScreen();
   });
 
+  test('can be sent again after a refusal', async () => {
+    const { api, trip } = await renderTrip({ status: 'unloaded', nextStage: 'returned' });
+    api.on('POST', '/trips/:id/signature', () => replyWithError(400, 'invalid', 'Unreadable.'));
+    await takePhoto();
+
+    await pressButton('Try again');
+    await advanceTime();
+
+    expect(api.getRequests('POST', `/trips/${trip.id}/signature`)).toHaveLength(2);
+  });
+
   test('explains a refused camera', async () => {
     const { dependencies } = await renderTrip({ status: 'unloaded', nextStage: 'returned' });
     dependencies.photos.pickResult = { status: 'permission_denied' };

@@ -18,6 +18,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
   /** Square and edge to edge, for use directly under a header. */
   isFullWidth?: boolean;
 }
@@ -28,16 +29,14 @@ export function Notice({
   tone = 'blue',
   icon,
   action,
+  secondaryAction,
   isFullWidth,
 }: NoticeProps): ReactElement {
   const actionButton = action && (
-    <Button
-      {...action}
-      variant="text"
-      size="small"
-      tone={tone}
-      style={title ? styles.actionBelow : styles.actionBeside}
-    />
+    <View style={[styles.actions, title ? styles.actionBelow : styles.actionBeside]}>
+      <Button {...action} variant="text" size="small" tone={tone} />
+      {secondaryAction && <Button {...secondaryAction} variant="text" size="small" tone={tone} />}
+    </View>
   );
   return (
     <View
@@ -101,6 +100,7 @@ const styles = StyleSheet.create({
   topIcon: { alignSelf: 'flex-start', marginTop: 1 },
   content: { flex: 1, gap: spacing.xxs },
   actionBeside: { marginVertical: -spacing.sm },
+  actions: { flexDirection: 'row' },
   actionBelow: {
     alignSelf: 'flex-start',
     marginLeft: -spacing.xs,
