@@ -52,9 +52,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw refuseUnknown('address');
   });
-  // The app measures its clock offset from this header.
   app.addHook('onSend', async (_request, reply) => {
+    // The app measures its clock offset from this header.
     reply.header('x-server-time', getNow().getTime());
+    // A phone's HTTP cache would otherwise keep responses on disk after sign-out.
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   });
 
   await registerFirst?.(app);
