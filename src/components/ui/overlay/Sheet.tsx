@@ -1,11 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +8,7 @@ import { colors, radii, spacing } from '../../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { Backdrop, Overlay, useOverlayProgress } from './Overlay';
+import { SheetScroll } from './SheetScroll';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -105,18 +100,7 @@ export function SheetPanel({
             </View>
           </View>
           {header ? <View style={styles.header}>{header}</View> : null}
-          {isScrollable ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {isScrollable ? <SheetScroll>{children}</SheetScroll> : children}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -160,6 +144,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });
