@@ -33,7 +33,7 @@ interface ThreadListProps {
 
 function PageIndicator(): ReactElement {
   return useIsOnline() ? (
-    <ActivityIndicator aria-label="Loading more messages" color={colors.primary} />
+    <ActivityIndicator accessibilityLabel="Loading more messages" color={colors.primary} />
   ) : (
     <AppText variant="small" color="muted">
       More messages load when you’re online

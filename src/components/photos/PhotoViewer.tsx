@@ -79,7 +79,7 @@ function ViewerPanel({ viewedPhoto, onClose }: ViewerPanelProps): ReactElement {
               {viewedPhoto.at && formatDateTime(viewedPhoto.at, timeZone)}
             </AppText>
           </View>
-          {isLoading && <ActivityIndicator aria-label="Loading" color={colors.onPrimary} />}
+          {isLoading && <ActivityIndicator accessibilityLabel="Loading" color={colors.onPrimary} />}
           <IconButton icon="share-outline" label="Share" variant="inverse" onPress={sharePhoto} />
         </View>
         {Boolean(viewedPhoto.text) && (

@@ -154,7 +154,7 @@ export function Composer({
         trailing={
           composer.isPicking ? (
             <ActivityIndicator
-              aria-label="Preparing photos"
+              accessibilityLabel="Preparing photos"
               color={colors.primary}
               style={styles.spinner}
             />

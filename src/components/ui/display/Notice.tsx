@@ -5,6 +5,7 @@ import { radii, spacing, tones, type Tone } from '../../../theme';
 import { Button, type ButtonAction } from '../controls/Button';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 const defaultIcons: Partial<Record<Tone, IconName>> = {
   amber: 'warning',
@@ -32,6 +33,7 @@ export function Notice({
   secondaryAction,
   isFullWidth,
 }: NoticeProps): ReactElement {
+  useLiveAnnouncement(tone === 'red' ? message : undefined);
   const actionButton = action && (
     <View style={[styles.actions, title ? styles.actionBelow : styles.actionBeside]}>
       <Button {...action} variant="text" size="small" tone={tone} />

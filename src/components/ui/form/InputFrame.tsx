@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { useLiveAnnouncement } from '../display/useLiveAnnouncement';
 
 /** The frames that show an error, so that the form can scroll to the first one. */
 export const InvalidFramesContext = createContext<Set<View> | null>(null);
@@ -24,6 +25,7 @@ export function InputFrame({
 }: FrameProps & { children: ReactNode }): ReactElement {
   const invalidFrames = use(InvalidFramesContext);
   const frameRef = useRef<View>(null);
+  useLiveAnnouncement(error && `${label}: ${error}`);
   useEffect(() => {
     const frame = frameRef.current;
     if (!error || !frame) return undefined;

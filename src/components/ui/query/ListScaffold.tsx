@@ -105,7 +105,7 @@ export function ListScaffold<Item>({
       ListFooterComponent={
         query.isFetchingNextPage ? (
           <ActivityIndicator
-            aria-label="Loading more"
+            accessibilityLabel="Loading more"
             color={colors.primary}
             style={styles.spinner}
           />

@@ -38,7 +38,7 @@ export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): Re
       <ActivityIndicator
         accessible
         role="progressbar"
-        aria-label="Loading"
+        accessibilityLabel="Loading"
         color={colors.primary}
       />
       {isSlow && (

@@ -12,7 +12,13 @@ interface SectionPlaceholderProps {
 /** The loading and error states of a query that fills one section of a screen. */
 export function SectionPlaceholder({ query }: SectionPlaceholderProps): ReactElement {
   if (!query.error || query.isFetching) {
-    return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
   }
   return (
     <Notice
