@@ -21,6 +21,7 @@ export const colors = {
   danger: '#B91C1C',
   badge: '#DC2626',
 
+  emphasis: 'rgba(0, 180, 216, 0.2)',
   highlight: '#FEF08A',
   noteBorder: '#FCD34D',
   star: '#D97706',

@@ -12,7 +12,7 @@ import type { Conversation } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { getFirstName } from '../../utils/greeting';
 import { CustomerStatusPills } from '../desk/CustomerStatusPills';
-import { ActionSheet, Button, IconButton, OFFLINE_REASON, ScreenHeader } from '../ui';
+import { ActionSheet, AppText, Button, IconButton, OFFLINE_REASON, ScreenHeader } from '../ui';
 import { HandoverSheet } from './HandoverSheet';
 
 interface DeskConversationHeaderProps {
@@ -64,7 +64,11 @@ export function DeskConversationHeader({
   return (
     <ScreenHeader
       title={conversation?.companyName ?? summary?.name ?? 'Conversation'}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          {subtitleParts.filter(Boolean).join(' · ')}
+        </AppText>
+      }
       actions={
         conversation && (
           <Button

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { radii, tones } from '../../theme';
@@ -10,11 +11,13 @@ import { AppText } from '../ui';
 
 export function DeskStatus({ availability }: { availability: DeskAvailability }): ReactElement {
   const description = describeAvailability(availability, useTimeZone(), useNow(60_000));
+  // The cached availability says nothing about the present.
+  const isConnected = useIsOnline();
   return (
     <View style={styles.row}>
-      {availability.isOnline && <View style={styles.dot} />}
+      {isConnected && availability.isOnline && <View style={styles.dot} />}
       <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
-        {description}
+        {isConnected ? description : 'Messages send when you reconnect'}
       </AppText>
     </View>
   );

@@ -33,19 +33,21 @@ type ScrollProps = Pick<
   'onScroll' | 'onLayout' | 'onContentSizeChange'
 > & { ref: RefObject<FlashListRef<ThreadRow> | null> };
 
-function measureViewport(list: FlashListRef<ThreadRow>, rows: ThreadRow[]): Viewport {
-  const bottom =
-    list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
-  const isAtEnd = list.getChildContainerDimensions().height - bottom <= END_TOLERANCE_PX;
-  const visibleIndices = list.computeVisibleIndices();
-  // Until the first scroll event, FlashList's offset can lie past the end of a short list.
-  const endIndex = isAtEnd ? rows.length - 1 : visibleIndices.endIndex;
-  const isLastRowSeen =
-    isAtEnd || bottom - (list.getLayout(endIndex)?.y ?? 0) >= MIN_VISIBLE_HEIGHT_PX;
+function measureViewport(
+  list: FlashListRef<ThreadRow>,
+  rows: ThreadRow[],
+  hasScrolled: boolean,
+): Viewport {
+  // Until a scroll event, FlashList assumes its initial row at the top, also where it cannot be.
+  const offset = hasScrolled ? list.getAbsoluteLastScrollOffset() : 0;
+  const bottom = offset - list.getFirstItemOffset() + list.getWindowSize().height;
+  const getTop = (index: number): number => list.getLayout(index)?.y ?? Infinity;
+  let endIndex = rows.length - 1;
+  while (endIndex >= 0 && bottom - getTop(endIndex) < MIN_VISIBLE_HEIGHT_PX) endIndex -= 1;
   return {
-    visibleSequence: findSequenceAt(rows, isLastRowSeen ? endIndex : endIndex - 1),
-    isAtEnd,
-    isNearFirstRow: visibleIndices.startIndex < PREFETCH_ROW_COUNT,
+    visibleSequence: findSequenceAt(rows, endIndex),
+    isAtEnd: list.getChildContainerDimensions().height - bottom <= END_TOLERANCE_PX,
+    isNearFirstRow: list.getFirstVisibleIndex() < PREFETCH_ROW_COUNT,
     isNearLastRow: endIndex >= rows.length - PREFETCH_ROW_COUNT,
   };
 }
@@ -65,12 +67,12 @@ export function useThreadScroll({
   const ref = useRef<FlashListRef<ThreadRow>>(null);
   const isFollowingEnd = useRef(startsAtEnd);
   const hasSettled = useRef(false);
-  const lastOffset = useRef(0);
+  const lastOffset = useRef<number>(undefined);
   const isMotionReduced = useReducedMotion();
 
   const requestMeasurement = useThrottledCallback(() => {
     if (!ref.current) return;
-    const viewport = measureViewport(ref.current, rows);
+    const viewport = measureViewport(ref.current, rows, lastOffset.current !== undefined);
     hasSettled.current = true;
     if (viewport.isAtEnd && !hasNewer) isFollowingEnd.current = true;
     onMeasure({ ...viewport, isAtEnd: isFollowingEnd.current });
@@ -94,7 +96,7 @@ export function useThreadScroll({
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
       const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
       if (distanceToEnd <= END_TOLERANCE_PX) isFollowingEnd.current = !hasNewer;
-      else if (contentOffset.y < lastOffset.current) isFollowingEnd.current = false;
+      else if (contentOffset.y < (lastOffset.current ?? 0)) isFollowingEnd.current = false;
       lastOffset.current = contentOffset.y;
       requestMeasurement();
     },

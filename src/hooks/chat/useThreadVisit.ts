@@ -51,6 +51,7 @@ export function useThreadVisit({
       if (isSuccess && conversation.lastSequence < cachedSequence) await threadWindow.reload();
       if (!anchor && initialSequence) await threadWindow.showMessage(initialSequence);
       else if (divider && isUnmoved) await threadWindow.showDivider(divider);
+      else if (isUnmoved && threadWindow.state.get().hasNewer) threadWindow.showEnd();
     } catch {
       // The position could not be fetched, and the cached end is shown instead.
     }

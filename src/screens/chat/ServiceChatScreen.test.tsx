@@ -81,6 +81,17 @@ it('discards the cached entries when the server’s log is shorter than them', a
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
 
+it('moves to the end of a long backlog that holds nothing unread', async () => {
+  const { chat, dependencies } = await renderChat();
+  await act(async () => setOnline(dependencies, false));
+  chat.appendMany(300);
+
+  await act(async () => setOnline(dependencies, true));
+
+  expect(await screen.findByText('Message 301', {}, { timeout: 5_000 })).toBeOnTheScreen();
+  expect(screen.queryByText('Message 1')).toBeNull();
+});
+
 it('keeps the thread readable offline', async () => {
   const { dependencies } = await renderChat();
 

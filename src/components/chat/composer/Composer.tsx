@@ -183,6 +183,8 @@ export function Composer({
 
 const styles = StyleSheet.create({
   composer: {
+    // On a small screen with the keyboard open, the saved replies give up height first.
+    flexShrink: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,

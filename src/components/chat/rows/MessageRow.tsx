@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   },
   outgoing: { justifyContent: 'flex-end' },
   groupStart: { marginTop: spacing.xs },
-  highlighted: { backgroundColor: colors.highlight },
+  highlighted: { backgroundColor: colors.emphasis },
   avatar: { width: AVATAR_SIZE },
   removed: {
     flexDirection: 'row',
