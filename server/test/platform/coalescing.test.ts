@@ -1,12 +1,12 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { coalescePositionEvents } from '../../src/plugins/events/coalescing.ts';
+import { coalesceDeviceEvents } from '../../src/plugins/events/coalescing.ts';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function publishEnvelopes(topic, companyIds) {
   const deliver = vi.fn();
-  const handleEnvelope = coalescePositionEvents(deliver);
+  const handleEnvelope = coalesceDeviceEvents(deliver);
   for (const companyId of companyIds)
     handleEnvelope({ event: { topic }, audiences: [`company:${companyId}:dispatch`] });
   return deliver;
