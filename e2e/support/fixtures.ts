@@ -4,10 +4,7 @@ import { createAccount, type Login, type TestAccount } from './accounts';
 import { signIn } from './appActions';
 import { createCompany, type TestCompany } from './company';
 import { previewUrl } from './environment';
-
-/** Chromium's own lines for refused and offline requests, which tests cause on purpose. */
-const EXPECTED_NETWORK_LOG =
-  /^(Failed to load resource: (net::|.*status of 4)|WebSocket connection to)/;
+import { watchConsole } from './watchConsole';
 
 interface Fixtures {
   /** A company that no other test sees. */
@@ -30,12 +27,7 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
-      page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type());
-        if (isProblem && !EXPECTED_NETWORK_LOG.test(message.text()))
-          consoleProblems.push(message.text());
-      });
+      watchConsole(page, (problem) => consoleProblems.push(problem));
       await page.goto(previewUrl);
       if (login) await signIn(page, login);
       return page;

@@ -3,6 +3,7 @@ import { parseEnv } from 'node:util';
 import pg from 'pg';
 import { loadConfig } from '../src/config.ts';
 import { CONNECTION_TIMEOUT_MS } from '../src/db/client.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
 
 /** The address of database `name` on the development PostgreSQL server. */
 export function getDatabaseUrl(name: string): string {
@@ -49,4 +50,16 @@ export async function createDatabase(databaseUrl: string, templateUrl?: string):
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryServer(databaseUrl, `drop database if exists ${name} with (force)`);
+}
+
+/** Replaces the database with an empty, migrated one. */
+export async function resetTestDatabase(databaseUrl: string): Promise<void> {
+  if (!getDatabaseName(databaseUrl).includes('e2e')) {
+    throw new Error(
+      'This entry point erases its database, so the name in DATABASE_URL must contain "e2e"',
+    );
+  }
+  await dropDatabase(databaseUrl);
+  await createDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl);
 }

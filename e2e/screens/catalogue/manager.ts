@@ -1,0 +1,94 @@
+import { assignAccount, fillSearch, longPressText } from './steps';
+
+const VEHICLE = ['Vehicles', 'HR-1184'];
+const TANK = ['Tanks', /MT-03/];
+const CHAT = 'Service chat';
+
+export const managerEntries = assignAccount('manager', [
+  { name: 'home', steps: [] },
+
+  { name: 'trucks', steps: ['Vehicles'], hasQuery: true, hasSearch: true },
+  { name: 'truck', steps: VEHICLE, hasQuery: true },
+  { name: 'truck-expired', steps: ['Vehicles', 'Expiring', 'HR-7720'] },
+  {
+    name: 'truck-new',
+    steps: ['Vehicles', 'New truck'],
+    form: { submitLabel: 'Save truck', edit: ['Capacity', '0'] },
+  },
+  {
+    name: 'truck-edit',
+    steps: [...VEHICLE, 'Edit truck'],
+    form: { submitLabel: 'Save truck', edit: ['Plate', 'HR-1185'], isSubmittable: true },
+  },
+
+  { name: 'people', steps: ['People'], hasQuery: true, hasSearch: true },
+  {
+    name: 'person-new',
+    steps: ['People', 'New person'],
+    form: { submitLabel: 'Save person', edit: ['Full name', 'Jo Marsh'] },
+  },
+  { name: 'person', steps: ['People', /Ana Ruiz/], hasQuery: true },
+  { name: 'person-password', steps: ['People', /Ana Ruiz/, 'Reset password'] },
+  { name: 'projects', steps: ['Projects'], hasQuery: true, hasSearch: true },
+  {
+    name: 'project-new',
+    steps: ['Projects', 'New project'],
+    form: { submitLabel: 'Save project', edit: ['Customer', 'Kestrel Homes'] },
+  },
+  { name: 'project', steps: ['Projects', /Canal Road Bridge/], hasQuery: true },
+  { name: 'project-location', steps: ['Projects', 'New project', 'Site location'] },
+  { name: 'plants', steps: ['Plants'], hasQuery: true, canBeEmpty: true },
+  {
+    name: 'plant',
+    steps: ['Plants', /North Plant.*\d/],
+    form: { submitLabel: 'Save plant', edit: ['Plant name', 'West Plant'], isSubmittable: true },
+  },
+
+  { name: 'tanks', steps: ['Tanks'], hasQuery: true, hasSearch: true },
+  { name: 'tank', steps: TANK, hasQuery: true },
+  {
+    name: 'tank-new',
+    steps: ['Tanks', 'New tank'],
+    form: { submitLabel: 'Save tank', edit: ['Code', 'MT-09'] },
+  },
+  {
+    name: 'tank-refill',
+    steps: [...TANK, 'Record refill'],
+    form: { submitLabel: 'Save refill', edit: ['Amount added', '20'], isSubmittable: true },
+  },
+  { name: 'tank-calibration', steps: [...TANK, 'Calibrate'] },
+
+  { name: 'reports', steps: ['Reports'], hasQuery: true },
+  { name: 'reports-grade', steps: ['Reports', 'By grade'] },
+  { name: 'reports-tank', steps: ['Reports', 'By tank'] },
+  { name: 'reports-period', steps: ['Reports', 'Custom'] },
+
+  { name: 'top-ups', steps: ['Top-up'], hasQuery: true },
+  { name: 'top-up-new', steps: ['Top-up', 'Top up HR-4471'] },
+  { name: 'top-up', steps: ['Top-up', /HR-7720.*12 months/], hasQuery: true },
+
+  { name: 'chat', steps: [CHAT], hasQuery: true },
+  { name: 'chat-attachments', steps: [CHAT, 'Attach'] },
+  { name: 'chat-record-choice', steps: [CHAT, 'Attach', 'Task'] },
+  { name: 'chat-message-actions', steps: [CHAT, longPressText('Could the driver check')] },
+  { name: 'chat-search', steps: [CHAT, 'Search', fillSearch('fuse')] },
+  { name: 'chat-photo', steps: [CHAT, /photo/] },
+  { name: 'chat-camera-denied', steps: [CHAT, 'Take a photo'], deniedPermission: 'camera' },
+
+  { name: 'settings', steps: ['Settings'] },
+  { name: 'settings-profile', steps: ['Settings', 'Maria Santos'] },
+  {
+    name: 'settings-password',
+    steps: ['Settings', 'Change password'],
+    form: { submitLabel: 'Save password', edit: ['New password', 'short'] },
+  },
+  { name: 'notifications', steps: ['Settings', 'Notifications'], hasQuery: true },
+  {
+    name: 'notifications-denied',
+    steps: ['Settings', 'Notifications'],
+    deniedPermission: 'notifications',
+  },
+  { name: 'company-settings', steps: ['Settings', 'Company settings'] },
+  { name: 'ingest-keys', steps: ['Settings', 'Ingest keys'], hasQuery: true },
+  { name: 'ingest-key-revoke', steps: ['Settings', 'Ingest keys', 'Revoke'] },
+]);

@@ -1,0 +1,23 @@
+import { setOffline } from '../../support/appActions';
+import type { AccountName, ScreenEntry, Step } from './types';
+
+export function fillField(label: string, value: string): Step {
+  return (page) => page.getByRole('textbox', { name: label }).last().fill(value);
+}
+
+export function fillSearch(text: string): Step {
+  return (page) => page.getByRole('searchbox').fill(text);
+}
+
+export function longPressText(text: string): Step {
+  return (page) => page.getByText(text).last().click({ delay: 700 });
+}
+
+export const goOffline: Step = (page) => setOffline(page, true);
+
+export function assignAccount(
+  account: AccountName,
+  entries: Omit<ScreenEntry, 'account'>[],
+): ScreenEntry[] {
+  return entries.map((entry) => ({ ...entry, account }));
+}
