@@ -1,6 +1,9 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Transaction } from './client.ts';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database, Transaction } from './client.ts';
 import { companies } from './schema/companies.ts';
+
+const DELETE_BATCH_SIZE = 5_000;
 
 /**
  * Serializes changes to a company's users and vehicles, whose rules span several rows.
@@ -21,4 +24,24 @@ export function buildUpdate<Changes>(id: string, changes: Changes): Changes & { 
 
 export function countWhere(condition: SQL | undefined): SQL<number> {
   return sql<number>`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
+/**
+ * Keeps each statement far below the statement timeout, whatever the backlog. Processes that run it
+ * at the same time skip each other's rows.
+ */
+export async function deleteInBatches(
+  db: Database,
+  table: PgTable,
+  condition: SQL | undefined,
+): Promise<void> {
+  let deletedCount: number | null = DELETE_BATCH_SIZE;
+  while (deletedCount === DELETE_BATCH_SIZE) {
+    const result = await db.execute(sql`
+      delete from ${table} where ctid = any(array(
+        select ctid from ${table} where ${condition}
+        limit ${DELETE_BATCH_SIZE} for update skip locked))
+    `);
+    deletedCount = result.rowCount;
+  }
 }

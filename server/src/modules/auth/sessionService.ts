@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { cachePreparedQuery, runTransaction, type Queryable } from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { sessions, users } from '../../db/schema/users.ts';
+import { deleteInBatches } from '../../db/statements.ts';
 import { getUserAudience, publishEvents } from '../../lib/events.ts';
 import { generateSecret, hashSecret } from '../../lib/secrets.ts';
 import { getPermissions } from './permissionRules.ts';
@@ -90,5 +91,6 @@ export async function revokeSessions(
 }
 
 export async function deleteExpiredSessions({ db, getNow }: ServerContext): Promise<void> {
-  await db.delete(sessions).where(lte(sessions.lastUsedAt, subDays(getNow(), SESSION_IDLE_DAYS)));
+  const cutoff = subDays(getNow(), SESSION_IDLE_DAYS);
+  await deleteInBatches(db, sessions, lte(sessions.lastUsedAt, cutoff));
 }

@@ -3,6 +3,7 @@ import { eq, lt } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { getSingleRow, type Queryable, type Transaction } from '../../db/client.ts';
 import { signInFailures } from '../../db/schema/users.ts';
+import { deleteInBatches } from '../../db/statements.ts';
 import { Refusal } from '../../lib/refusal.ts';
 
 const MAX_FAILURE_COUNT = 5;
@@ -56,7 +57,6 @@ export async function recordPasswordAttempt(
 
 /** Each unknown identifier leaves a row that no successful sign-in would clear. */
 export async function deleteExpiredFailures({ db, getNow }: ServerContext): Promise<void> {
-  await db
-    .delete(signInFailures)
-    .where(lt(signInFailures.lastAttemptAt, subDays(getNow(), FAILURE_RETENTION_DAYS)));
+  const cutoff = subDays(getNow(), FAILURE_RETENTION_DAYS);
+  await deleteInBatches(db, signInFailures, lt(signInFailures.lastAttemptAt, cutoff));
 }

@@ -11,6 +11,7 @@ import {
   type NotificationType,
 } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
+import { deleteInBatches } from '../../db/statements.ts';
 import { getUserAudience, publishEvents, type EventEnvelope } from '../../lib/events.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../lib/pagination.ts';
 import type { Actor } from '../auth/sessionService.ts';
@@ -97,7 +98,6 @@ export async function listNotifications(
 }
 
 export async function deleteExpiredNotifications({ db, getNow }: ServerContext): Promise<void> {
-  await db
-    .delete(notifications)
-    .where(lt(notifications.createdAt, subDays(getNow(), RETENTION_DAYS)));
+  const cutoff = subDays(getNow(), RETENTION_DAYS);
+  await deleteInBatches(db, notifications, lt(notifications.createdAt, cutoff));
 }
