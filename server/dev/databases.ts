@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import pg from 'pg';
 import { loadConfig } from '../src/config.ts';
-import { CONNECTION_TIMEOUT_MS } from '../src/db/client.ts';
+import { CONNECTION_TIMEOUT_MS } from '../src/db/connection.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 
 /** The address of database `name` on the development PostgreSQL server. */

@@ -6,6 +6,7 @@ const configSchema = z.object({
     error: 'must be a PostgreSQL URL such as postgres://user:password@host:5432/drumway',
   }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).max(3_600_000).default(5_000),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { loadConfig } from '../config.ts';
 import { openDatabase } from '../db/client.ts';
+import { requireMigratedDatabase } from '../db/migrate.ts';
 import {
   DESK_GRANTS,
   FIRST_MANAGER_GRANTS,
@@ -25,6 +26,7 @@ await runCommand(async () => {
   const account = newAccountSchema.parse({ ...values, password });
 
   const db = openDatabase(config);
+  await requireMigratedDatabase(db);
   const user = await insertAccount(
     db,
     account,

@@ -2,13 +2,14 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Config } from '../config.ts';
+import { getConnectionOptions, type ConnectionConfig } from './connection.ts';
+import { isDatabaseUnavailable } from './errors.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Either the pool or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-export const CONNECTION_TIMEOUT_MS = 3_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 // node-postgres emits a lost connection as an 'error' event, which crashes the process without a
@@ -16,13 +17,13 @@ const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 function ignoreConnectionError(): void {}
 
 export function openDatabase(
-  config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+  config: ConnectionConfig & Pick<Config, 'DATABASE_POOL_SIZE'>,
 ): Database {
   const pool = new pg.Pool({
-    connectionString: config.DATABASE_URL,
+    ...getConnectionOptions(config),
     max: config.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    // Closes an unused connection cleanly, before its socket times out.
+    idleTimeoutMillis: config.DATABASE_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
@@ -38,12 +39,16 @@ export async function runTransaction<Result>(
   callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
+  let isReusable = true;
   try {
     const connectionDb = connectionDatabases.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
     connectionDatabases.set(client, connectionDb);
     return await connectionDb.transaction(callback);
+  } catch (error) {
+    isReusable = !isDatabaseUnavailable(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(!isReusable);
   }
 }
 

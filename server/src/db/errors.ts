@@ -1,8 +1,14 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+const UNAVAILABLE_SQLSTATE_PREFIXES = [
+  '08', // connection_exception
+  '25P03', // idle_in_transaction_session_timeout
+  '3D000', // invalid_catalog_name: the database is dropped, as during a restore
+  '53', // insufficient_resources
+  '55000', // object_not_in_prerequisite_state: the database accepts no connections
+  '57', // operator_intervention, which includes statement_timeout
+];
 const SOCKET_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // node-postgres gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
@@ -20,8 +26,12 @@ export function getViolatedConstraint(error: unknown): string | undefined {
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapQueryError(error);
-  if (cause instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE.test(cause.code ?? '');
+  if (cause instanceof pg.DatabaseError) {
+    return UNAVAILABLE_SQLSTATE_PREFIXES.some((prefix) => cause.code?.startsWith(prefix));
+  }
   if (!(cause instanceof Error)) return false;
+  // Covers a missing Unix socket, whose code is ENOENT.
+  if ('syscall' in cause && cause.syscall === 'connect') return true;
   const code = 'code' in cause ? String(cause.code) : '';
   return SOCKET_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(cause.message);
 }

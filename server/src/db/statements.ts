@@ -35,13 +35,13 @@ export async function deleteInBatches(
   table: PgTable,
   condition: SQL | undefined,
 ): Promise<void> {
+  const deleteBatch = sql`
+    delete from ${table} where ctid = any(array(
+      select ctid from ${table} where ${condition}
+      limit ${DELETE_BATCH_SIZE} for update skip locked))
+  `;
   let deletedCount: number | null = DELETE_BATCH_SIZE;
   while (deletedCount === DELETE_BATCH_SIZE) {
-    const result = await db.execute(sql`
-      delete from ${table} where ctid = any(array(
-        select ctid from ${table} where ${condition}
-        limit ${DELETE_BATCH_SIZE} for update skip locked))
-    `);
-    deletedCount = result.rowCount;
+    deletedCount = (await db.execute(deleteBatch)).rowCount;
   }
 }

@@ -7,8 +7,8 @@ import type { TestServer } from './testServer.ts';
 
 const POLL_OPTIONS = { timeout: 15_000, interval: 10 };
 
-export async function openSocket(server: TestServer, firstFrame: string) {
-  const socket = new WebSocket(`${server.app.listeningOrigin.replace('http', 'ws')}/events`);
+export async function connectSocket(origin: string, firstFrame: string, options = {}) {
+  const socket = new WebSocket(`${origin.replace('http', 'ws')}/events`, options);
   onTestFinished(() => socket.terminate());
   const events = [];
   socket.on('message', (frame) => events.push(JSON.parse(String(frame))));
@@ -17,7 +17,11 @@ export async function openSocket(server: TestServer, firstFrame: string) {
   socket.send(firstFrame);
   const waitForEvent = (event) =>
     expect.poll(() => events, POLL_OPTIONS).toContainEqual(expect.objectContaining(event));
-  return { events, closeCode, waitForEvent };
+  return { socket, events, closeCode, waitForEvent };
+}
+
+export function openSocket(server: TestServer, firstFrame: string, options = {}) {
+  return connectSocket(server.app.listeningOrigin, firstFrame, options);
 }
 
 export async function subscribeToEvents(server: TestServer, user) {

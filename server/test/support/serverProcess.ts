@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const COMPILED_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
+export const COMPILED_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 
 /** Starts a server on loopback: by default the compiled one, for which `npm run build` must have run. */
 export async function startServerProcess(
@@ -33,7 +33,8 @@ export async function startServerProcess(
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exit;
+    const [exitCode] = await exit;
+    return exitCode;
   }
   return { origin, pid: child.pid!, stop };
 }

@@ -23,6 +23,7 @@ export class TestServer {
       config: loadConfig({
         DATABASE_URL: this.databaseUrl,
         DATABASE_POOL_SIZE: '5',
+        DATABASE_TIMEOUT_MS: '60000',
         ACCOUNT_REQUESTS_PER_MINUTE: '1000000',
         ...environment,
       }),

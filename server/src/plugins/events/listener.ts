@@ -1,12 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../../db/client.ts';
+import { getConnectionOptions, type ConnectionConfig } from '../../db/connection.ts';
 import { NOTIFY_CHANNEL, type EventEnvelope } from '../../lib/events.ts';
 
 const RECONNECT_DELAY_MS = 1_000;
 
 interface ListenerOptions {
-  databaseUrl: string;
+  config: ConnectionConfig;
   log: FastifyBaseLogger;
   onEnvelope: (envelope: EventEnvelope) => void;
   /** Events published while the listener was disconnected are lost. */
@@ -17,17 +17,14 @@ interface ListenerOptions {
 export class EventListener {
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
+  private probeTimer: NodeJS.Timeout | undefined;
   private isStopped = false;
 
   constructor(private readonly options: ListenerOptions) {}
 
   async connect(): Promise<void> {
-    const { databaseUrl, log, onEnvelope, onConnect } = this.options;
-    const client = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const { config, log, onEnvelope, onConnect } = this.options;
+    const client = new pg.Client(getConnectionOptions(config));
     this.client = client;
     client.on('notification', ({ payload }) =>
       onEnvelope(JSON.parse(payload ?? '') as EventEnvelope),
@@ -38,6 +35,7 @@ export class EventListener {
       await client.connect();
       await client.query(`listen ${NOTIFY_CHANNEL}`);
       onConnect();
+      this.scheduleProbe(client);
     } catch (error) {
       log.warn({ err: error }, 'Event listener failed to connect');
       await client.end();
@@ -50,7 +48,18 @@ export class EventListener {
     await this.client?.end();
   }
 
+  /** Only a connection that answers these queries stays within its socket's inactivity timeout. */
+  private scheduleProbe(client: pg.Client): void {
+    this.probeTimer = setTimeout(() => {
+      client.query('select 1').then(
+        () => this.scheduleProbe(client),
+        () => client.end(),
+      );
+    }, this.options.config.DATABASE_TIMEOUT_MS / 2);
+  }
+
   private scheduleReconnect(): void {
+    clearTimeout(this.probeTimer);
     if (this.isStopped) return;
     this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
   }

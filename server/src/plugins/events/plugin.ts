@@ -3,15 +3,18 @@ import fastifyPlugin from 'fastify-plugin';
 import { serverEventSchema } from '../../lib/events.ts';
 import { coalesceDeviceEvents } from './coalescing.ts';
 import { EventListener } from './listener.ts';
+import { terminateWhenUnresponsive } from './liveness.ts';
 import { SocketSubscriber } from './socketSubscriber.ts';
 import { Subscriptions } from './subscriptions.ts';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
+// With the default closeTimeout, one unresponsive peer would outlast the shutdown timeout.
+const SOCKET_OPTIONS = { maxPayload: 1_024, closeTimeout: 2_000 };
 
 export const eventsPlugin = fastifyPlugin(async (app) => {
   const subscriptions = new Subscriptions();
   const listener = new EventListener({
-    databaseUrl: app.context.config.DATABASE_URL,
+    config: app.context.config,
     log: app.log,
     onEnvelope: coalesceDeviceEvents((envelope) => subscriptions.deliver(envelope)),
     onConnect: () => subscriptions.broadcast({ topic: 'resync' }),
@@ -30,7 +33,8 @@ export const eventsPlugin = fastifyPlugin(async (app) => {
     await listener.stop();
   });
 
-  await app.register(fastifyWebsocket, { options: { maxPayload: 1_024 } });
+  await app.register(fastifyWebsocket, { options: SOCKET_OPTIONS });
+  app.websocketServer.on('connection', terminateWhenUnresponsive);
   app.get(
     '/events',
     {
