@@ -74,3 +74,12 @@ test('close code 4401 ends the session', async () => {
   expect(services.sessionManager.state.get().status).toBe('signed_out');
   expect(api.sockets.size).toBe(0);
 });
+
+test('close code 1013, sent while the database is down, keeps the session', async () => {
+  const { api, services } = await startStream();
+
+  api.closeSockets(1013);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(services.sessionManager.state.get().status).toBe('signed_in');
+});
