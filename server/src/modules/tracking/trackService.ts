@@ -41,11 +41,11 @@ export async function getTrack(
     .where(isInPeriod)
     .as('fixes');
 
-  const { at, lat, lng, speedKmh, headingDeg, ignition, source, isAfterGap } = fixes;
+  const { at, lat, lng, speedKmh, headingDeg, ignition, source, trackerId, isAfterGap } = fixes;
   const items = await db
-    .select({ at, lat, lng, speedKmh, headingDeg, ignition, source, isAfterGap })
+    .select({ at, lat, lng, speedKmh, headingDeg, ignition, source, trackerId, isAfterGap })
     .from(fixes)
     .where(sql`${fixes.index} % ${stride} = 0 or ${isAfterGap} or ${fixes.endsSegment}`)
     .orderBy(at);
-  return { plate, items };
+  return { plate, items: items.map((item) => ({ ...item, vehicleId })) };
 }
