@@ -51,7 +51,7 @@ export function decodeCursor<SortKey>(
   cursor: string | undefined,
   sortKeySchema: z.ZodType<SortKey>,
 ): SortKey | undefined {
-  if (cursor === undefined) return undefined;
+  if (!cursor) return undefined;
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {

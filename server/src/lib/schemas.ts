@@ -59,6 +59,11 @@ export const instantSchema = z.iso
   .refine(hasSupportedYear, YEAR_ERROR)
   .transform((isoText) => new Date(isoText));
 
+/** Any year is valid, so that a device with a wrong clock loses one item and not its whole batch. */
+export const deviceTimeSchema = z.iso
+  .datetime({ offset: true, error: 'Send at in ISO 8601, with its offset.' })
+  .transform((isoText) => new Date(isoText));
+
 export const noContentSchema = z.undefined().describe('No content');
 
 export const errorResponseSchema = z

@@ -69,6 +69,23 @@ it.each(selectOperations('query.cursor'))('$pathTemplate is a paged list', async
   expect(pagedItems).toEqual((await getPage({ limit: 200 })).items);
 });
 
+it('reads an empty cursor as the first page', async () => {
+  const { caller } = scenarios.manager;
+  expect((await caller.get('/plants?cursor=')).body).toEqual((await caller.get('/plants')).body);
+});
+
+it.each([
+  ['1969-12-31T23:59:59Z', 'clock_not_set'],
+  ['2255-01-01T00:00:00Z', 'future_time'],
+])('discards a reading dated %s and stores the rest of its batch', async (wrongTime, reason) => {
+  const { gateway, marker, at } = scenarios.manager;
+  const readings = [wrongTime, at].map((time) => ({ sensorId: marker, at: time, rawT: 2 }));
+  expect((await gateway.post('/ingest/tank-readings', { readings })).body).toEqual({
+    storedCount: 1,
+    discardedItems: [{ index: 0, reason }],
+  });
+});
+
 describe.each([
   ['no content type', {}],
   ['the JSON content type', { 'content-type': 'application/json' }],

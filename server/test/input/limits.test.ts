@@ -28,11 +28,10 @@ beforeAll(async () => {
   return () => serverProcess.stop('SIGKILL');
 });
 
-/** A GET without `body`, otherwise a POST. */
-async function sendRequest({ token }, url: string, body?) {
+async function sendRequest({ token }, url: string, body?, method = body ? 'POST' : 'GET') {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(origin + url, {
-    method: body === undefined ? 'GET' : 'POST',
+    method,
     headers: {
       authorization: `Bearer ${token}`,
       ...(isJson && { 'content-type': 'application/json' }),
@@ -164,6 +163,13 @@ it('refuses 300,000 notification ids for their number', async () => {
   const body = { installationToken: 'a', notificationIds: Array(300_000).fill(0) };
   expect(await sendRequest(scenario.manager, '/notifications/deliveries', body)).toEqual(
     describeRefusal(400, '200'),
+  );
+});
+
+it('refuses 300,000 opening periods for their number', async () => {
+  const body = { timeZone: 'UTC', openingHours: Array(300_000).fill({}) };
+  expect(await sendRequest(scenario.desk, '/desk/settings', body, 'PUT')).toEqual(
+    describeRefusal(400, 'at most one opening period'),
   );
 });
 

@@ -39,3 +39,13 @@ it.each(OPERATIONS.filter(({ fields }) => fields.length > 0))(
     );
   },
 );
+
+// Without a limit, 1 MB of invalid items takes seconds and a gigabyte to describe.
+it('limits the length of every list in a request', () => {
+  const unlimitedLists = OPERATIONS.flatMap(({ operationId, fields }) =>
+    fields
+      .filter(({ schema }) => schema.type === 'array' && schema.maxItems === undefined)
+      .map(({ location }) => `${operationId} ${location}`),
+  );
+  expect(unlimitedLists).toEqual([]);
+});

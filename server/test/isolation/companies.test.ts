@@ -141,6 +141,27 @@ it.each(LIST_OPERATIONS)('$pathTemplate finds nothing of another company', async
   expect(JSON.stringify(body)).not.toMatch(/:[1-9]|"id"/);
 });
 
+it('answers every read, with its counts, the same after another company is added', async () => {
+  const scenario = await createScenario(server);
+  const reads = OPERATIONS.filter(
+    ({ method, operationId }) => method === 'GET' && ACCESS_TABLE[operationId].includes('manager'),
+  );
+  async function readEverything() {
+    const bodies = {};
+    for (const read of reads) {
+      const request = buildValidRequest(read.operationId, scenario);
+      bodies[read.operationId] = await requireSuccess(
+        sendOperation(scenario.caller, read, request),
+      );
+    }
+    return bodies;
+  }
+
+  const expectedBodies = await readEverything();
+  await createScenario(server);
+  expect(await readEverything()).toEqual(expectedBodies);
+});
+
 it.each(['project', 'grade', 'tank'])('reports only its own row by %s', async (groupBy) => {
   const { manager } = await createScenario(server);
   const { body } = await manager.get(`/reports?groupBy=${groupBy}&from=2027-03-01&to=2027-03-31`);

@@ -6,9 +6,9 @@ import {
   createQuantitySchema,
   createRequiredTextSchema,
   createTextSchema,
+  deviceTimeSchema,
   idParamsSchema,
   idSchema,
-  instantSchema,
   nameSchema,
   searchSchema,
 } from '../../lib/schemas.ts';
@@ -120,7 +120,7 @@ export const readingBatchSchema = z
       .array(
         z.object({
           sensorId: createRequiredTextSchema(MAX_SENSOR_ID_LENGTH),
-          at: instantSchema,
+          at: deviceTimeSchema,
           rawT: z.number({ error: 'Enter a number.' }),
         }),
       )

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createIntegerSchema, idSchema, sanitizeText } from '../../lib/schemas.ts';
+import {
+  createIntegerSchema,
+  deviceTimeSchema,
+  idSchema,
+  sanitizeText,
+} from '../../lib/schemas.ts';
 import { positionSchema, vehicleSchema } from '../vehicles/schemas.ts';
 import { DISCARD_REASONS, type ReportedFix } from './fixRules.ts';
 
@@ -10,9 +15,7 @@ export const trackerIdSchema = z.string({ error: 'Send the tracker ID.' }).overw
 
 // Ranges are not checked here: a fix outside them is discarded, and the rest of its batch is stored.
 const reportedFixSchema = z.object({
-  at: z.iso
-    .datetime({ offset: true, error: 'Send at in ISO 8601, with its offset.' })
-    .transform((isoText) => new Date(isoText)),
+  at: deviceTimeSchema,
   lat: z.number().nullish(),
   lng: z.number().nullish(),
   speedKmh: z.number().nullish(),

@@ -98,14 +98,17 @@ export const deskSettingsSchema = z
   .object({ timeZone: z.string(), openingHours: z.array(openingPeriodSchema) })
   .meta({ id: 'DeskSettings' });
 
+const ONE_PERIOD_ERROR = 'Give each day at most one opening period.';
+
 export const deskSettingsUpdateSchema = z
   .object({
     timeZone: timeZoneSchema,
     openingHours: z
       .array(openingPeriodSchema)
+      .max(7, ONE_PERIOD_ERROR)
       .refine(
         (periods) => new Set(periods.map(({ weekday }) => weekday)).size === periods.length,
-        'Give each day at most one opening period.',
+        ONE_PERIOD_ERROR,
       ),
   })
   .meta({ id: 'DeskSettingsUpdate' });
