@@ -29,10 +29,9 @@ export async function connectAccount({ username, password }: Login): Promise<Tes
   return { username, password, user, api: new TestApi(token) };
 }
 
-/** Creates a desk account, or a manager without a company, with the server's own command. */
-export async function createAccount(role: 'desk' | 'manager', name: string): Promise<TestAccount> {
+async function createDeskAccountByCommand(): Promise<TestAccount> {
   const login = generateLogin();
-  const options = ['--role', role, '--username', login.username, '--name', name];
+  const options = ['--role', 'desk', '--username', login.username, '--name', 'Desk Administrator'];
   const command = promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'src/cli/createAccount.ts', ...options],
@@ -40,5 +39,16 @@ export async function createAccount(role: 'desk' | 'manager', name: string): Pro
   );
   command.child.stdin?.end(login.password);
   await command;
+  return connectAccount(login);
+}
+
+let deskAdministrator: Promise<TestAccount> | undefined;
+
+/** Creates a desk account, or a manager without a company, as the desk does. */
+export async function createAccount(role: 'desk' | 'manager', name: string): Promise<TestAccount> {
+  deskAdministrator ??= createDeskAccountByCommand();
+  const { api } = await deskAdministrator;
+  const login = generateLogin();
+  await api.post(role === 'desk' ? '/desk/accounts' : '/desk/managers', { ...login, name });
   return connectAccount(login);
 }

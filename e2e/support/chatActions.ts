@@ -50,7 +50,10 @@ export async function openServiceChat(page: Page): Promise<Page> {
 }
 
 /** Through Customers, since the inbox is shared with other tests and lacks empty conversations. */
-export async function openDeskConversation(page: Page, company: TestCompany): Promise<Page> {
+export async function openDeskConversation(
+  page: Page,
+  company: Pick<TestCompany, 'name'>,
+): Promise<Page> {
   await getButton(page, /^Customers/).click();
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill(company.name);
