@@ -39,6 +39,11 @@ export function hasPassedStage({ nextStage }: TripProgress, stage: TripStage): b
   return nextStage === null || countReachedStages(stage) < countReachedStages(nextStage);
 }
 
+/** The delivery note is often signed while the truck is still unloading. */
+export function canAddSignature(progress: TripProgress): boolean {
+  return hasPassedStage(progress, 'unloading');
+}
+
 /** The first stage with a time, which stands in for a skipped Loaded. */
 export function getFirstStage({ stageTimes }: TripProgress): TripStage | undefined {
   return TRIP_STAGES.find((stage) => stageTimes[stage]);

@@ -19,6 +19,7 @@ export function DeliveryDetails({ trip }: { trip: Trip }): ReactElement {
       <SectionHeader title="Delivery" detail={task.code} />
       <RowGroup>
         <DetailRow label="Load at" value={plant.name} />
+        <DetailRow label="Deliver to" value={site.name} />
         {site.customer ? <DetailRow label="Customer" value={site.customer} /> : null}
         <DetailRow label="Slump" value={`${task.slumpMm} mm`} />
       </RowGroup>
@@ -31,7 +32,7 @@ export function DeliveryDetails({ trip }: { trip: Trip }): ReactElement {
           focusKey={coordinates}
         />
         <View style={styles.row}>
-          <TitleBlock title="Site" subtitle={coordinates} />
+          <TitleBlock title="Coordinates" subtitle={coordinates} />
           <Button
             label="Copy"
             aria-label="Copy coordinates"

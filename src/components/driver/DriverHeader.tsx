@@ -78,7 +78,7 @@ export function TripHeader({ progress }: { progress: TripProgress }): ReactEleme
   ];
   return (
     <DashboardHeader
-      overline={`${vehicle.plate} · Current trip`}
+      overline={hasTiles ? `${vehicle.plate} · Current trip` : vehicle.plate}
       title={site.name}
       subtitle={facts.filter(Boolean).join(' · ')}
       actions={<HeaderActions />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { TripStage } from '../../types/api';
-import { hasPassedStage, type TripProgress } from '../../utils/tripProgress';
+import { canAddSignature, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
 import { ConcreteAgeNotice } from '../trips/ConcreteAgeNotice';
 import { Notice } from '../ui';
 import { DeliveryDetails } from './DeliveryDetails';
@@ -23,7 +23,7 @@ export function OpenTrip({ progress, onSkip }: OpenTripProps): ReactElement {
     <>
       {nextStage === 'loaded' && <Notice icon="business" message={`Load at ${trip.plant.name}`} />}
       {!isUnloaded && <ConcreteAgeNotice trip={trip} />}
-      {hasPassedStage(progress, 'unloading') && <SignatureCard trip={trip} />}
+      {canAddSignature(progress) && <SignatureCard trip={trip} />}
       <DriverTimeline progress={progress} onSkip={onSkip} />
       <LocationCard destination={destination} />
       <DeliveryDetails trip={trip} />

@@ -42,7 +42,7 @@ function StepContent({ status, state, value, detail }: TimelineStep): ReactEleme
       >
         {icon && <Icon name={icon} size={14} color={colors.onPrimary} />}
       </View>
-      <View style={styles.text}>
+      <View style={detail ? styles.textWithDetail : styles.text}>
         <AppText
           variant="cardTitle"
           weight={isMuted ? 'regular' : 'semibold'}
@@ -130,6 +130,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.pill,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // A label is one word, so the value wraps in its place.
+  text: { flexGrow: 1 },
+  textWithDetail: { flex: 1 },
   value: { flexShrink: 1 },
 });

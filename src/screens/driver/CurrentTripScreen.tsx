@@ -10,7 +10,7 @@ import { QueryBoundary, Screen, ScreenScroll } from '../../components/ui';
 import { useMarkTripSeen } from '../../hooks/driver/useMarkTripSeen';
 import { useRecentTrips } from '../../hooks/driver/useRecentTrips';
 import { useStageQueue } from '../../hooks/driver/useStageQueue';
-import { getCurrentProgress } from '../../utils/tripProgress';
+import { canAddSignature, getCurrentProgress } from '../../utils/tripProgress';
 
 export function CurrentTripScreen(): ReactElement {
   const query = useRecentTrips();
@@ -18,18 +18,15 @@ export function CurrentTripScreen(): ReactElement {
   const latestTrip = query.data?.[0];
   const progress = latestTrip && getCurrentProgress(latestTrip, queue.entries, queue.undoableEntry);
   useMarkTripSeen(progress?.trip, query.dataUpdatedAt);
+  // A new key returns to the top, where a new trip's alerts and then its signature card appear.
+  const scrollKey = progress && `${progress.trip.id}/${canAddSignature(progress)}`;
 
   return (
     <Screen>
       {progress ? <TripHeader progress={progress} /> : <WaitingHeader />}
       <QueryBoundary query={query} hasStaleNotice={false}>
         {(trips) => (
-          // The key returns to the top, where the alerts are, when the trip changes.
-          <ScreenScroll
-            key={progress?.trip.id}
-            hasFooter={Boolean(progress)}
-            onRefresh={query.refetch}
-          >
+          <ScreenScroll key={scrollKey} hasFooter={Boolean(progress)} onRefresh={query.refetch}>
             <TripAlerts trips={trips} />
             <SyncNotice query={query} stageEntries={queue.entries} />
             {progress ? (
