@@ -10,9 +10,9 @@ import { SchematicTerrain } from './SchematicTerrain';
 import {
   getRegionScale,
   getZoomedScale,
-  project,
+  toScreenPoint,
   toSvgPoints,
-  unproject,
+  toCoordinates,
   type Point,
   type Viewport,
 } from './viewport';
@@ -54,12 +54,12 @@ function GestureLayer({
     const offset = getDragOffset(event);
     if (isTap(offset)) return;
     const point = { x: viewport.width / 2 - offset.x, y: viewport.height / 2 - offset.y };
-    onCameraChange({ center: unproject(drag.current.viewport, point), zoom: viewport.scale });
+    onCameraChange({ center: toCoordinates(drag.current.viewport, point), zoom: viewport.scale });
   };
 
   const release = (event: GestureResponderEvent): void => {
     const { locationX: x, locationY: y } = event.nativeEvent;
-    if (isTap(getDragOffset(event))) onMapPress?.(unproject(viewport, { x, y }));
+    if (isTap(getDragOffset(event))) onMapPress?.(toCoordinates(viewport, { x, y }));
   };
 
   // react-native-web forwards `onWheel`, which React Native's prop types lack.
@@ -129,7 +129,7 @@ export function SchematicMapSurface({
         <Svg {...size} aria-hidden>
           <SchematicTerrain viewport={viewport} />
           {circles.map((circle) => {
-            const { x, y } = project(viewport, circle);
+            const { x, y } = toScreenPoint(viewport, circle);
             const { strokeColor, strokeWidth, fillColor } = getCircleStyle(circle);
             return (
               <Circle

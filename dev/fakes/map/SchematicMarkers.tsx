@@ -12,7 +12,7 @@ import {
 } from '../../../src/components/map/MarkerView';
 import { Touchable } from '../../../src/components/ui';
 import type { MapMarker, MapSurfaceProps } from '../../../src/types/map';
-import { project, type Point, type Viewport } from './viewport';
+import { toScreenPoint, type Point, type Viewport } from './viewport';
 
 const SLOT_WIDTH = 160;
 
@@ -24,7 +24,7 @@ interface MarkerGroup extends Point {
 function groupMarkers(markers: MapMarker[], viewport: Viewport): MarkerGroup[] {
   const groups: MarkerGroup[] = [];
   for (const marker of markers) {
-    const { x, y } = project(viewport, marker);
+    const { x, y } = toScreenPoint(viewport, marker);
     if (x < 0 || x > viewport.width || y < 0 || y > viewport.height) continue;
     const cluster = groups.find(
       (group) =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path, Polyline, Rect } from 'react-native-svg';
 
-import { project, toSvgPoints, unproject, type Viewport } from './viewport';
+import { toScreenPoint, toSvgPoints, toCoordinates, type Viewport } from './viewport';
 
 const TERRAIN_COLORS = { park: '#D5E8CF', river: '#C3E1F3', street: '#FFFFFF', highway: '#FBE5AE' };
 /** The simulator drives along this grid. */
@@ -26,18 +26,18 @@ function isPark(lat: number, lng: number): boolean {
 /** Invented streets, rivers and parks. They are tied to coordinates, so they pan and zoom. */
 export function SchematicTerrain({ viewport }: { viewport: Viewport }): ReactElement {
   const { width, height, scale } = viewport;
-  const { lat: north, lng: west } = unproject(viewport, { x: 0, y: 0 });
-  const { lat: south, lng: east } = unproject(viewport, { x: width, y: height });
+  const { lat: north, lng: west } = toCoordinates(viewport, { x: 0, y: 0 });
+  const { lat: south, lng: east } = toCoordinates(viewport, { x: width, y: height });
   const blockStep =
     BLOCK_DEGREES * 2 ** Math.ceil(Math.log2(MIN_BLOCK_HEIGHT / scale / BLOCK_DEGREES));
 
   const getGridPath = (step: number): string =>
     [
       ...listMultiples(step, south, north).map(
-        (lat) => `M0 ${project(viewport, { lat, lng: west }).y}H${width}`,
+        (lat) => `M0 ${toScreenPoint(viewport, { lat, lng: west }).y}H${width}`,
       ),
       ...listMultiples(step, west, east).map(
-        (lng) => `M${project(viewport, { lat: north, lng }).x} 0V${height}`,
+        (lng) => `M${toScreenPoint(viewport, { lat: north, lng }).x} 0V${height}`,
       ),
     ].join('');
 
@@ -46,8 +46,8 @@ export function SchematicTerrain({ viewport }: { viewport: Viewport }): ReactEle
       listMultiples(BLOCK_DEGREES, west, east)
         .filter((lng) => isPark(lat, lng))
         .map((lng) => {
-          const from = project(viewport, { lat: lat + BLOCK_DEGREES, lng });
-          const to = project(viewport, { lat, lng: lng + BLOCK_DEGREES });
+          const from = toScreenPoint(viewport, { lat: lat + BLOCK_DEGREES, lng });
+          const to = toScreenPoint(viewport, { lat, lng: lng + BLOCK_DEGREES });
           const size = { width: to.x - from.x, height: to.y - from.y };
           return <Rect key={`${lat},${lng}`} {...from} {...size} rx={6} />;
         }),

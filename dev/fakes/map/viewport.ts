@@ -15,7 +15,7 @@ export interface Viewport extends MapSize {
   scale: number;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
@@ -23,28 +23,34 @@ export function getRegionScale(region: MapRegion, { width, height }: MapSize): n
   return Math.min(height / region.latSpan, width / region.lngSpan / getLongitudeScale(region.lat));
 }
 
-export function project({ center, scale, width, height }: Viewport, point: Coordinates): Point {
+export function toScreenPoint(
+  { center, scale, width, height }: Viewport,
+  point: Coordinates,
+): Point {
   return {
     x: width / 2 + (point.lng - center.lng) * scale * getLongitudeScale(center.lat),
     y: height / 2 - (point.lat - center.lat) * scale,
   };
 }
 
-export function unproject({ center, scale, width, height }: Viewport, point: Point): Coordinates {
+export function toCoordinates(
+  { center, scale, width, height }: Viewport,
+  point: Point,
+): Coordinates {
   const lngOffset = (point.x - width / 2) / scale / getLongitudeScale(center.lat);
   return {
-    lat: clamp(center.lat - (point.y - height / 2) / scale, -80, 80),
-    lng: clamp(center.lng + lngOffset, -180, 180),
+    lat: clampValue(center.lat - (point.y - height / 2) / scale, -80, 80),
+    lng: clampValue(center.lng + lngOffset, -180, 180),
   };
 }
 
 export function getZoomedScale(viewport: Viewport, factor: number): number {
-  return clamp(viewport.scale * factor, MIN_SCALE, MAX_SCALE);
+  return clampValue(viewport.scale * factor, MIN_SCALE, MAX_SCALE);
 }
 
 export function toSvgPoints(viewport: Viewport, points: Coordinates[]): string {
   return points
-    .map((point) => project(viewport, point))
+    .map((point) => toScreenPoint(viewport, point))
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
     .join(' ');
 }

@@ -59,7 +59,7 @@ function getPointOnRoute(route: Coordinates[], fraction: number): Coordinates | 
   return undefined;
 }
 
-function park({ lat, lng }: Coordinates, slotIndex: number): Motion {
+function createParkedMotion({ lat, lng }: Coordinates, slotIndex: number): Motion {
   return {
     lat: lat + ((slotIndex % 3) - 1) * PARKING_SPACING_DEGREES,
     lng: lng + ((Math.floor(slotIndex / 3) % 4) - 1.5) * PARKING_SPACING_DEGREES * 1.5,
@@ -73,7 +73,7 @@ export function getMotion(
   at: Date,
 ): Motion {
   const trip = vehicle.trips.findLast(({ row }) => row.assignedAt <= at);
-  if (trip === undefined) return park(vehicle.plant, vehicle.slotIndex);
+  if (trip === undefined) return createParkedMotion(vehicle.plant, vehicle.slotIndex);
 
   const { plant, site, row } = trip;
   const { departed, arrived, unloaded, returned } = getSchedule(trip);
@@ -85,12 +85,12 @@ export function getMotion(
 
   // A stage that is due but not recorded has not happened: the test driver may tap it much later.
   if (at < departed || row.status === 'assigned' || row.status === 'loaded') {
-    return park(plant, vehicle.slotIndex);
+    return createParkedMotion(plant, vehicle.slotIndex);
   }
   if (at < arrived) return drive(planRoute(plant, site), departed, arrived);
   if (at < unloaded || (row.unloadedAt ?? row.returnedAt) === null) {
-    return park(site, vehicle.slotIndex);
+    return createParkedMotion(site, vehicle.slotIndex);
   }
   if (at < returned) return drive(planRoute(plant, site).reverse(), unloaded, returned);
-  return park(plant, vehicle.slotIndex);
+  return createParkedMotion(plant, vehicle.slotIndex);
 }
