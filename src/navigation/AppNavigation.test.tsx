@@ -67,8 +67,8 @@ test('an empty form names both fields and sends nothing', async () => {
 
   await submitCredentials('', '');
 
-  expect(screen.getByText('Enter your phone number or user name.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your phone number or user name')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your password')).toBeOnTheScreen();
   expect(api.getRequests('POST', '/auth/login')).toEqual([]);
 });
 

@@ -17,7 +17,7 @@ export function getTankStatusStyles(
   if (tank.sensorStatus === 'no_reading') {
     styles.push({ label: tank.sensorId === null ? 'No sensor' : 'No reading yet', tone: 'grey' });
   } else if (tank.sensorStatus === 'silent') {
-    styles.push({ label: 'Sensor silent', tone: 'amber', icon: 'cloud-offline' });
+    styles.push({ label: 'No signal', tone: 'amber', icon: 'cloud-offline' });
   }
   if (tank.isAwaitingSensor) {
     styles.push({ label: 'Waiting for the sensor', tone: 'blue', icon: 'time' });

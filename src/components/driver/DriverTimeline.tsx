@@ -23,9 +23,10 @@ export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): React
     const skippedLabels = TRIP_STAGES.slice(0, TRIP_STAGES.indexOf(stage))
       .filter((earlierStage) => !hasPassedStage(progress, earlierStage))
       .map((skippedStage) => tripStatusStyles[skippedStage].label);
+    const skippedText = skippedLabels.join(', ').replace(/, (?=\w+$)/, ' or ');
     const isConfirmed = await confirm({
       title: `Skip to ${label}?`,
-      message: `No time will be recorded for ${skippedLabels.join(', ')}.`,
+      message: `No time will be recorded for ${skippedText}.`,
       confirmLabel: `Mark ${label}`,
     });
     if (isConfirmed) onSkip(stage);

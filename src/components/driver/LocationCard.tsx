@@ -46,7 +46,7 @@ export function LocationCard({ destination }: { destination?: Destination }): Re
             ? 'Location is switched off on this phone. Switch it on in the phone’s settings.'
             : 'The phone couldn’t start location sharing.'
         }
-        action={{ label: 'Try again', onPress: enableSharing }}
+        action={{ label: 'Retry', onPress: enableSharing }}
       />
     );
   }

@@ -42,7 +42,7 @@ export function SignatureCard({ trip }: { trip: Trip }): ReactElement {
       </Card>
       {isCameraRefused && (
         <PermissionNotice
-          title="Camera not allowed"
+          title="Camera access is off"
           message="Allow the camera to photograph the signed delivery note, or choose a photo you already took."
         />
       )}

@@ -16,9 +16,7 @@ export function TripAlerts({ trips }: { trips: Trip[] }): ReactElement {
           message={alert.message}
           action={{ label: 'Dismiss', onPress: () => dismissAlert(alert) }}
           secondaryAction={
-            alert.canRetry
-              ? { label: 'Try again', onPress: () => void retryAlert(alert) }
-              : undefined
+            alert.canRetry ? { label: 'Retry', onPress: () => void retryAlert(alert) } : undefined
           }
         />
       ))}

@@ -35,13 +35,13 @@ export const notificationStyles: Record<NotificationType, NotificationStyle> = {
     description: 'A tank runs low',
   },
   topup_submitted: {
-    icon: 'card',
+    icon: 'wallet',
     tone: 'amber',
     label: 'Top-up orders',
     description: 'A customer submits an order',
   },
   topup_decided: {
-    icon: 'card',
+    icon: 'wallet',
     tone: 'teal',
     label: 'Top-ups',
     description: 'An order is paid or rejected',

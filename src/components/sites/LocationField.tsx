@@ -54,7 +54,7 @@ export function LocationField({
       <Sheet
         isVisible={isPickerOpen}
         title={label}
-        subtitle="Tap the map, or paste the spot."
+        subtitle="Tap the map, or paste a link."
         isFullHeight
         isScrollable={false}
         onClose={() => setIsPickerOpen(false)}

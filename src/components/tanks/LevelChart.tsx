@@ -71,15 +71,15 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
             </>
           ) : (
             <>
+              Tonnes
               {chart.refills.length > 0 && (
                 <>
                   <AppText variant="caption" tone="green">
-                    ●
+                    {'   ●'}
                   </AppText>
-                  {' Refill · '}
+                  {' Refill'}
                 </>
               )}
-              Tonnes
             </>
           )}
         </AppText>

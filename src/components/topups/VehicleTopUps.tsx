@@ -25,7 +25,7 @@ export function VehicleTopUps({ vehicleId }: { vehicleId: string }): ReactElemen
         <Card>
           <EmptyState
             isCompact
-            icon="card-outline"
+            icon="wallet-outline"
             title="No top-ups yet"
             hint="Orders for this truck will be listed here."
           />

@@ -46,7 +46,7 @@ export function VehicleCard({ vehicle, now, onPress }: VehicleCardProps): ReactE
           {isOffline && lastPosition && (
             <StatusPill
               icon="cloud-offline"
-              label={`Last seen ${formatAge(lastPosition.at, now)}`}
+              label={`Last fix ${formatAge(lastPosition.at, now)}`}
             />
           )}
         </View>

@@ -28,7 +28,7 @@ export function VehicleSummaryCard({
         <TitleBlock
           title={label}
           subtitle={
-            lastPosition ? `Last seen ${formatAge(lastPosition.at, now)}` : 'No location yet'
+            lastPosition ? `Last fix ${formatAge(lastPosition.at, now)}` : 'No location yet'
           }
         />
       </View>

@@ -8,8 +8,8 @@ import { getErrorMessage, RequestError } from '../../utils/requestError';
 import { useSessionState } from './useSessionState';
 
 const validationSchema = object({
-  identifier: string().trim().required('Enter your phone number or user name.'),
-  password: string().required('Enter your password.'),
+  identifier: string().trim().required('Enter your phone number or user name'),
+  password: string().required('Enter your password'),
 });
 
 /** A problem that retyping the password does not solve. */

@@ -14,7 +14,7 @@ export function SavedRepliesScreen({ navigation }: ScreenProps<'SavedReplies'>):
   return (
     <ListScaffold<SavedReply>
       title="Saved replies"
-      subtitle="Type / in a conversation to use one"
+      subtitle="Type / in a reply to use one"
       search={search}
       query={query}
       items={query.data?.filter(isMatch)}

@@ -158,6 +158,6 @@ it('blocks dispatching while offline', async () => {
 
 it('leads a company without vehicles to its first one', async () => {
   const { navigations } = await renderBoard([]);
-  await pressButton('Add truck');
+  await pressButton('New truck');
   expect(navigations).toMatchObject([{ name: 'VehicleEdit' }]);
 });

@@ -52,7 +52,7 @@ export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>
                 title="No trucks to dispatch"
                 hint="Add a truck with its driver, and it queues here at its plant."
                 action={{
-                  label: 'Add truck',
+                  label: 'New truck',
                   icon: 'add',
                   onPress: () => navigation.navigate('VehicleEdit'),
                 }}

@@ -252,7 +252,7 @@ describe('the signature photo', () => {
     api.on('POST', '/trips/:id/signature', () => replyWithError(400, 'invalid', 'Unreadable.'));
     await takePhoto();
 
-    await pressButton('Try again');
+    await pressButton('Retry');
     await advanceTime();
 
     expect(api.getRequests('POST', `/trips/${trip.id}/signature`)).toHaveLength(2);
@@ -264,6 +264,6 @@ describe('the signature photo', () => {
 
     await takePhoto();
 
-    expect(screen.getByText('Camera not allowed')).toBeOnTheScreen();
+    expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   });
 });

@@ -27,7 +27,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
   return (
     <ListScaffold<CompanyUser>
       title="People"
-      subtitle={canEdit ? company?.name : 'Only managers can make changes'}
+      subtitle={canEdit ? company?.name : 'Only managers can edit'}
       search={search}
       filters={CHIPS.filter((chip) => chip.group === group || counts?.[chip.group]).map((chip) => (
         <FilterChip

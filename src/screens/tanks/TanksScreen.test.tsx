@@ -17,7 +17,7 @@ function renderTanks(tanks, options = {}) {
 test.each([
   ['Level OK', {}],
   ['Low level', { alarm: true }],
-  ['Sensor silent', { sensorStatus: 'silent' }],
+  ['No signal', { sensorStatus: 'silent' }],
   ['Waiting for the sensor', { isAwaitingSensor: true }],
   ['No reading yet', WITHOUT_READING],
   ['No sensor', { ...WITHOUT_READING, sensorId: null }],

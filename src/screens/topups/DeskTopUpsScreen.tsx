@@ -15,12 +15,12 @@ const emptyStates = {
     hint: 'You’re notified when a customer orders a top-up.',
   },
   applied: {
-    icon: 'card-outline',
+    icon: 'wallet-outline',
     title: 'No applied orders',
     hint: 'Orders that you mark paid are kept here.',
   },
   rejected: {
-    icon: 'card-outline',
+    icon: 'wallet-outline',
     title: 'No rejected orders',
     hint: 'Orders that you reject are kept here.',
   },

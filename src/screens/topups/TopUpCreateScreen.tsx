@@ -71,7 +71,7 @@ export function TopUpCreateScreen({ navigation, route }: ScreenProps<'TopUpCreat
               {!vehicleId && (
                 <EmptyState
                   isCompact
-                  icon="card-outline"
+                  icon="wallet-outline"
                   title="Which truck is it for?"
                   hint="Choose one to see its packages."
                 />

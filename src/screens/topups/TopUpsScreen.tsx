@@ -45,7 +45,7 @@ export function TopUpsScreen({ navigation }: ScreenProps<'TopUps'>): ReactElemen
       getItemKey={(order) => order.id}
       renderItem={(order) => <OrderCard order={order} titleField="plate" />}
       empty={{
-        icon: 'card-outline',
+        icon: 'wallet-outline',
         title: 'No top-ups yet',
         hint: 'A top-up adds months of service to a truck.',
       }}

@@ -117,7 +117,7 @@ it('keeps the last map offline, and greys a marker five minutes after its fix', 
 it('offers to add the first truck', async () => {
   const { navigations } = await renderLiveMap([]);
 
-  await press('Add truck');
+  await press('New truck');
 
   expect(navigations).toMatchObject([{ name: 'VehicleEdit' }]);
 });

@@ -110,7 +110,7 @@ export function LiveMapScreen({ navigation, route }: ScreenProps<'LiveMap'>): Re
                 title="No trucks yet"
                 hint="Add a truck to follow it here."
                 action={{
-                  label: 'Add truck',
+                  label: 'New truck',
                   icon: 'add',
                   onPress: () => navigation.navigate('VehicleEdit'),
                 }}
