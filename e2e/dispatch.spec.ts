@@ -96,7 +96,7 @@ test('an overrun shows its figures and is sent once confirmed', async ({ company
   await expect(page.getByRole('alertdialog')).toContainText('2.5 m³ more than the 20 m³ ordered');
   await page.getByRole('button', { name: 'Send anyway' }).click();
 
-  await expect(getBoardColumn(page, 'Loading')).toContainText(/HR-0952\s*10.5 m³/);
+  await expect(getBoardColumn(page, 'Loading')).toContainText(/HR-0952\s*10.5\sm³/);
 });
 
 test('a cancelled trip that the driver unloaded can be recorded as delivered', async ({

@@ -75,7 +75,7 @@ test('a driver sees only their own trips, and no Reports or Top-up entry', async
   await expect(page.getByText('HR-2207 · Current trip')).toBeVisible();
   await expect(officeEntries).toHaveCount(0);
   await tapButton(page, 'My trips');
-  await expect(page.getByRole('button', { name: /Riverside Tower/ })).toHaveText([/12 m³/]);
+  await expect(page.getByRole('button', { name: /Riverside Tower/ })).toHaveText([/12\sm³/]);
   await tapButton(page, 'Back');
   await tapButton(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();

@@ -7,7 +7,7 @@ import {
 } from './numberFormat';
 
 test('groups thousands and drops trailing zeros', () => {
-  expect(formatVolume(1204.5)).toBe('1,204.5 m³');
+  expect(formatVolume(1204.5)).toBe('1,204.5\u00a0m³');
 });
 
 test('shows no sign on a negative value that rounds to zero', () => {

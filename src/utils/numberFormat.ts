@@ -16,9 +16,9 @@ export function formatFixedNumber(value: number, decimalPlaces: number): string 
   return `${integerPart}.${fraction.padEnd(decimalPlaces, '0')}`;
 }
 
-/** "12.5 m³". */
+/** "12.5 m³", with a no-break space so that a line never ends before the unit. */
 export function formatVolume(volumeM3: number): string {
-  return `${formatNumber(volumeM3)} m³`;
+  return `${formatNumber(volumeM3)}\u00a0m³`;
 }
 
 /** "4.25 t". */

@@ -43,22 +43,25 @@ export function BoardColumns({ ref, columns, renderCard }: BoardColumnsProps): R
 
   return (
     <>
-      <ChipRow>
-        {WORK_STATUSES.map((workStatus) => (
-          <FilterChip
-            key={workStatus}
-            isShortcut
-            {...vehicleStatusStyles[workStatus]}
-            count={
-              columns.flatMap((column) => (column.workStatus === workStatus ? column.vehicles : []))
-                .length
-            }
-            onPress={() =>
-              showColumn(columns.findIndex((column) => column.workStatus === workStatus))
-            }
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.shortcuts}>
+        <ChipRow>
+          {WORK_STATUSES.map((workStatus) => (
+            <FilterChip
+              key={workStatus}
+              isShortcut
+              {...vehicleStatusStyles[workStatus]}
+              count={
+                columns.flatMap((column) =>
+                  column.workStatus === workStatus ? column.vehicles : [],
+                ).length
+              }
+              onPress={() =>
+                showColumn(columns.findIndex((column) => column.workStatus === workStatus))
+              }
+            />
+          ))}
+        </ChipRow>
+      </View>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -118,9 +121,10 @@ export function BoardColumns({ ref, columns, renderCard }: BoardColumnsProps): R
 }
 
 const styles = StyleSheet.create({
+  shortcuts: { paddingTop: spacing.xs },
   scroll: { flex: 1 },
   columns: { gap: COLUMN_GAP, paddingHorizontal: spacing.xl },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
   title: { flexShrink: 1 },
   cards: { gap: spacing.sm, paddingBottom: spacing.lg },

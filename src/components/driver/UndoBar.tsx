@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.text,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
   undo: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -62,5 +62,5 @@ export function CountTiles({ summary }: { summary: HomeSummary }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, gap: spacing.sm, padding: spacing.md, paddingRight: spacing.xs },
+  tile: { flex: 1, gap: spacing.sm, padding: spacing.md, paddingRight: spacing.sm },
 });

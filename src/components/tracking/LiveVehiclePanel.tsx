@@ -119,7 +119,7 @@ export function LiveVehiclePanel({ vehicle, now, onClose }: LiveVehiclePanelProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   plate: { flexShrink: 1 },
   close: { alignSelf: 'flex-start', margin: -spacing.md, marginTop: -spacing.sm },
   link: { paddingVertical: spacing.md },

@@ -8,7 +8,8 @@ import { AppText, AppTextInput, IconButton, useFormField } from '../ui';
 
 const STEP_M3 = 0.5;
 /** An input does not size itself to its text. */
-const CHARACTER_WIDTH = 26;
+const DIGIT_WIDTH = 27;
+const SEPARATOR_WIDTH = 12;
 
 export const loadSchema = createNumberSchema({
   requiredMessage: 'Enter the load',
@@ -27,6 +28,7 @@ export function LoadField({ capacityM3 }: { capacityM3: number }): ReactElement 
   const loadM3 = parseNumberInput(value) ?? 0;
   const lowerLoadM3 = Math.min(capacityM3, (Math.ceil(loadM3 / STEP_M3) - 1) * STEP_M3);
   const higherLoadM3 = Math.min(capacityM3, (Math.floor(loadM3 / STEP_M3) + 1) * STEP_M3);
+  const digitCount = value.replace(/[.,]/, '').length;
   return (
     <View style={styles.field}>
       <View style={styles.row}>
@@ -56,7 +58,10 @@ export function LoadField({ capacityM3 }: { capacityM3: number }): ReactElement 
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            style={[styles.input, { width: Math.max(value.length, 2) * CHARACTER_WIDTH }]}
+            style={[
+              styles.input,
+              { width: Math.max(digitCount, 1) * DIGIT_WIDTH + SEPARATOR_WIDTH },
+            ]}
           />
           <AppText variant="input" color="muted">
             m³

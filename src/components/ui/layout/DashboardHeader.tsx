@@ -40,7 +40,7 @@ function StatTile({ value, label, onPress }: HeaderStat): ReactElement {
       <AppText variant="title" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
-      <AppText variant="small" color="onPrimary">
+      <AppText variant="small" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
       {onPress && (
