@@ -13,11 +13,19 @@ interface TaskTripsProps {
   query: UseInfiniteQueryResult<Trip[]>;
 }
 
+function isFinished({ status }: Trip): boolean {
+  return status === 'returned' || status === 'cancelled';
+}
+
 export function TaskTrips({ task, query }: TaskTripsProps): ReactElement {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const loadDue = task.nextLoadDueAt && formatDateTimeUnlessToday(task.nextLoadDueAt, timeZone);
-  const trips = query.data;
+  // A trip that waits at the site would otherwise sink under later ones that have returned.
+  const trips = query.data && [
+    ...query.data.filter((trip) => !isFinished(trip)),
+    ...query.data.filter(isFinished),
+  ];
   return (
     <>
       <SectionHeader title="Trips" detail={loadDue ? `Next load due ${loadDue}` : undefined} />

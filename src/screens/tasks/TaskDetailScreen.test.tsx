@@ -21,6 +21,15 @@ it('opens a trip from its card', async () => {
   expect(navigations).toMatchObject([{ name: 'TripDetail', params: { tripId: trip.id } }]);
 });
 
+it('lists trips under way before finished ones', async () => {
+  await renderTask(buildTask(), [
+    buildTrip({ status: 'returned' }),
+    buildTrip({ status: 'unloading' }),
+  ]);
+  const statusPills = await screen.findAllByText(/^(Returned|Unloading)$/);
+  expect(statusPills[0]).toHaveTextContent('Unloading');
+});
+
 it('blocks Add trip while offline', async () => {
   const { dependencies } = await renderTask();
   await screen.findByText(/HR-2207/);
