@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Tank } from '../../types/api';
-import { AppText, Button, ButtonRow, OFFLINE_REASON } from '../ui';
+import { Button, ButtonRow, OFFLINE_REASON } from '../ui';
 import { CalibrationSheet } from './CalibrationSheet';
 import { RefillSheet } from './RefillSheet';
 
@@ -11,9 +11,10 @@ export function TankActions({ tank }: { tank: Tank }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'calibration' | 'refill' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const hasReading = tank.lastRawT !== null;
+  const sensorReason = hasReading ? null : 'Calibration needs a sensor reading';
   return (
     <>
-      <ButtonRow>
+      <ButtonRow disabledReason={isOnline ? sensorReason : OFFLINE_REASON}>
         <Button
           label="Calibrate"
           variant="secondary"
@@ -26,11 +27,6 @@ export function TankActions({ tank }: { tank: Tank }): ReactElement {
           onPress={() => setOpenSheet('refill')}
         />
       </ButtonRow>
-      {!(isOnline && hasReading) && (
-        <AppText variant="caption" color="muted" align="center">
-          {isOnline ? 'Calibration needs a sensor reading' : OFFLINE_REASON}
-        </AppText>
-      )}
       <CalibrationSheet tank={tank} isVisible={openSheet === 'calibration'} onClose={closeSheet} />
       <RefillSheet tank={tank} isVisible={openSheet === 'refill'} onClose={closeSheet} />
     </>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Task } from '../../types/api';
 import { NewTripSheet } from '../dispatch/NewTripSheet';
-import { ActionMenu, AppText, Button, ButtonRow, OFFLINE_REASON } from '../ui';
+import { ActionMenu, Button, ButtonRow, OFFLINE_REASON } from '../ui';
 import { CancelTaskSheet, CompleteTaskSheet } from './CloseTaskSheets';
 
 export function TaskActionMenu({ task }: { task: Task }): ReactElement {
@@ -52,12 +52,7 @@ export function OpenTaskButtons({ task }: { task: Task }): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      {!isOnline && (
-        <AppText variant="caption" color="muted" align="center">
-          {OFFLINE_REASON}
-        </AppText>
-      )}
-      <ButtonRow>
+      <ButtonRow disabledReason={isOnline ? null : OFFLINE_REASON}>
         <Button
           label="Complete task"
           variant="secondary"

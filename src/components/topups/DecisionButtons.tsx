@@ -7,7 +7,6 @@ import type { TopUpOrder } from '../../types/api';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
 import { getErrorMessage } from '../../utils/requestError';
 import {
-  AppText,
   Button,
   ButtonRow,
   FormSheet,
@@ -58,7 +57,7 @@ export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactEle
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow disabledReason={isOnline ? null : OFFLINE_REASON}>
         <Button
           label="Reject"
           aria-label={`Reject ${order.reference}`}
@@ -77,11 +76,6 @@ export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactEle
           onPress={() => void markPaid()}
         />
       </ButtonRow>
-      {!isOnline && (
-        <AppText variant="caption" color="muted" align="center">
-          {OFFLINE_REASON}
-        </AppText>
-      )}
       <FormSheet
         isVisible={isRejectSheetOpen}
         title="Reject order"

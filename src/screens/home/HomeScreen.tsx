@@ -56,8 +56,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         {(summary) => (
           <View style={styles.body}>
             <ScreenScroll onRefresh={query.refetch} contentStyle={styles.content}>
-              <StaleDataNotice query={query} isFullWidth={false} />
               <TodayCard summary={summary} />
+              <StaleDataNotice query={query} isFullWidth={false} />
               <SetupChecklist setup={summary.setup} />
               <CountTiles summary={summary} />
               <OperationCards summary={summary} />
