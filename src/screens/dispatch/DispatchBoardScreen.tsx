@@ -15,14 +15,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/numberFormat';
 
-/** A shorter window starts without the map, which would leave no room for the columns. */
+/** A shorter window hides the map by default, since it would leave no room for the columns. */
 const MIN_HEIGHT_WITH_MAP = 700;
 
 export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>): ReactElement {
   const query = useBoard();
   const isLive = useIsOnline() && !query.error;
   const { height } = useWindowDimensions();
-  const [isMapVisible, setIsMapVisible] = useState(height >= MIN_HEIGHT_WITH_MAP);
+  const [isMapRequested, setIsMapRequested] = useState<boolean>();
+  const isMapVisible = isMapRequested ?? height >= MIN_HEIGHT_WITH_MAP;
   const vehicleCount = query.data?.vehicles.length ?? 0;
   const hasVehicles = vehicleCount > 0;
 
@@ -36,7 +37,7 @@ export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>
             <IconButton
               icon={isMapVisible ? 'map' : 'map-outline'}
               label={isMapVisible ? 'Hide map' : 'Show map'}
-              onPress={() => setIsMapVisible(!isMapVisible)}
+              onPress={() => setIsMapRequested(!isMapVisible)}
             />
           )
         }

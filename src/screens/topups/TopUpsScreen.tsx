@@ -21,15 +21,17 @@ export function TopUpsScreen({ navigation }: ScreenProps<'TopUps'>): ReactElemen
       title="Top-up"
       subtitle="Extend your trucks’ service"
       filters={
-        <>
-          <FilterChip
-            label="All"
-            count={totalCount}
-            isSelected={status === undefined}
-            onPress={() => setStatus(undefined)}
-          />
-          <OrderStatusChips counts={counts} status={status} onChange={setStatus} />
-        </>
+        totalCount !== 0 && (
+          <>
+            <FilterChip
+              label="All"
+              count={totalCount}
+              isSelected={status === undefined}
+              onPress={() => setStatus(undefined)}
+            />
+            <OrderStatusChips counts={counts} status={status} onChange={setStatus} />
+          </>
+        )
       }
       isFiltered={status !== undefined}
       onClearFilters={() => setStatus(undefined)}
