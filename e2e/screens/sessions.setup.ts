@@ -1,51 +1,84 @@
-import { test as setup, type Page } from '@playwright/test';
+import { test as setup, type Browser } from '@playwright/test';
 
 import logins from '../../dev/logins.json';
-import { createAccount, generateLogin, type Login } from '../support/accounts';
+import type { Company, Plant } from '../../src/types/api';
+import {
+  connectAccount,
+  createAccount,
+  generateLogin,
+  type Login,
+  type TestAccount,
+} from '../support/accounts';
 import { signIn } from '../support/appActions';
 import { previewUrl } from '../support/environment';
 import type { AccountName } from './catalogue/types';
 import { FIXED_TIME, getStorageStatePath } from './settings';
 
-const SAMPLE_USERNAMES = {
-  manager: 'maria.santos',
-  dispatcher: 'dan.reed',
-  driver: 'ken.ito',
-  desk: 'nadia.okafor',
-  managerWithoutCompany: 'alex.moreau',
-};
+function findSampleLogin(username: string): Login {
+  const login = logins.find((candidate) => candidate.username === username);
+  if (!login) throw new Error(`dev/logins.json lacks username=${username}`);
+  return login;
+}
 
 /** Stores the session without its query cache, so that each visit loads its screen's data. */
-async function saveSession(page: Page, account: AccountName, login: Login): Promise<void> {
+async function saveSession(browser: Browser, account: AccountName, login: Login): Promise<void> {
+  const page = await browser.newPage();
   await page.clock.setFixedTime(FIXED_TIME);
   await page.goto(previewUrl);
   await signIn(page, login);
+  // Leaving the app for another address of its origin stops it from writing the cache again.
   await page.goto(new URL('/metadata.json', previewUrl).href);
   await page.evaluate(() => {
     const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith('queryCache'));
     cacheKeys.forEach((key) => localStorage.removeItem(key));
   });
   await page.context().storageState({ path: getStorageStatePath(account) });
+  await page.close();
 }
 
-for (const [account, username] of Object.entries(SAMPLE_USERNAMES)) {
-  setup(`sign in as ${account}`, async ({ page }) => {
-    const login = logins.find((candidate) => candidate.username === username);
-    if (!login) throw new Error(`dev/logins.json lacks username=${username}`);
-    await saveSession(page, account as AccountName, login);
-  });
-}
-
-setup('sign in to an empty company', async ({ browser }) => {
+async function createNamedCompany(
+  name: string,
+): Promise<{ manager: TestAccount; driver: TestAccount }> {
   const manager = await createAccount('manager', 'Robin Hale');
-  await manager.api.post('/company', {
-    name: 'Lakeside Concrete',
-    timeZone: 'UTC',
-    plant: { name: 'Main Plant', lat: 51.9, lng: 4.4 },
-  });
-  const driver = generateLogin();
-  await manager.api.post('/users', { ...driver, role: 'driver', name: 'Jo Marsh' });
+  const plant = { name: 'Main Plant', lat: 51.9, lng: 4.4 };
+  await manager.api.post('/company', { name, timeZone: 'UTC', plant });
+  const driverLogin = generateLogin();
+  await manager.api.post('/users', { ...driverLogin, role: 'driver', name: 'Jo Marsh' });
+  return { manager, driver: await connectAccount(driverLogin) };
+}
 
-  await saveSession(await browser.newPage(), 'newManager', manager);
-  await saveSession(await browser.newPage(), 'newDriver', driver);
+setup('sign in to the sample company', async ({ browser }) => {
+  await saveSession(browser, 'manager', findSampleLogin('maria.santos'));
+  await saveSession(browser, 'dispatcher', findSampleLogin('dan.reed'));
+  await saveSession(browser, 'driver', findSampleLogin('ken.ito'));
+});
+
+setup('sign in without a company, and to an empty one', async ({ browser }) => {
+  const { manager, driver } = await createNamedCompany('Lakeside Concrete');
+  await saveSession(browser, 'managerWithoutCompany', findSampleLogin('alex.moreau'));
+  await saveSession(browser, 'newManager', manager);
+  await saveSession(browser, 'newDriver', driver);
+});
+
+setup('sign in to the desk, and to a company that it has answered', async ({ browser }) => {
+  const { manager, driver } = await createNamedCompany('Quarry Lane Concrete');
+  const company = await manager.api.get<Company>('/company');
+  const { items } = await manager.api.get<{ items: [Plant] }>('/plants');
+  await manager.api.post('/vehicles', {
+    plate: 'QL-0417',
+    capacityM3: 10,
+    plantId: items[0].id,
+    driverId: driver.user.id,
+  });
+
+  const desk = await connectAccount(findSampleLogin('nadia.okafor'));
+  const query = `?companyId=${company.id}`;
+  await manager.api.post('/service/messages', { text: 'Does a truck need a tracker?' });
+  await desk.api.post(`/service/messages${query}`, { text: 'No, the driver’s phone can report.' });
+  await desk.api.post(`/service/conversation/resolve${query}`);
+
+  // After the messages, so that their notifications show no banner.
+  await saveSession(browser, 'desk', desk);
+  await saveSession(browser, 'answeredManager', manager);
+  await saveSession(browser, 'waitingDriver', driver);
 });

@@ -53,6 +53,7 @@ export function SchematicMarkers({
     return (
       <View key={first.id} style={[styles.slot, { left: x - SLOT_WIDTH / 2, top, zIndex }]}>
         <Touchable
+          testID="map-marker"
           aria-label={isCluster ? getClusterName(markerIds.length) : first.name}
           onPress={() => (isCluster ? onClusterPress(markerIds) : onMarkerPress?.(first.id))}
         >

@@ -17,6 +17,7 @@ export const deskEntries = assignAccount('desk', [
 
   { name: 'customers', steps: ['Customers'], hasQuery: true, canBeEmpty: true, hasSearch: true },
   { name: 'customer', steps: CUSTOMER, hasQuery: true },
+  { name: 'customer-price', steps: [...CUSTOMER, 'Monthly price'] },
   {
     name: 'customer-new',
     steps: ['Customers', 'New customer'],

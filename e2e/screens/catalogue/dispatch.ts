@@ -4,6 +4,7 @@ const TASKS = 'Today’s tasks';
 const TASK = [TASKS, /Riverside Tower/];
 const TRIP = [...TASK, 'HR-1184'];
 const BOARD = 'Dispatch board';
+const BOARD_VEHICLE = [BOARD, /^HR-0952.*Li Wei/];
 const NEW_TRIP = [BOARD, /Riverside Tower.*to send/];
 const MAP_VEHICLE = ['Live map', 'Find a truck', 'HR-5106'];
 
@@ -38,7 +39,8 @@ export const dispatchEntries = assignAccount('dispatcher', [
   { name: 'trip-cancel', steps: [...TRIP, 'More actions', 'Cancel trip'] },
 
   { name: 'board', steps: [BOARD], hasQuery: true },
-  { name: 'board-selection', steps: [BOARD, /^HR-0952.*Li Wei/] },
+  { name: 'board-selection', steps: BOARD_VEHICLE },
+  { name: 'board-change-driver', steps: [...BOARD_VEHICLE, 'Change driver'] },
   { name: 'board-at-site', steps: [BOARD, 'At site'] },
   { name: 'trip-new', steps: NEW_TRIP },
   { name: 'trip-truck-choice', steps: [...NEW_TRIP, 'Change truck'] },

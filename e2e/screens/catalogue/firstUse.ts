@@ -4,11 +4,7 @@ import type { ScreenEntry } from './types';
 export const firstUseEntries: ScreenEntry[] = [
   { name: 'sign-in', steps: [] },
   { name: 'sign-in-errors', steps: ['Sign in'] },
-  {
-    name: 'company-setup',
-    account: 'managerWithoutCompany',
-    steps: [],
-  },
+  { name: 'company-setup', account: 'managerWithoutCompany', steps: [] },
   {
     name: 'company-setup-errors',
     account: 'managerWithoutCompany',
@@ -31,4 +27,9 @@ export const firstUseEntries: ScreenEntry[] = [
     { name: 'trip', steps: [] },
     { name: 'trips', steps: ['My trips'] },
   ]),
+  ...assignAccount('answeredManager', [
+    { name: 'chat', steps: ['Service chat'] },
+    { name: 'chat-rating', steps: ['Service chat', '4 stars'] },
+  ]),
+  { name: 'trip', account: 'waitingDriver', steps: [] },
 ];

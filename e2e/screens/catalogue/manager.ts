@@ -1,4 +1,4 @@
-import { assignAccount, fillSearch, longPressText } from './steps';
+import { assignAccount, fillField, fillSearch, goOffline, longPressText } from './steps';
 
 const VEHICLE = ['Vehicles', 'HR-1184'];
 const TANK = ['Tanks', /MT-03/];
@@ -9,6 +9,7 @@ export const managerEntries = assignAccount('manager', [
 
   { name: 'trucks', steps: ['Vehicles'], hasQuery: true, hasSearch: true },
   { name: 'truck', steps: VEHICLE, hasQuery: true },
+  { name: 'truck-offline', steps: ['Vehicles', 'Offline', 'HR-8834'] },
   { name: 'truck-expired', steps: ['Vehicles', 'Expiring', 'HR-7720'] },
   {
     name: 'truck-new',
@@ -46,6 +47,7 @@ export const managerEntries = assignAccount('manager', [
 
   { name: 'tanks', steps: ['Tanks'], hasQuery: true, hasSearch: true },
   { name: 'tank', steps: TANK, hasQuery: true },
+  { name: 'tank-without-reading', steps: ['Tanks', /MT-06/] },
   {
     name: 'tank-new',
     steps: ['Tanks', 'New tank'],
@@ -56,6 +58,7 @@ export const managerEntries = assignAccount('manager', [
     steps: [...TANK, 'Record refill'],
     form: { submitLabel: 'Save refill', edit: ['Amount added', '20'], isSubmittable: true },
   },
+  { name: 'tank-edit', steps: [...TANK, 'More actions', 'Edit tank'] },
   { name: 'tank-calibration', steps: [...TANK, 'Calibrate'] },
 
   { name: 'reports', steps: ['Reports'], hasQuery: true },
@@ -72,6 +75,7 @@ export const managerEntries = assignAccount('manager', [
   { name: 'chat-record-choice', steps: [CHAT, 'Attach', 'Task'] },
   { name: 'chat-message-actions', steps: [CHAT, longPressText('Could the driver check')] },
   { name: 'chat-search', steps: [CHAT, 'Search', fillSearch('fuse')] },
+  { name: 'chat-queued', steps: [CHAT, goOffline, fillField('Write', 'It works again.'), 'Send'] },
   { name: 'chat-photo', steps: [CHAT, /photo/] },
   { name: 'chat-camera-denied', steps: [CHAT, 'Take a photo'], deniedPermission: 'camera' },
 
@@ -90,5 +94,6 @@ export const managerEntries = assignAccount('manager', [
   },
   { name: 'company-settings', steps: ['Settings', 'Company settings'] },
   { name: 'ingest-keys', steps: ['Settings', 'Ingest keys'], hasQuery: true },
+  { name: 'ingest-key-new', steps: ['Settings', 'Ingest keys', 'New key'] },
   { name: 'ingest-key-revoke', steps: ['Settings', 'Ingest keys', 'Revoke'] },
 ]);

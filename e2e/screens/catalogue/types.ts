@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
-/** `newManager` and `newDriver` belong to a company without trucks, tasks or tanks. */
+/**
+ * `newManager` and `newDriver` belong to a company without trucks, tasks or tanks. `answeredManager`
+ * and `waitingDriver` belong to one with a single truck and a resolved conversation.
+ */
 export type AccountName =
   | 'manager'
   | 'dispatcher'
@@ -8,7 +11,9 @@ export type AccountName =
   | 'desk'
   | 'managerWithoutCompany'
   | 'newManager'
-  | 'newDriver';
+  | 'newDriver'
+  | 'answeredManager'
+  | 'waitingDriver';
 
 /** A string taps the first control whose name starts with it; a RegExp, the first that matches. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
