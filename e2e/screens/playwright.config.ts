@@ -12,7 +12,11 @@ export default defineConfig({
   use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     { name: 'setup', testMatch: 'sessions.setup.ts' },
-    { name: 'accessibility', testMatch: 'accessibility.spec.ts', dependencies: ['setup'] },
+    {
+      name: 'accessibility',
+      testMatch: ['accessibility.spec.ts', 'motion.spec.ts'],
+      dependencies: ['setup'],
+    },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', dependencies: ['setup'] },
   ],
   webServer: defineWebServers('dev/screensMain.ts', {
