@@ -1,4 +1,5 @@
 import { setOffline } from '../../support/appActions';
+import { apiUrl } from '../../support/environment';
 import type { AccountName, ScreenEntry, Step } from './types';
 
 export function fillField(label: string, value: string): Step {
@@ -13,7 +14,11 @@ export function longPressText(text: string): Step {
   return (page) => page.getByText(text).last().click({ delay: 700 });
 }
 
-export const goOffline: Step = (page) => setOffline(page, true);
+export const goOffline: Step = async (page) => {
+  // The browser's offline mode ends before the page closes, which would flush the outbox.
+  await page.context().route(`${apiUrl}/**`, (route) => route.abort());
+  await setOffline(page, true);
+};
 
 export function assignAccount(
   account: AccountName,
