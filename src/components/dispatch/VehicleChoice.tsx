@@ -82,7 +82,7 @@ export function VehicleChoice({
               <StatusPill label="Suggested" tone="blue" icon="flash" />
             )}
           </View>
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" numberOfLines={3}>
             {describeCandidate(vehicle)}
           </AppText>
         </View>

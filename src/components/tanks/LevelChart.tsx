@@ -75,7 +75,7 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
               {chart.refills.length > 0 && (
                 <>
                   <AppText variant="caption" tone="green">
-                    {'   ●'}
+                    {'\u2003●'}
                   </AppText>
                   {' Refill'}
                 </>

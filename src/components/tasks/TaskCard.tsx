@@ -33,7 +33,7 @@ export function TaskCard({ task, onPress }: TaskCardProps): ReactElement {
       <AppText variant="cardTitle" weight="bold" numberOfLines={2}>
         {task.projectName}
       </AppText>
-      <AppText variant="caption" color="muted" numberOfLines={2}>
+      <AppText variant="caption" color="muted">
         {details.filter(Boolean).join(' · ')}
       </AppText>
       <View style={[styles.row, styles.volumes]}>

@@ -32,7 +32,7 @@ export function TripCard({ trip, onPress, siteDetail }: TripCardProps): ReactEle
         {siteDetail ? (
           <TitleBlock title={trip.site.name} subtitle={`${load} ${siteDetail}`} weight="bold" />
         ) : (
-          <AppText variant="bodySmall" color="muted" numberOfLines={2} style={styles.title}>
+          <AppText variant="bodySmall" color="muted" style={styles.title}>
             <AppText variant="cardTitle" weight="bold">
               {trip.vehicle.plate}
             </AppText>

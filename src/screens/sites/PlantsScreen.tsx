@@ -18,13 +18,15 @@ export function PlantsScreen({ navigation }: ScreenProps<'Plants'>): ReactElemen
       subtitle="Where trucks load and wait"
       query={query}
       listHeader={
-        <MapPreview
-          label="Plants on the map"
-          height={200}
-          focus={plants}
-          focusKey={plants.map(formatCoordinates).join()}
-          markers={plants.map(createPlantMarker)}
-        />
+        plants.length > 0 && (
+          <MapPreview
+            label="Plants on the map"
+            height={200}
+            focus={plants}
+            focusKey={plants.map(formatCoordinates).join()}
+            markers={plants.map(createPlantMarker)}
+          />
+        )
       }
       getItemKey={({ id }) => id}
       renderItem={(plant) => (

@@ -90,7 +90,7 @@ export function LiveMapScreen({ navigation, route }: ScreenProps<'LiveMap'>): Re
         )}
       </ScreenHeader>
 
-      <QueryBoundary query={query} placeholder="detail">
+      <QueryBoundary query={query} placeholder="map">
         {(liveMap) =>
           hasVehicles ? (
             <>

@@ -48,7 +48,7 @@ export function VehicleTrackScreen({ route }: ScreenProps<'VehicleTrack'>): Reac
           ))}
         </ChipRow>
       </ScreenHeader>
-      <QueryBoundary query={query} placeholder="detail">
+      <QueryBoundary query={query} placeholder="map">
         {(track) =>
           timeline ? (
             <TrackReplay

@@ -75,4 +75,4 @@ export function ValueBox({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ text: { flex: 1, marginVertical: spacing.sm } });

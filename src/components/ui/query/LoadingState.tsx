@@ -11,6 +11,7 @@ const RETRY_DELAY_MS = 15_000;
 const placeholderHeights = {
   list: [104, 104, 104, 104, 104, 104],
   detail: [168, 104, 104, 104],
+  map: [440, 168],
 } as const;
 
 export type PlaceholderShape = keyof typeof placeholderHeights;
