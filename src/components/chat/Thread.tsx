@@ -17,8 +17,9 @@ import { LatestButton } from './LatestButton';
 import { MessageMenu } from './MessageMenu';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { SearchSheet } from './SearchSheet';
-import { ThreadContext, type ThreadActions } from './threadContext';
+import { ThreadContext, type InitialRating, type ThreadActions } from './threadContext';
 import { ThreadList } from './ThreadList';
+import { RatingSheet } from './RatingSheet';
 
 interface ThreadProps {
   /** Must not change while mounted. */
@@ -46,6 +47,7 @@ export function Thread({
   const composer = useRef<ComposerHandle>(null);
   const [menuMessage, setMenuMessage] = useState<ServiceMessage>();
   const [photoMessage, setPhotoMessage] = useState<ServiceMessage>();
+  const [initialRating, setInitialRating] = useState<InitialRating>();
 
   const thread = useThreadWindow(companyId, initialSequence === undefined);
   const { threadWindow, segment, anchor, tailQuery } = thread;
@@ -63,6 +65,7 @@ export function Thread({
       companyId,
       showMenu: setMenuMessage,
       showPhoto: setPhotoMessage,
+      showRating: setInitialRating,
       showMessage: (sequence) => {
         threadWindow
           .showMessage(sequence)
@@ -124,6 +127,7 @@ export function Thread({
         onClose={() => setMenuMessage(undefined)}
       />
       <PhotoViewer photo={photoMessage} onClose={() => setPhotoMessage(undefined)} />
+      <RatingSheet initialRating={initialRating} onClose={() => setInitialRating(undefined)} />
       <SearchSheet
         companyId={companyId}
         isVisible={isSearchOpen}

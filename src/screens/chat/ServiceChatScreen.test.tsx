@@ -214,3 +214,17 @@ it('sends a rating without a comment', async () => {
     ]),
   );
 });
+
+it('keeps a rating’s comment when the prompt’s row leaves the list', async () => {
+  const setup = setUpChat();
+  setup.chat.conversation.unratedResolutionId = 'message-1';
+  await renderChat({ kind: 'resolution', text: '' }, setup);
+  await pressByRole('radio', '5 stars');
+  await fillFields({ 'Comment (optional)': 'Quick help' });
+
+  setup.chat.conversation.unratedResolutionId = null;
+  await act(async () => setup.api.emit({ topic: 'chat' }));
+  await screen.findByText(/marked this as resolved · /, { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Quick help');
+});

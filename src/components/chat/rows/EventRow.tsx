@@ -24,7 +24,7 @@ export const EventRow = memo(function EventRow({
   const timeZone = useTimeZone();
   const description = describeEvent(entry, user.id);
   if (awaitsRating && user.role !== 'desk') {
-    return <RatingPrompt key={entry.id} resolutionId={entry.id} description={description} />;
+    return <RatingPrompt resolutionId={entry.id} description={description} />;
   }
   return (
     <View style={styles.row}>
