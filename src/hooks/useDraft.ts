@@ -5,6 +5,8 @@ import { useSession } from '../context/session';
 interface DraftState<Draft> {
   draft: Draft;
   setDraft: (draft: Draft) => void;
+  /** Reads the stored value, which can be newer than `draft` after an `await`. */
+  getDraft: () => Draft;
   clearDraft: () => void;
 }
 
@@ -14,6 +16,7 @@ export function useDraft<Draft>(key: string, emptyDraft: Draft): DraftState<Draf
   return {
     draft: useSyncExternalStore(drafts.subscribe, () => drafts.get<Draft>(key)) ?? emptyDraft,
     setDraft: (draft) => drafts.set(key, draft),
+    getDraft: () => drafts.get<Draft>(key) ?? emptyDraft,
     clearDraft: () => drafts.remove(key),
   };
 }

@@ -4,7 +4,12 @@ import { useSnackbar } from '../../components/ui';
 import { useDependencies } from '../../context/dependencies';
 import type { ConversationId, MessageDraft } from '../../types/chat';
 import type { LocalPhoto, PhotoOrigin } from '../../types/dependencies';
-import { MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT } from '../../utils/chat/messageDraft';
+import {
+  isBlankDraft,
+  MAX_MESSAGE_LENGTH,
+  MAX_PHOTO_COUNT,
+  removeSentContent,
+} from '../../utils/chat/messageDraft';
 import { useDraft } from '../useDraft';
 import { usePublishTyping } from './useTyping';
 import { getConversationStorageKey, useQueueMessage } from './useUnsentMessages';
@@ -21,7 +26,7 @@ export interface ComposerState {
   isPicking: boolean;
   isCameraRefused: boolean;
   canSend: boolean;
-  send: () => Promise<void>;
+  sendDraft: () => Promise<void>;
 }
 
 export function useComposer(companyId: ConversationId, onSend: () => void): ComposerState {
@@ -29,7 +34,7 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
   const snackbar = useSnackbar();
   const queueMessage = useQueueMessage(companyId);
   const publishTyping = usePublishTyping(companyId);
-  const { draft, setDraft, clearDraft } = useDraft(
+  const { draft, setDraft, getDraft, clearDraft } = useDraft(
     getConversationStorageKey(companyId),
     EMPTY_DRAFT,
   );
@@ -62,7 +67,7 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
   };
 
   // Each photo is a message, and the first carries the draft. Only what is stored leaves the composer.
-  const send = async (): Promise<void> => {
+  const sendDraft = async (): Promise<void> => {
     if (!canSend || isSending.current) return;
     isSending.current = true;
     const nextDraft = { ...EMPTY_DRAFT, isPrivate: draft.isPrivate };
@@ -79,9 +84,11 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
     }
     isSending.current = false;
     if (queuedCount === 0) return;
-    setPhotos(photos.slice(queuedCount));
-    if (draft.isPrivate) setDraft(nextDraft);
-    else clearDraft();
+    const queuedPhotos = photos.slice(0, queuedCount);
+    setPhotos((current) => current.filter((photo) => !queuedPhotos.includes(photo)));
+    const remainder = removeSentContent(getDraft(), draft);
+    if (isBlankDraft(remainder)) clearDraft();
+    else setDraft(remainder);
     onSend();
   };
 
@@ -95,6 +102,6 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
     isPicking,
     isCameraRefused,
     canSend,
-    send,
+    sendDraft,
   };
 }

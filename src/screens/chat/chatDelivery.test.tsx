@@ -140,3 +140,18 @@ it('keeps the draft when the message cannot be stored', async () => {
   expect(await screen.findByText(/Couldn’t save the message/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Hello');
 });
+
+it('keeps the text that is typed while the previous message is being stored', async () => {
+  const { dependencies } = await renderChat();
+  await fillFields({ 'Write a message': 'Hello' });
+  let finishWrite = () => {};
+  jest
+    .spyOn(dependencies.storage, 'setItem')
+    .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+  await pressButton('Send');
+
+  await fillFields({ 'Write a message': 'Hello again' });
+  await act(async () => finishWrite());
+
+  expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('again');
+});

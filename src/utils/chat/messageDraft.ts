@@ -34,6 +34,22 @@ export function setDraftPrivacy(draft: MessageDraft, isPrivate: boolean): Messag
   };
 }
 
+/** Returns what the user added to `draft` while `sentDraft` was being stored for sending. */
+export function removeSentContent(draft: MessageDraft, sentDraft: MessageDraft): MessageDraft {
+  const { text, isPrivate, quote, reference } = draft;
+  return {
+    text: text.startsWith(sentDraft.text) ? text.slice(sentDraft.text.length).trimStart() : text,
+    isPrivate,
+    quote: quote === sentDraft.quote ? undefined : quote,
+    reference: reference === sentDraft.reference ? undefined : reference,
+  };
+}
+
+/** A blank draft has nothing to restore, not even the choice of a note. */
+export function isBlankDraft({ text, isPrivate, quote, reference }: MessageDraft): boolean {
+  return text === '' && !isPrivate && !quote && !reference;
+}
+
 /** A `/shortcut` that is being typed at the end of the text. */
 const SHORTCUT_PATTERN = /(^|\s)\/([^\s/]*)$/;
 

@@ -55,7 +55,7 @@ export function MessageInput({
           label={isPrivate ? 'Add note' : 'Send'}
           variant="primary"
           isDisabled={!composer.canSend}
-          onPress={() => void composer.send()}
+          onPress={() => void composer.sendDraft()}
           style={isPrivate && composer.canSend && styles.noteButton}
         />
       </View>
