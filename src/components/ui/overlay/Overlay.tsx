@@ -74,25 +74,26 @@ export function Overlay({
   const overlayId = useId();
   const { topOverlayId, pushOverlay } = useRequiredContext(OverlayStackContext);
   const isOpen = useIsOwnerFocused() && isVisible;
-  const [isMounted, setIsMounted] = useState(isOpen);
+  // While another screen covers the owner, the content stays mounted, so that a form keeps its input.
+  const isCovered = isVisible && !isOpen;
+  const [isMounted, setIsMounted] = useState(isVisible);
   // Each opening mounts fresh content, also one that interrupts the exit animation.
-  const [opening, setOpening] = useState({ isOpen, count: 0 });
-  if (isOpen !== opening.isOpen) {
-    setOpening({ isOpen, count: opening.count + Number(isOpen) });
+  const [opening, setOpening] = useState({ isVisible, count: 0 });
+  if (isVisible !== opening.isVisible) {
+    setOpening({ isVisible, count: opening.count + Number(isVisible) });
     setIsMounted(true);
   }
 
   useEffect(() => {
-    if (!isOpen) return undefined;
-    Keyboard.dismiss();
-    return pushOverlay(overlayId);
-  }, [isOpen, overlayId, pushOverlay]);
+    if (isVisible) Keyboard.dismiss();
+    return isOpen ? pushOverlay(overlayId) : undefined;
+  }, [isOpen, isVisible, overlayId, pushOverlay]);
 
   useEffect(() => {
-    if (isOpen || !isMounted) return undefined;
+    if (isVisible || !isMounted) return undefined;
     const timer = setTimeout(() => setIsMounted(false), durationsMs.overlay);
     return () => clearTimeout(timer);
-  }, [isMounted, isOpen]);
+  }, [isMounted, isVisible]);
 
   if (!isMounted) return null;
   // The host renders an unkeyed array: without `key`, closing one overlay remounts those above it.
@@ -101,7 +102,12 @@ export function Overlay({
       <View
         key={`${overlayId}-${opening.count}`}
         aria-hidden={topOverlayId !== overlayId}
-        style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.layer,
+          !isOpen && styles.closing,
+          isCovered && styles.covered,
+        ]}
       >
         <NavigationContext value={navigation}>
           <NavigationRouteContext value={route}>
@@ -157,5 +163,6 @@ export function Backdrop({ onClose }: { onClose: () => void }): ReactElement {
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
+  covered: { display: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
 });
