@@ -50,7 +50,7 @@ export function useTaskTotals(filter: TaskFilter): UseQueryResult<TaskTotals> {
     queryKey: ['tasks', 'totals', filter],
     queryFn: () => fetchTaskTotals(client, filter),
     placeholderData: keepPreviousData,
-    meta: { topics: ['tasks', 'company'], persist: !filter.search },
+    meta: { topics: SOURCE_TOPICS, persist: !filter.search },
   });
 }
 
