@@ -27,7 +27,7 @@ export function TripLinks({ trip }: { trip: Trip }): ReactElement {
       <MenuRow
         icon="map"
         label={`Find ${trip.vehicle.plate} on the map`}
-        onPress={() => navigation.navigate('LiveMap', { vehicleId }, { pop: true })}
+        onPress={() => navigation.navigate('LiveMap', { vehicleId })}
       />
     </RowGroup>
   );
