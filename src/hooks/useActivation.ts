@@ -1,6 +1,6 @@
-import { OFFLINE_REASON, useConfirm, useSnackbar, type SheetAction } from '../components/ui';
-import { getErrorMessage } from '../utils/requestError';
+import { OFFLINE_REASON, type SheetAction } from '../components/ui';
 import { useIsOnline } from './useIsOnline';
+import { useConfirmedAction } from './useConfirmedAction';
 
 interface ActivationOptions {
   name: string;
@@ -19,26 +19,23 @@ export function useActivation({
   consequence,
   update,
 }: ActivationOptions): SheetAction {
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const isOnline = useIsOnline();
   const label = isActive ? 'Deactivate' : 'Reactivate';
 
-  async function toggleActive(): Promise<void> {
-    const confirmation = {
-      title: `Deactivate ${name}?`,
-      message: consequence,
-      confirmLabel: label,
-      isDestructive: true,
-    };
-    if (isActive && !(await confirm(confirmation))) return;
-    try {
-      await update({ active: !isActive });
-      snackbar.showSuccess(`${name} ${isActive ? 'deactivated' : 'reactivated'}`);
-    } catch (error) {
-      snackbar.showError(getErrorMessage(error));
-    }
-  }
+  const toggleActive = (): Promise<void> =>
+    runAction({
+      confirmation: isActive
+        ? {
+            title: `Deactivate ${name}?`,
+            message: consequence,
+            confirmLabel: label,
+            isDestructive: true,
+          }
+        : undefined,
+      sendRequest: () => update({ active: !isActive }),
+      successMessage: `${name} ${isActive ? 'deactivated' : 'reactivated'}`,
+    });
 
   const tripReason = hasOpenTrip ? 'Finish or cancel the open trip first.' : null;
   return {

@@ -8,8 +8,8 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { formatDateTime } from '../../utils/dateFormat';
-import { getErrorMessage } from '../../utils/requestError';
-import { ActionSheet, OFFLINE_REASON, useConfirm, useSnackbar } from '../ui';
+import { ActionSheet, OFFLINE_REASON } from '../ui';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 interface MessageMenuProps {
   companyId: ConversationId;
@@ -27,22 +27,21 @@ export function MessageMenu({
   const { user } = useAccount();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const copyText = useCopyText();
   const removal = useRemoveMessage(companyId);
   const isOwn = message?.userId === user.id;
 
-  const removeMessage = async (messageId: string): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: 'Remove this message?',
-      message: 'Its text and photo are erased for everyone. This can’t be undone.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  const removeMessage = (messageId: string): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: 'Remove this message?',
+        message: 'Its text and photo are erased for everyone. This can’t be undone.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequest: () => removal.mutateAsync(messageId),
     });
-    if (isConfirmed)
-      removal.mutate(messageId, { onError: (error) => snackbar.showError(getErrorMessage(error)) });
-  };
 
   return (
     <ActionSheet

@@ -6,9 +6,9 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { IngestKey } from '../../types/api';
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { getErrorMessage } from '../../utils/requestError';
 import { toCalendarDate } from '../../utils/timeZone';
-import { Card, IconButton, IconCircle, TitleBlock, useConfirm, useSnackbar } from '../ui';
+import { Card, IconButton, IconCircle, TitleBlock } from '../ui';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 export function IngestKeyCard({
   ingestKey: { id, name, createdAt },
@@ -16,24 +16,21 @@ export function IngestKeyCard({
   ingestKey: IngestKey;
 }): ReactElement {
   const revocation = useRevokeIngestKey();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const createdDate = toCalendarDate(createdAt, useTimeZone());
 
-  async function revokeKey(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Revoke ${name}?`,
-      message:
-        'Trackers and sensors that use this key stop reporting at once. This can’t be undone.',
-      confirmLabel: 'Revoke',
-      isDestructive: true,
+  const revokeKey = (): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: `Revoke ${name}?`,
+        message:
+          'Trackers and sensors that use this key stop reporting at once. This can’t be undone.',
+        confirmLabel: 'Revoke',
+        isDestructive: true,
+      },
+      sendRequest: () => revocation.mutateAsync(id),
+      successMessage: 'Key revoked',
     });
-    if (!isConfirmed) return;
-    await revocation.mutateAsync(id).then(
-      () => snackbar.showSuccess('Key revoked'),
-      (error: unknown) => snackbar.showError(getErrorMessage(error)),
-    );
-  }
 
   return (
     <Card style={styles.card}>

@@ -10,7 +10,6 @@ import { spacing } from '../../theme';
 import type { TankCalibration, TankRefill } from '../../types/api';
 import { formatDateTime } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
-import { getErrorMessage } from '../../utils/requestError';
 import { formatSignedTonnes } from '../../utils/tankFormat';
 import {
   AppText,
@@ -21,9 +20,8 @@ import {
   SectionHeader,
   SectionPlaceholder,
   TitleBlock,
-  useConfirm,
-  useSnackbar,
 } from '../ui';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 interface HistorySectionProps<Entry> {
   title: string;
@@ -79,22 +77,21 @@ function HistorySection<Entry extends TankRefill | TankCalibration>({
 
 function DeleteRefillButton({ refill }: { refill: TankRefill }): ReactElement {
   const deleteRefill = useDeleteRefill();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const isOnline = useIsOnline();
   const amount = formatTonnes(refill.addedT);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete this ${amount} refill?`,
-      message: 'It will no longer count in reports. The tank’s level stays as it is.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  const confirmDeletion = (): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: `Delete this ${amount} refill?`,
+        message: 'It will no longer count in reports. The tank’s level stays as it is.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      sendRequest: () => deleteRefill(refill),
+      successMessage: 'Refill deleted',
     });
-    if (!isConfirmed) return;
-    await deleteRefill(refill);
-    snackbar.showSuccess('Refill deleted');
-  }
 
   return (
     <IconButton
@@ -103,9 +100,7 @@ function DeleteRefillButton({ refill }: { refill: TankRefill }): ReactElement {
       variant="muted"
       isDisabled={!isOnline}
       style={styles.action}
-      onPress={() =>
-        void confirmDeletion().catch((error: unknown) => snackbar.showError(getErrorMessage(error)))
-      }
+      onPress={() => void confirmDeletion()}
     />
   );
 }

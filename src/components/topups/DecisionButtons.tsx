@@ -5,16 +5,8 @@ import { useConfirmPayment, useRejectTopUp } from '../../hooks/topups/useTopUps'
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TopUpOrder } from '../../types/api';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
-import { getErrorMessage } from '../../utils/requestError';
-import {
-  Button,
-  ButtonRow,
-  FormSheet,
-  OFFLINE_REASON,
-  TextField,
-  useConfirm,
-  useSnackbar,
-} from '../ui';
+import { Button, ButtonRow, FormSheet, OFFLINE_REASON, TextField } from '../ui';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 const rejectionSchema = Yup.object({
   reason: Yup.string().trim().required('Say why the order is rejected'),
@@ -28,32 +20,27 @@ interface DecisionButtonsProps {
 /** The desk's actions on a submitted order. */
 export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactElement {
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const confirmPayment = useConfirmPayment();
   const rejectOrder = useRejectTopUp(order.id);
   const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false);
   const amount = formatMoney(order.amount, order.currency);
 
-  const markPaid = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: `Mark ${amount} as paid?`,
-      message: [
-        order.companyName,
-        `${order.plate} · ${order.reference}`,
-        '',
-        `The truck gets ${formatCount(order.months, 'month')} of service. This can’t be undone.`,
-      ].join('\n'),
-      confirmLabel: 'Mark paid',
+  const markPaid = (): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: `Mark ${amount} as paid?`,
+        message: [
+          order.companyName,
+          `${order.plate} · ${order.reference}`,
+          '',
+          `The truck gets ${formatCount(order.months, 'month')} of service. This can’t be undone.`,
+        ].join('\n'),
+        confirmLabel: 'Mark paid',
+      },
+      sendRequest: () => confirmPayment.mutateAsync(order.id),
+      successMessage: `Service extended for ${order.plate}`,
     });
-    if (!isConfirmed) return;
-    try {
-      await confirmPayment.mutateAsync(order.id);
-      snackbar.showSuccess(`Service extended for ${order.plate}`);
-    } catch (error) {
-      snackbar.showError(getErrorMessage(error));
-    }
-  };
 
   return (
     <>

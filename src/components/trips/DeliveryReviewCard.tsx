@@ -8,8 +8,8 @@ import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { formatVolume } from '../../utils/numberFormat';
-import { getErrorMessage } from '../../utils/requestError';
-import { Button, Card, Notice, useConfirm, useSnackbar } from '../ui';
+import { Button, Card, Notice } from '../ui';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 /** For a cancelled trip whose driver reported Unloaded at `unloadedAt`. */
 export function DeliveryReviewCard({
@@ -20,28 +20,21 @@ export function DeliveryReviewCard({
   unloadedAt: string;
 }): ReactElement {
   const timeZone = useTimeZone();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const review = useReviewDelivery(trip.id);
   const isDisabled = !useIsOnline() || review.isPending;
   const load = formatVolume(trip.loadM3);
 
-  async function submitReview(isDelivered: boolean): Promise<void> {
-    const isConfirmed = await confirm({
-      title: isDelivered ? 'Record as delivered?' : 'Keep it cancelled?',
-      message: `The ${load} ${isDelivered ? 'will' : 'won’t'} count as delivered to ${trip.site.name}. This can’t be undone.`,
-      confirmLabel: isDelivered ? 'Record as delivered' : 'Keep cancelled',
+  const submitReview = (isDelivered: boolean): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: isDelivered ? 'Record as delivered?' : 'Keep it cancelled?',
+        message: `The ${load} ${isDelivered ? 'will' : 'won’t'} count as delivered to ${trip.site.name}. This can’t be undone.`,
+        confirmLabel: isDelivered ? 'Record as delivered' : 'Keep cancelled',
+      },
+      sendRequest: () => review.mutateAsync({ isDelivered }),
+      successMessage: isDelivered ? `${load} recorded as delivered` : 'The trip stays cancelled',
     });
-    if (!isConfirmed) return;
-    try {
-      await review.mutateAsync({ isDelivered });
-      snackbar.showSuccess(
-        isDelivered ? `${load} recorded as delivered` : 'The trip stays cancelled',
-      );
-    } catch (error) {
-      snackbar.showError(getErrorMessage(error));
-    }
-  }
 
   return (
     <Card style={styles.card}>

@@ -1,8 +1,7 @@
-import { useConfirm, useSnackbar } from '../../components/ui';
 import type { TripStage } from '../../types/api';
-import { getErrorMessage } from '../../utils/requestError';
 import { tripStatusStyles } from '../../utils/tripStatus';
 import { useRecordStage } from './useTrips';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 interface TripAdvance {
   /** Asks first, because a stage cannot be taken back. */
@@ -11,26 +10,20 @@ interface TripAdvance {
 }
 
 export function useAdvanceTrip(tripId: string, plate: string): TripAdvance {
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const runAction = useConfirmedAction();
   const { mutateAsync: recordStage, isPending } = useRecordStage(tripId);
 
-  async function advanceTrip(stage: TripStage, message: string): Promise<void> {
+  function advanceTrip(stage: TripStage, message: string): Promise<void> {
     const stageName = tripStatusStyles[stage].label.toLowerCase();
-    if (
-      !(await confirm({
+    return runAction({
+      confirmation: {
         title: `Mark ${plate} as ${stageName}?`,
         message,
         confirmLabel: `Mark ${stageName}`,
-      }))
-    )
-      return;
-    try {
-      await recordStage({ status: stage });
-      snackbar.showSuccess(`${plate} marked as ${stageName}`);
-    } catch (error) {
-      snackbar.showError(getErrorMessage(error));
-    }
+      },
+      sendRequest: () => recordStage({ status: stage }),
+      successMessage: `${plate} marked as ${stageName}`,
+    });
   }
 
   return { advanceTrip, isAdvancing: isPending };

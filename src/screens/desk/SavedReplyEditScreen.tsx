@@ -3,20 +3,12 @@ import { useFormikContext } from 'formik';
 import { useEffect, type ReactElement } from 'react';
 import { object, string } from 'yup';
 
-import {
-  Button,
-  FormScaffold,
-  FormSection,
-  OFFLINE_REASON,
-  TextField,
-  useConfirm,
-  useSnackbar,
-} from '../../components/ui';
+import { Button, FormScaffold, FormSection, OFFLINE_REASON, TextField } from '../../components/ui';
 import { useDeleteSavedReply, useSaveSavedReply } from '../../hooks/desk/useSavedReplies';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SavedReply } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { getErrorMessage } from '../../utils/requestError';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 const validationSchema = object({
   shortcut: string().trim().required('Enter a shortcut'),
@@ -26,9 +18,8 @@ const validationSchema = object({
 function DeleteButton({ reply }: { reply: SavedReply }): ReactElement {
   const navigation = useNavigation();
   const { dirty, resetForm } = useFormikContext();
-  const { mutate, isPending, isSuccess } = useDeleteSavedReply();
-  const confirm = useConfirm();
-  const snackbar = useSnackbar();
+  const { mutateAsync: deleteReply, isPending, isSuccess } = useDeleteSavedReply();
+  const runAction = useConfirmedAction();
   const isOnline = useIsOnline();
 
   // Leaves once the form has rendered as unedited, so that it does not ask about discarding.
@@ -36,22 +27,17 @@ function DeleteButton({ reply }: { reply: SavedReply }): ReactElement {
     if (isSuccess && !dirty) navigation.goBack();
   }, [isSuccess, dirty, navigation]);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete /${reply.shortcut}?`,
-      message: 'It is removed for the whole desk. Messages that were sent with it stay.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    mutate(reply.id, {
-      onSuccess: () => {
-        snackbar.showSuccess(`/${reply.shortcut} deleted`);
-        resetForm();
+  const confirmDeletion = (): Promise<void> =>
+    runAction({
+      confirmation: {
+        title: `Delete /${reply.shortcut}?`,
+        message: 'It is removed for the whole desk. Messages that were sent with it stay.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
       },
-      onError: (error) => snackbar.showError(getErrorMessage(error)),
+      sendRequest: () => deleteReply(reply.id, { onSuccess: () => resetForm() }),
+      successMessage: `/${reply.shortcut} deleted`,
     });
-  }
 
   return (
     <Button
