@@ -22,6 +22,15 @@ export function formatCalendarDate(calendarDate: string, pattern = 'd MMM yyyy')
   return format(parseISO(calendarDate), pattern);
 }
 
+/** The date on which `value` falls in `timeZone`, as `formatCalendarDate` writes it. */
+export function formatDate(value: Instant, timeZone: string, pattern?: string): string {
+  return formatCalendarDate(toCalendarDate(value, timeZone), pattern);
+}
+
+export function isSameDate(first: Instant, second: Instant, timeZone: string): boolean {
+  return toCalendarDate(first, timeZone) === toCalendarDate(second, timeZone);
+}
+
 /** Adds `dayCount` days, which may be negative, to a `YYYY-MM-DD` date. */
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
@@ -53,7 +62,7 @@ export function formatDateTimeUnlessToday(
   timeZone: string,
   now: Instant = Date.now(),
 ): string {
-  const isToday = toCalendarDate(value, timeZone) === toCalendarDate(now, timeZone);
+  const isToday = isSameDate(value, now, timeZone);
   return isToday ? formatTime(value, timeZone) : formatDateTime(value, timeZone, now);
 }
 

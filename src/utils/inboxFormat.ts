@@ -1,9 +1,9 @@
 import type { Tone } from '../theme';
 import type { MessagePreview } from '../types/api';
-import { formatDay, formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
+import { formatDay, formatDuration, formatTime, getElapsedMinutes, isSameDate } from './dateFormat';
 import { getFirstName } from './greeting';
 import { formatCount } from './numberFormat';
-import { toCalendarDate, type Instant } from './timeZone';
+import { type Instant } from './timeZone';
 
 const WARNING_WAIT_MINUTES = 5;
 const OVERDUE_WAIT_MINUTES = 15;
@@ -11,7 +11,7 @@ const MINUTES_PER_DAY = 24 * 60;
 
 /** "09:17" today, and the day before that. */
 export function formatActivityTime(at: Instant, timeZone: string, now: Instant): string {
-  const isToday = toCalendarDate(at, timeZone) === toCalendarDate(now, timeZone);
+  const isToday = isSameDate(at, now, timeZone);
   return isToday ? formatTime(at, timeZone) : formatDay(at, timeZone, now);
 }
 

@@ -1,7 +1,12 @@
 import type { Tone } from '../theme';
 import type { Task } from '../types/api';
-import { formatDateTime, formatShortDuration, formatTime, getElapsedMinutes } from './dateFormat';
-import { toCalendarDate } from './timeZone';
+import {
+  formatDateTime,
+  formatShortDuration,
+  formatTime,
+  getElapsedMinutes,
+  isSameDate,
+} from './dateFormat';
 
 const DUE_SOON_MINUTES = 15;
 
@@ -18,7 +23,7 @@ export function describeLoadDue(
   if (remainingMinutes === 0) return { label: 'Load now', tone: 'amber' };
   if (remainingMinutes <= DUE_SOON_MINUTES)
     return { label: `Load in ${remainingMinutes} min`, tone: 'amber' };
-  const isToday = toCalendarDate(nextLoadDueAt, timeZone) === toCalendarDate(now, timeZone);
+  const isToday = isSameDate(nextLoadDueAt, now, timeZone);
   return {
     label: isToday
       ? `Load at ${formatTime(nextLoadDueAt, timeZone)}`

@@ -2,7 +2,7 @@ import type { LocationState } from '../types/location';
 import type { Coordinates } from '../types/map';
 import { formatAge, getElapsedMinutes } from './dateFormat';
 import { getDistanceM } from './mapRegion';
-import { formatNumber } from './numberFormat';
+import { formatDistance } from './numberFormat';
 
 const STALE_FIX_MINUTES = 2;
 /** A phone that may give only an approximate location reports a kilometre or more. */
@@ -29,5 +29,5 @@ export function describeSharing(
   if (!destination) return 'Also with the screen locked';
   const distanceM = getDistanceM(lastFix, destination);
   if (distanceM <= NEARBY_DISTANCE_M) return `At ${destination.name}`;
-  return `${formatNumber(distanceM / 1_000, 1)} km from ${destination.name}`;
+  return `${formatDistance(distanceM)} from ${destination.name}`;
 }

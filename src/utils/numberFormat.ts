@@ -21,9 +21,19 @@ export function formatVolume(volumeM3: number): string {
   return `${formatNumber(volumeM3)}\u00a0m³`;
 }
 
+/** "12 of 20 m³". */
+export function formatVolumeProgress(volumeM3: number, totalM3: number): string {
+  return `${formatNumber(volumeM3)} of ${formatVolume(totalM3)}`;
+}
+
 /** "4.25 t". */
 export function formatTonnes(massT: number): string {
   return `${formatNumber(massT)} t`;
+}
+
+/** "5.4 km". */
+export function formatDistance(distanceM: number): string {
+  return `${formatNumber(distanceM / 1_000, 1)} km`;
 }
 
 /** "$1,200.00", for an ISO 4217 `currency` code. */

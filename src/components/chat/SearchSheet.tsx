@@ -5,7 +5,7 @@ import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import { useSearch } from '../../hooks/useSearch';
 import { spacing } from '../../theme';
 import type { ConversationId } from '../../types/chat';
-import { EmptyState, QueryBoundary, SearchField, Sheet } from '../ui';
+import { EmptyState, loadNextPage, QueryBoundary, SearchField, Sheet } from '../ui';
 import { SearchResultCard } from './SearchResultCard';
 
 interface SearchProps {
@@ -33,9 +33,7 @@ function SearchResults({
               onPress={() => onSelect(item.sequence)}
             />
           )}
-          onEndReached={() => {
-            if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-          }}
+          onEndReached={() => loadNextPage(query)}
           ListEmptyComponent={
             <EmptyState
               isCompact

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useThreadScroll, type Viewport } from '../../hooks/chat/useThreadScroll';
@@ -14,6 +14,7 @@ import { MessageRow } from './rows/MessageRow';
 import { DaySeparator, UnreadSeparator } from './rows/Separators';
 import { TypingRow } from './rows/TypingRow';
 import { UnsentRow } from './rows/UnsentRow';
+import { useExpiringState } from '../../hooks/useExpiringState';
 
 const HIGHLIGHT_DURATION_MS = 3_000;
 const POSITIONING = { startRenderingFromBottom: true };
@@ -58,14 +59,11 @@ export function ThreadList({
     refreshedAtMs,
     onMeasure,
   });
-  const [highlightedSequence, setHighlightedSequence] = useState(
+  const [highlightedSequence] = useExpiringState(
+    HIGHLIGHT_DURATION_MS,
     anchor.type === 'message' ? anchor.sequence : undefined,
   );
-  useEffect(() => {
-    if (highlightedSequence === undefined) return undefined;
-    const timer = setTimeout(() => setHighlightedSequence(undefined), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [highlightedSequence]);
+
   const { peerReadSequence = 0, unratedResolutionId } = conversation ?? {};
 
   const renderRow = useCallback(

@@ -5,8 +5,7 @@ import { useRevokeIngestKey } from '../../hooks/company/useIngestKeys';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { IngestKey } from '../../types/api';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { toCalendarDate } from '../../utils/timeZone';
+import { formatDate } from '../../utils/dateFormat';
 import { Card, IconButton, IconCircle, TitleBlock } from '../ui';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
@@ -17,7 +16,7 @@ export function IngestKeyCard({
 }): ReactElement {
   const revocation = useRevokeIngestKey();
   const runAction = useConfirmedAction();
-  const createdDate = toCalendarDate(createdAt, useTimeZone());
+  const createdDate = formatDate(createdAt, useTimeZone());
 
   const revokeKey = (): Promise<void> =>
     runAction({
@@ -35,7 +34,7 @@ export function IngestKeyCard({
   return (
     <Card style={styles.card}>
       <IconCircle icon="key" />
-      <TitleBlock title={name} subtitle={`Created ${formatCalendarDate(createdDate)}`} />
+      <TitleBlock title={name} subtitle={`Created ${createdDate}`} />
       <IconButton
         icon="trash-outline"
         label={`Revoke ${name}`}

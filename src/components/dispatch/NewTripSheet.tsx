@@ -7,7 +7,7 @@ import { useTripOptions, type TripOptions } from '../../hooks/dispatch/useBoard'
 import { useOverrunConfirmation } from '../../hooks/trips/useOverrunConfirmation';
 import { useAssignTrip } from '../../hooks/trips/useTrips';
 import type { Task, Trip, VehicleCandidate } from '../../types/api';
-import { formatNumber, formatVolume } from '../../utils/numberFormat';
+import { formatVolume, formatVolumeProgress } from '../../utils/numberFormat';
 import { parseNumberInput } from '../../utils/numberInput';
 import { LoadField, loadSchema, toLoadInput } from '../trips/LoadField';
 import { AppText, FormPanel, Overlay, ProgressBar, SheetPanel, SectionPlaceholder } from '../ui';
@@ -31,7 +31,7 @@ function describeTask({ projectName, grade, toSendM3 }: Task): string {
 
 function describeOutcome({ orderedM3 }: Task, sentM3: number): string {
   const remainingM3 = Math.round((orderedM3 - sentM3) * 10) / 10;
-  const progress = `After this trip: ${formatNumber(sentM3)} of ${formatVolume(orderedM3)} sent`;
+  const progress = `After this trip: ${formatVolumeProgress(sentM3, orderedM3)} sent`;
   if (remainingM3 === 0) return `${progress}. This is the last load.`;
   return `${progress}, ${formatVolume(Math.abs(remainingM3))} ${remainingM3 > 0 ? 'to go' : 'over'}.`;
 }

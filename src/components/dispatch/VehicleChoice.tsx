@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { VehicleCandidate } from '../../types/api';
 import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
-import { formatNumber, formatVolume } from '../../utils/numberFormat';
+import { formatDistance, formatVolume } from '../../utils/numberFormat';
 import { unavailableReasonStyles } from '../../utils/vehicleStatus';
 import { AppText, Button, Card, IconCircle, OptionSheet, StatusPill, type Option } from '../ui';
 
@@ -32,7 +32,7 @@ function describeProximity(
   const waitingTime = formatShortDuration(getElapsedMinutes(vehicle.waitingSince, now));
   if (vehicle.distanceM === null) return `waiting ${waitingTime}, no location yet`;
   if (!vehicle.isAtPlant) {
-    const distance = `${formatNumber(vehicle.distanceM / 1000, 1)} km from ${task.plantName}`;
+    const distance = `${formatDistance(vehicle.distanceM)} from ${task.plantName}`;
     return isSuggested ? `nearest, ${distance}` : distance;
   }
   if (!isSuggested) return `waiting ${waitingTime} at ${task.plantName}`;

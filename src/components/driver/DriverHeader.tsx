@@ -6,16 +6,15 @@ import { useAccount, useHasPermission } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import {
-  formatDay,
+  formatDateTimeUnlessToday,
   formatShortDuration,
-  formatTime,
   getElapsedMinutes,
 } from '../../utils/dateFormat';
 import { formatGreeting } from '../../utils/greeting';
 import { formatVolume } from '../../utils/numberFormat';
-import { toCalendarDate } from '../../utils/timeZone';
 import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
 import { DashboardHeader, IconButton } from '../ui';
+import { SettingsButton } from '../settings/SettingsButton';
 
 type HeaderStat = NonNullable<ComponentProps<typeof DashboardHeader>['stats']>[number];
 
@@ -42,12 +41,7 @@ function HeaderActions(): ReactElement {
         variant="inverse"
         onPress={() => navigation.navigate('DriverTrips')}
       />
-      <IconButton
-        icon="settings"
-        label="Settings"
-        variant="inverse"
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <SettingsButton />
     </>
   );
 }
@@ -66,9 +60,7 @@ export function TripHeader({ progress }: { progress: TripProgress }): ReactEleme
   const { height, fontScale } = useWindowDimensions();
   const hasTiles = height / fontScale >= MIN_TILES_WINDOW_HEIGHT;
   const { vehicle, site, task, loadM3 } = progress.trip;
-  const isDueToday = toCalendarDate(task.requiredAt, timeZone) === toCalendarDate(now, timeZone);
-  const dueDay = isDueToday ? '' : `${formatDay(task.requiredAt, timeZone, now)}, `;
-  const dueText = `due ${dueDay}${formatTime(task.requiredAt, timeZone)}`;
+  const dueText = `due ${formatDateTimeUnlessToday(task.requiredAt, timeZone, now)}`;
   const load = formatVolume(loadM3);
   const facts = [!hasTiles && `${load} ${task.grade}`, task.pourPart, dueText, task.pump && 'Pump'];
   const stats = [

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import type { StageQueue } from '../../hooks/driver/useStageQueue';
 import type { TripStage } from '../../types/api';
@@ -6,6 +6,7 @@ import type { TripProgress } from '../../utils/tripProgress';
 import { tripStatusStyles } from '../../utils/tripStatus';
 import { Button, ScreenFooter, type IconName } from '../ui';
 import { UndoBar } from './UndoBar';
+import { useExpiringState } from '../../hooks/useExpiringState';
 
 const DOUBLE_PRESS_INTERVAL_MS = 1_000;
 
@@ -26,13 +27,7 @@ interface StageFooterProps {
 export function StageFooter({ progress, queue }: StageFooterProps): ReactElement {
   const { trip, nextStage } = progress;
   const { undoableEntry, queueStage, undoStage } = queue;
-  const [isLocked, setIsLocked] = useState(false);
-
-  useEffect(() => {
-    if (!isLocked) return undefined;
-    const timer = setTimeout(() => setIsLocked(false), DOUBLE_PRESS_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [isLocked]);
+  const [isLocked, setIsLocked] = useExpiringState<true>(DOUBLE_PRESS_INTERVAL_MS);
 
   function handlePress(): void {
     if (!nextStage) return;

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import type { DayVolumes, HomeSummary } from '../../types/api';
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { formatNumber, formatVolume } from '../../utils/numberFormat';
+import { formatNumber, formatVolume, formatVolumeProgress } from '../../utils/numberFormat';
 import { AppText, Card, Figure, Icon, ProgressBar } from '../ui';
 
 function describeProgress({ orderedM3, producedM3, deliveredM3 }: DayVolumes): string {
   if (orderedM3 === 0) return 'Nothing is ordered for today';
-  const delivered = `${formatNumber(deliveredM3)} of ${formatVolume(orderedM3)} delivered`;
+  const delivered = `${formatVolumeProgress(deliveredM3, orderedM3)} delivered`;
   return producedM3 > deliveredM3
     ? `${delivered} · ${formatVolume(producedM3 - deliveredM3)} on the way`
     : delivered;

@@ -13,10 +13,10 @@ import { formatTonnes } from '../../utils/numberFormat';
 import { formatSignedTonnes } from '../../utils/tankFormat';
 import {
   AppText,
-  Button,
   Card,
   IconButton,
   IconCircle,
+  NextPageButton,
   SectionHeader,
   SectionPlaceholder,
   TitleBlock,
@@ -62,15 +62,7 @@ function HistorySection<Entry extends TankRefill | TankCalibration>({
           {renderAction?.(entry)}
         </Card>
       ))}
-      {query.hasNextPage && (
-        <Button
-          label={`Show earlier ${title.toLowerCase()}`}
-          variant="text"
-          size="small"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton label={`Show earlier ${title.toLowerCase()}`} query={query} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { boolean, object } from 'yup';
 
 import { useCancelTask, useCompleteTask } from '../../hooks/tasks/useTasks';
 import type { Task } from '../../types/api';
-import { formatCount, formatNumber, formatVolume } from '../../utils/numberFormat';
+import { formatCount, formatVolumeProgress } from '../../utils/numberFormat';
 import { AppText, FormSheet, SwitchField } from '../ui';
 
 interface CloseTaskSheetProps {
@@ -21,7 +21,7 @@ export function CompleteTaskSheet({ task, ...sheetProps }: CloseTaskSheetProps):
     <FormSheet
       {...sheetProps}
       title="Complete this task?"
-      subtitle={`${formatNumber(task.deliveredM3)} of ${formatVolume(task.orderedM3)} delivered`}
+      subtitle={`${formatVolumeProgress(task.deliveredM3, task.orderedM3)} delivered`}
       submitLabel="Complete task"
       successMessage={`${task.code} completed`}
       initialValues={{ cancelNotLoadedTrips: hasNotLoadedTrips }}

@@ -6,7 +6,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Task, Trip } from '../../types/api';
 import { formatDateTimeUnlessToday } from '../../utils/dateFormat';
 import { TripCard } from '../trips/TripCard';
-import { Button, EmptyState, SectionHeader, SectionPlaceholder } from '../ui';
+import { EmptyState, NextPageButton, SectionHeader, SectionPlaceholder } from '../ui';
 
 interface TaskTripsProps {
   task: Task;
@@ -49,14 +49,7 @@ export function TaskTrips({ task, query }: TaskTripsProps): ReactElement {
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="Show earlier trips"
-          variant="text"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton label="Show earlier trips" query={query} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useHasPermission } from '../../context/session';
 import { useTopUpOrders } from '../../hooks/topups/useTopUps';
-import { Button, Card, EmptyState, SectionHeader, SectionPlaceholder } from '../ui';
+import { Card, EmptyState, NextPageButton, SectionHeader, SectionPlaceholder } from '../ui';
 import { OrderCard } from './OrderCard';
 
 const ORDERS_PER_PAGE = 5;
@@ -34,15 +34,7 @@ export function VehicleTopUps({ vehicleId }: { vehicleId: string }): ReactElemen
       {query.data?.map((order) => (
         <OrderCard key={order.id} order={order} titleField="months" />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="Show earlier top-ups"
-          variant="text"
-          size="small"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton label="Show earlier top-ups" query={query} />
     </>
   );
 }

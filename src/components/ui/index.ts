@@ -58,7 +58,8 @@ export { UiProvider } from './overlay/UiProvider';
 
 export { DetailScaffold, RecordLoader } from './query/DetailScaffold';
 export { ListScaffold } from './query/ListScaffold';
+export { NextPageButton } from './query/NextPageButton';
 export { QueryBoundary } from './query/QueryBoundary';
-export { getListItems } from './query/queryState';
+export { getListItems, loadNextPage } from './query/queryState';
 export { SectionPlaceholder } from './query/SectionPlaceholder';
 export { StaleDataNotice } from './query/StaleDataNotice';

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { useApiClient } from '../../context/session';
 import { publishTyping } from '../../services/chatApi';
 import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { useServerEvent } from '../useServerEvent';
+import { useExpiringState } from '../useExpiringState';
 
 const PUBLISH_INTERVAL_MS = 3_000;
 const INDICATOR_DURATION_MS = 5_000;
@@ -26,17 +27,14 @@ export function useTypingUserName(
   companyId: ConversationId,
   lastEntry: ServiceMessage | undefined,
 ): string | undefined {
-  const [signal, setSignal] = useState<{ userName?: string; afterSequence: number }>();
+  const [signal, setSignal] = useExpiringState<{ userName?: string; afterSequence: number }>(
+    INDICATOR_DURATION_MS,
+  );
   useServerEvent('typing', ({ id, userName }) => {
     if (companyId === undefined || id === companyId) {
       setSignal({ userName, afterSequence: lastEntry?.sequence ?? 0 });
     }
   });
-  useEffect(() => {
-    if (!signal) return undefined;
-    const timer = setTimeout(() => setSignal(undefined), INDICATOR_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [signal]);
 
   if (!signal) return undefined;
   const hasSent =

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, useState } from 'react';
 
 import { useSnackbar } from '../../components/ui';
 import { useSession } from '../../context/session';
@@ -8,6 +7,7 @@ import { stageOutboxKind } from '../../services/driver/tripOutbox';
 import type { TripStage } from '../../types/api';
 import type { StageEntry } from '../../types/driver';
 import { useOutboxEntries } from '../useOutboxEntries';
+import { useExpiringState } from '../useExpiringState';
 
 export const UNDO_DELAY_MS = 5_000;
 
@@ -28,13 +28,7 @@ export function useStageQueue(): StageQueue {
   const { outbox } = useSession();
   const snackbar = useSnackbar();
   const entries = useStageEntries();
-  const [undoableId, setUndoableId] = useState<string>();
-
-  useEffect(() => {
-    if (!undoableId) return undefined;
-    const timer = setTimeout(() => setUndoableId(undefined), UNDO_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [undoableId]);
+  const [undoableId, setUndoableId] = useExpiringState<string>(UNDO_DELAY_MS);
 
   async function queueStage(tripId: string, stage: TripStage): Promise<void> {
     // The id is set first, so that the entry is undoable in the render that shows it.

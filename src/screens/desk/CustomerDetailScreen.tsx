@@ -8,8 +8,7 @@ import { Button, DetailScaffold, SectionHeader } from '../../components/ui';
 import { useCustomerSummary } from '../../hooks/desk/useCustomers';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { toCalendarDate } from '../../utils/timeZone';
+import { formatDate } from '../../utils/dateFormat';
 
 export function CustomerDetailScreen({
   navigation,
@@ -22,10 +21,7 @@ export function CustomerDetailScreen({
   return (
     <DetailScaffold
       title={customer?.name ?? 'Customer'}
-      subtitle={
-        customer &&
-        `Customer since ${formatCalendarDate(toCalendarDate(customer.createdAt, timeZone))}`
-      }
+      subtitle={customer && `Customer since ${formatDate(customer.createdAt, timeZone)}`}
       query={query}
       renderFooter={() => (
         // `pop` returns to the conversation if this screen was opened from it.

@@ -15,6 +15,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { InboxFilter, InboxItem } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatGreeting } from '../../utils/greeting';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 
 const TITLE = 'Service desk';
 const UNKNOWN_COUNT = '–';
@@ -88,12 +89,7 @@ export function DeskInboxScreen({ navigation }: ScreenProps<'DeskInbox'>): React
             variant="inverse"
             onPress={() => navigation.navigate('DeskSearch')}
           />
-          <IconButton
-            icon="settings"
-            label="Settings"
-            variant="inverse"
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <SettingsButton />
         </>
       }
       stats={[

@@ -20,6 +20,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ScreenProps } from '../../types/navigation';
 import { formatGreeting } from '../../utils/greeting';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 
 const CARD_OVERLAP_HEIGHT = 44;
 
@@ -43,12 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               badgeCount={query.data?.unreadReplyCount}
               onPress={() => navigation.navigate('ServiceChat')}
             />
-            <IconButton
-              icon="settings"
-              label="Settings"
-              variant="inverse"
-              onPress={() => navigation.navigate('Settings')}
-            />
+            <SettingsButton />
           </>
         }
       />

@@ -13,7 +13,7 @@ import {
 import { createPlantMarker, createSiteMarker } from '../../components/map/mapFeatures';
 import { useLiveMapSnapshot, useTrack } from '../../hooks/tracking/useTracking';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCount, formatNumber } from '../../utils/numberFormat';
+import { formatCount, formatDistance } from '../../utils/numberFormat';
 import { buildTimeline } from '../../utils/track';
 
 const DEFAULT_HOURS = 12;
@@ -29,7 +29,7 @@ export function VehicleTrackScreen({ route }: ScreenProps<'VehicleTrack'>): Reac
 
   const plate = query.data?.plate ?? vehicles.find(({ id }) => id === vehicleId)?.plate;
   const period = hours === 1 ? 'hour' : `${hours} hours`;
-  const distance = timeline ? ` · ${formatNumber(timeline.drivenM / 1_000, 1)} km driven` : '';
+  const distance = timeline ? ` · ${formatDistance(timeline.drivenM)} driven` : '';
 
   return (
     <Screen>

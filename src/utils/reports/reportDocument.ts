@@ -3,9 +3,9 @@ import { escapeUTF8 as escapeHtml } from 'entities/escape';
 import { colors, seriesGradients } from '../../theme';
 import type { Report } from '../../types/api';
 import type { PdfDocument } from '../../types/dependencies';
-import { formatCalendarDate, formatTime } from '../dateFormat';
+import { formatDate, formatTime } from '../dateFormat';
 import { formatNumber } from '../numberFormat';
-import { toCalendarDate, type Instant } from '../timeZone';
+import { type Instant } from '../timeZone';
 import { formatPeriod } from './reportPeriod';
 import { buildReportView, getBarPercentage, getChartData, type ReportView } from './reportView';
 
@@ -85,7 +85,7 @@ function renderTable({ nameHeading, columnHeadings, rows, totalCells }: ReportVi
 export function buildReportDocument(report: Report, fetchedAt: Instant): PdfDocument {
   const view = buildReportView(report);
   const { companyName, timeZone, groupBy, from, to } = report;
-  const fetchedDate = formatCalendarDate(toCalendarDate(fetchedAt, timeZone));
+  const fetchedDate = formatDate(fetchedAt, timeZone);
   const html = `<!DOCTYPE html>
 <html lang="en">
 <head>

@@ -17,6 +17,7 @@ import {
   Divider,
   EmptyState,
   getListItems,
+  loadNextPage,
   MenuRow,
   Overlay,
   QueryBoundary,
@@ -77,9 +78,7 @@ function ChoiceList<Item extends { id: string }>({
               title={search ? 'No matches' : `No ${label.toLowerCase()}s yet`}
             />
           }
-          onEndReached={() => {
-            if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-          }}
+          onEndReached={() => loadNextPage(query)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

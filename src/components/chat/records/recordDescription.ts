@@ -1,7 +1,7 @@
 import type { Tone } from '../../../theme';
 import type { RecordCard, ReferenceType } from '../../../types/api';
 import { formatAge, formatCalendarDate } from '../../../utils/dateFormat';
-import { formatMoney, formatNumber, formatTonnes, formatVolume } from '../../../utils/numberFormat';
+import { formatMoney, formatTonnes, formatVolumeProgress } from '../../../utils/numberFormat';
 import { getTankStatusStyles } from '../../../utils/tankFormat';
 import { taskStatusStyles } from '../../../utils/taskStatus';
 import { topUpStatusStyles } from '../../../utils/topUpStatus';
@@ -42,7 +42,7 @@ export function describeRecord(card: RecordCard, now: Date): RecordDescription {
     case 'task':
       return {
         title: card.code,
-        subtitle: `${card.grade} · ${formatNumber(card.deliveredM3)} of ${formatVolume(card.orderedM3)}`,
+        subtitle: `${card.grade} · ${formatVolumeProgress(card.deliveredM3, card.orderedM3)}`,
         status: taskStatusStyles[card.status],
         details: { Project: card.projectName },
       };

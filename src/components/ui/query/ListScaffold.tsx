@@ -13,7 +13,7 @@ import { ScreenHeader, type HeaderSearch } from '../layout/ScreenHeader';
 import { ScreenScroll } from '../layout/ScreenScroll';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { QueryBoundary } from './QueryBoundary';
-import { getListItems, type ListQueryState } from './queryState';
+import { getListItems, loadNextPage, type ListQueryState } from './queryState';
 
 interface ListScaffoldProps<Item> {
   title: string;
@@ -75,9 +75,6 @@ export function ListScaffold<Item>({
     search?.onChange('');
     onClearFilters?.();
   };
-  const fetchNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
-  };
 
   const renderEmptyList = (): ReactElement => (
     <ScreenScroll onRefresh={query.refetch}>
@@ -111,7 +108,7 @@ export function ListScaffold<Item>({
           />
         ) : null
       }
-      onEndReached={fetchNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       // Anchoring would keep an item that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -13,10 +13,17 @@ interface Page<Item> {
 
 export type ListData<Item> = readonly Item[] | Page<Item> | { pages: readonly Page<Item>[] };
 
-export interface ListQueryState<Item> extends QueryState<ListData<Item>> {
+/** The fields of an infinite query, which a query without pages lacks. */
+export interface PagingState {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
+}
+
+export type ListQueryState<Item> = QueryState<ListData<Item>> & PagingState;
+
+export function loadNextPage(query: PagingState): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
 }
 
 /** Returns the items of an array, a page or an infinite query's pages. */
