@@ -44,7 +44,7 @@ const startedSessions: Session[] = [];
 
 afterEach(async () => {
   cleanup();
-  await Promise.all(startedSessions.splice(0).map((session) => session.end('unauthorized')));
+  await Promise.all(startedSessions.splice(0).map((session) => session.end()));
 });
 
 export function createTestDependencies(api = new FakeApi()): TestDependencies {
@@ -71,7 +71,11 @@ export function createTestDependencies(api = new FakeApi()): TestDependencies {
 /** Creates the services, as a launch of the app does. Their sessions end after the test. */
 export function createTestServices(dependencies: AppDependencies): Services {
   const services = createServices(dependencies);
-  services.sessionManager.onStart((session) => startedSessions.push(session));
+  const { state } = services.sessionManager;
+  state.subscribe(() => {
+    const currentState = state.get();
+    if (currentState.status === 'signed_in') startedSessions.push(currentState.session);
+  });
   return services;
 }
 

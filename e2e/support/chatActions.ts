@@ -6,7 +6,7 @@ import type { TestCompany } from './company';
 import { test as baseTest } from './fixtures';
 
 /** One account's access to a conversation over the API. */
-export class ChatClient {
+class ChatClient {
   constructor(
     private readonly account: TestAccount,
     private readonly query = '',

@@ -10,7 +10,7 @@ export const TASK_PERIOD_OPTIONS = [
   { value: 'any', label: 'Any date' },
 ] as const;
 
-export type TaskPeriodPreset = (typeof TASK_PERIOD_OPTIONS)[number]['value'];
+type TaskPeriodPreset = (typeof TASK_PERIOD_OPTIONS)[number]['value'];
 export type TaskPeriod = TaskPeriodPreset | { date: string };
 
 type DateFilter = Pick<NonNullable<GetTaskTotalsData['query']>, 'today' | 'from' | 'to'>;

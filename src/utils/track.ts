@@ -11,12 +11,12 @@ const MAX_TRAIL_LAG_MS = 60_000;
 
 export type Activity = 'driving' | 'stopped' | 'gap';
 
-export interface TimedPoint extends TrackPoint {
+interface TimedPoint extends TrackPoint {
   timeMs: number;
 }
 
 /** A run of fixes with one activity. Neighbouring periods share their boundary fix. */
-export interface TrackPeriod {
+interface TrackPeriod {
   activity: Activity;
   startMs: number;
   endMs: number;

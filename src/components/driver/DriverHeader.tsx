@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAccount, useHasPermission } from '../../context/session';
@@ -13,10 +13,8 @@ import {
 import { formatGreeting } from '../../utils/greeting';
 import { formatVolume } from '../../utils/numberFormat';
 import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
-import { DashboardHeader, IconButton } from '../ui';
+import { DashboardHeader, IconButton, type HeaderStat } from '../ui';
 import { SettingsButton } from '../settings/SettingsButton';
-
-type HeaderStat = NonNullable<ComponentProps<typeof DashboardHeader>['stats']>[number];
 
 const CLOCK_INTERVAL_MS = 10_000;
 /** In a shorter window, the tiles would leave too little room between header and button. */

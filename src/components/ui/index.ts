@@ -3,7 +3,6 @@ export { Button, type ButtonAction } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
 export { DropdownChip } from './controls/DropdownChip';
 export { ChipRow, FilterChip } from './controls/FilterChip';
-export { FloatingActionButton } from './controls/FloatingActionButton';
 export { IconButton } from './controls/IconButton';
 export { MenuRow, SwitchRow, type MenuRowProps } from './controls/MenuRow';
 export type { Option } from './controls/option';
@@ -28,22 +27,21 @@ export { SectionHeader } from './display/SectionHeader';
 export { StatusPill } from './display/StatusPill';
 export { TitleBlock } from './display/TitleBlock';
 
-export { DateTimeBox, DateTimeField } from './form/DateTimeField';
+export { DateTimeField } from './form/DateTimeField';
 export { FormScaffold } from './form/FormScaffold';
 export { FormRow, FormSection } from './form/FormSection';
 export { FormPanel, FormSheet } from './form/FormSheet';
 export { InputFrame } from './form/InputFrame';
-export { PickerBox, PickerField } from './form/PickerField';
+export { PickerField } from './form/PickerField';
 export { QuerySelectField, type RecordFieldProps } from './form/QuerySelectField';
-export { SelectBox, SelectField } from './form/SelectField';
-export { OFFLINE_REASON, SubmitButton } from './form/SubmitButton';
+export { SelectField } from './form/SelectField';
+export { OFFLINE_REASON } from './form/SubmitButton';
 export { SwitchField } from './form/SwitchField';
 export { NumberField, PasswordField, TextBox, TextField } from './form/TextField';
 export { useFormField } from './form/useFormField';
-export { useServerForm } from './form/useServerForm';
 export { ValueBox } from './form/ValueBox';
 
-export { DashboardHeader } from './layout/DashboardHeader';
+export { DashboardHeader, type HeaderStat } from './layout/DashboardHeader';
 export { Screen, ScreenFooter } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenScroll } from './layout/ScreenScroll';
@@ -52,7 +50,7 @@ export { ActionMenu, ActionSheet, type SheetAction } from './overlay/ActionSheet
 export { useConfirm, type ConfirmOptions } from './overlay/ConfirmProvider';
 export { OptionSheet } from './overlay/OptionSheet';
 export { Backdrop, Overlay } from './overlay/Overlay';
-export { Sheet, SheetHandle, SheetPanel } from './overlay/Sheet';
+export { Sheet, SheetPanel } from './overlay/Sheet';
 export { useSnackbar } from './overlay/SnackbarProvider';
 export { UiProvider } from './overlay/UiProvider';
 

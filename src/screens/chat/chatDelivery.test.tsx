@@ -25,7 +25,7 @@ async function sendPhoto(caption: string) {
 /** Stops the app, and keeps its storage. */
 async function stopApp({ session }: TestSession) {
   cleanup();
-  await session.end('unauthorized');
+  await session.end();
 }
 
 it('shows a message as sending until the server has stored it', async () => {

@@ -46,7 +46,7 @@ async function startRefused() {
 }
 
 async function restartApp({ session, dependencies }) {
-  await session.end('unauthorized');
+  await session.end();
   return createTestServices(dependencies);
 }
 

@@ -7,7 +7,6 @@ import {
 
 import type { Account } from '../../types/api';
 import type { AppDependencies, Unsubscribe } from '../../types/dependencies';
-import type { SessionEndReason } from '../../types/session';
 import { createStore, type Store } from '../../utils/store';
 import { ApiClient } from '../api/apiClient';
 import type { Connectivity } from '../api/connectivity';
@@ -38,8 +37,6 @@ export interface SessionOptions {
   onUnauthorized: () => void;
 }
 
-type EndListener = (reason: SessionEndReason) => void | Promise<void>;
-
 /** Everything that belongs to one signed-in account. It needs no React tree. */
 export class Session {
   readonly userId: string;
@@ -56,7 +53,6 @@ export class Session {
   readonly location: LocationReporter;
   private readonly outboxRepository: OutboxRepository;
   private readonly persister: QueryPersister;
-  private readonly endListeners: EndListener[] = [];
   private subscriptions: Unsubscribe[] = [];
 
   constructor(options: SessionOptions) {
@@ -137,20 +133,11 @@ export class Session {
     this.queryClient.removeQueries({ predicate: (query) => query.queryKey !== ACCOUNT_QUERY_KEY });
   }
 
-  /** Adds a listener that is awaited when the session ends. On sign-out the token is still valid. */
-  onEnd(listener: EndListener): void {
-    this.endListeners.push(listener);
-  }
-
-  async end(reason: SessionEndReason): Promise<void> {
+  async end(): Promise<void> {
     const outboxStopped = this.outbox.stop();
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.invalidator.stop();
-    await Promise.allSettled([
-      outboxStopped,
-      this.location.stop(),
-      ...this.endListeners.map(async (listener) => listener(reason)),
-    ]);
+    await Promise.allSettled([outboxStopped, this.location.stop()]);
   }
 
   async eraseData(): Promise<void> {

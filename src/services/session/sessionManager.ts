@@ -16,16 +16,10 @@ type SessionManagerOptions = Pick<SessionOptions, 'dependencies' | 'clock' | 'co
 /** Starts and ends the one current session. */
 export class SessionManager {
   readonly state = createStore<SessionState>({ status: 'restoring' });
-  private readonly startListeners: ((session: Session) => void)[] = [];
   private currentSession: Session | null = null;
   private restoration: Promise<void> | undefined;
 
   constructor(private readonly options: SessionManagerOptions) {}
-
-  /** Adds a listener for a service that runs with each session; it stops in `session.onEnd`. */
-  onStart(listener: (session: Session) => void): void {
-    this.startListeners.push(listener);
-  }
 
   /** Returns the current session, after restoring the stored one. Background tasks call it too. */
   async restore(): Promise<Session | null> {
@@ -66,7 +60,6 @@ export class SessionManager {
     });
     await session.start();
     this.currentSession = session;
-    this.startListeners.forEach((listener) => listener(session));
     this.state.set({ status: 'signed_in', session });
   }
 
@@ -76,7 +69,7 @@ export class SessionManager {
     this.currentSession = null;
     const { tokenStore, clearFileCache } = this.options.dependencies;
     try {
-      await session.end(reason);
+      await session.end();
       await tokenStore.clear();
       if (reason === 'sign_out') {
         // Offline, the token cannot be revoked. It has been deleted here, and expires when idle.

@@ -1,7 +1,7 @@
 import type { GradeReport, ProjectReport, Report, TankReport } from '../../types/api';
 import { formatCount, formatFixedNumber, formatNumber } from '../numberFormat';
 
-export interface ReportRow {
+interface ReportRow {
   key: string;
   name: string;
   detail?: string;

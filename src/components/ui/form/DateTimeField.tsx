@@ -46,7 +46,7 @@ interface DateTimeBoxProps
   timeZone?: string;
 }
 
-export function DateTimeBox({
+function DateTimeBox({
   mode = 'datetime',
   value,
   onChange,

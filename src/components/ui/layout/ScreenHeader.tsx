@@ -19,8 +19,6 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
   /** Adds a search button, which replaces the title with a search field. */
   search?: HeaderSearch;
-  /** Replaces `navigation.goBack`. */
-  onBack?: () => void;
   /** Edge to edge under the title, such as a `ChipRow`. */
   children?: ReactNode;
 }
@@ -31,7 +29,6 @@ export function ScreenHeader({
   leading,
   actions,
   search,
-  onBack,
   children,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -58,13 +55,13 @@ export function ScreenHeader({
         </View>
       ) : (
         <View style={styles.row}>
-          {(canGoBack || onBack) && (
+          {canGoBack && (
             <IconButton
               icon="chevron-back"
               label="Back"
               variant="plain"
               size={48}
-              onPress={onBack ?? (() => navigation.goBack())}
+              onPress={() => navigation.goBack()}
               style={styles.back}
             />
           )}

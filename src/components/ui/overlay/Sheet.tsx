@@ -27,7 +27,7 @@ interface SheetPanelProps {
   children?: ReactNode;
 }
 
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 

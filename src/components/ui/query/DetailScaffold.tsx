@@ -10,8 +10,6 @@ interface DetailScaffoldProps<Data> {
   title: string;
   subtitle?: string;
   headerActions?: ReactNode;
-  /** Edge to edge under the title. */
-  headerContent?: ReactNode;
   query: QueryState<Data>;
   /** Replaces `query.refetch` on a pull, for a screen with several queries. */
   onRefresh?: () => Promise<unknown>;
@@ -24,7 +22,6 @@ export function DetailScaffold<Data>({
   title,
   subtitle,
   headerActions,
-  headerContent,
   query,
   onRefresh = query.refetch,
   renderFooter,
@@ -33,9 +30,7 @@ export function DetailScaffold<Data>({
   const footer = query.data === undefined ? null : renderFooter?.(query.data);
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} actions={headerActions}>
-        {headerContent}
-      </ScreenHeader>
+      <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />
       <QueryBoundary query={query} placeholder="detail">
         {(data) => (
           <ScreenScroll onRefresh={onRefresh} hasFooter={Boolean(footer)}>
