@@ -12,14 +12,7 @@ const modes = {
   datetime: { type: 'datetime-local', start: 0, end: 16 },
 };
 
-function InputForm({
-  mode,
-  value,
-  timeZone,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-}: DateTimeInputProps): ReactElement {
+function InputForm({ mode, value, timeZone, onConfirm }: DateTimeInputProps): ReactElement {
   const { type, start, end } = modes[mode];
   const toText = (date: Date): string => toLocalDateTime(date, timeZone).slice(start, end);
   const [text, setText] = useState(toText(value));
@@ -37,8 +30,6 @@ function InputForm({
         required
         type={type}
         value={text}
-        min={minimumDate && toText(minimumDate)}
-        max={maximumDate && toText(maximumDate)}
         onChange={({ target }) => {
           setText(target.value);
           setIsValid(target.validity.valid);

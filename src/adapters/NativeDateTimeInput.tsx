@@ -13,8 +13,6 @@ import { fromLocalDateTime, toLocalDateTime } from '../utils/timeZone';
 export function NativeDateTimeInput({
   value,
   timeZone,
-  minimumDate,
-  maximumDate,
   onConfirm,
   ...modalProps
 }: DateTimeInputProps): ReactElement {
@@ -23,8 +21,6 @@ export function NativeDateTimeInput({
     <DateTimePickerModal
       {...modalProps}
       date={toDeviceDate(value)}
-      minimumDate={minimumDate && toDeviceDate(minimumDate)}
-      maximumDate={maximumDate && toDeviceDate(maximumDate)}
       onConfirm={(date) =>
         onConfirm(fromLocalDateTime(format(date, "yyyy-MM-dd'T'HH:mm"), timeZone))
       }

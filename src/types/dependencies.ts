@@ -44,8 +44,6 @@ export interface DateTimeInputProps {
   mode: 'date' | 'time' | 'datetime';
   value: Date;
   timeZone: string;
-  minimumDate?: Date;
-  maximumDate?: Date;
   onConfirm: (date: Date) => void;
   onCancel: () => void;
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 
 import { colors, radii, sizes, spacing, tones, type Tone } from '../../../theme';
 import { AppText } from '../display/AppText';
-import { Icon, type IconName } from '../display/Icon';
+import { Icon } from '../display/Icon';
 import { Touchable } from './Touchable';
 
 interface FilterChipProps {
@@ -12,7 +12,6 @@ interface FilterChipProps {
   count?: number;
   isSelected?: boolean;
   tone?: Tone;
-  icon?: IconName;
   /** Shows a caret, for a chip that opens a list of options. */
   hasMenu?: boolean;
   /** For a chip that jumps to a position instead of selecting a filter. */
@@ -26,7 +25,6 @@ export function FilterChip({
   count,
   isSelected = false,
   tone,
-  icon,
   hasMenu,
   isShortcut,
   'aria-label': accessibleName,
@@ -45,7 +43,6 @@ export function FilterChip({
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? selectedColor : tint }]}>
-        {icon && <Icon name={icon} size={14} color={color} />}
         <AppText
           variant="caption"
           weight="semibold"

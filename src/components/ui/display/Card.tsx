@@ -7,7 +7,6 @@ import { Touchable } from '../controls/Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   /** The accessible name of a pressable card. Defaults to its text. */
   label?: string;
   /** When defined, a pressable card is announced as a radio button. */
@@ -16,19 +15,16 @@ interface CardProps {
   /** Drops the shadow, for a card on a white surface. */
   isFlat?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Card({
   children,
   onPress,
-  onLongPress,
   label,
   isSelected,
   isDisabled,
   isFlat,
   style,
-  testID,
 }: CardProps): ReactElement {
   const cardStyle = [
     styles.card,
@@ -38,11 +34,7 @@ export function Card({
     style,
   ];
   if (!onPress) {
-    return (
-      <View style={cardStyle} testID={testID}>
-        {children}
-      </View>
-    );
+    return <View style={cardStyle}>{children}</View>;
   }
   return (
     <Touchable
@@ -51,9 +43,7 @@ export function Card({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={cardStyle}
-      testID={testID}
     >
       {children}
     </Touchable>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { colors, durationsMs, radii, tones, type Tone } from '../../../theme';
+import { colors, durationsMs, radii } from '../../../theme';
 
 interface ProgressBarProps {
   label: string;
@@ -10,7 +10,6 @@ interface ProgressBarProps {
   /** The end of the lighter segment, measured from zero like `value`. */
   secondaryValue?: number;
   max?: number;
-  tone?: Tone;
   height?: number;
 }
 
@@ -34,7 +33,6 @@ export function ProgressBar({
   value,
   secondaryValue,
   max = 1,
-  tone,
   height = 8,
 }: ProgressBarProps): ReactElement {
   const percent = getPercent(value, max);
@@ -51,7 +49,7 @@ export function ProgressBar({
       {secondaryValue !== undefined && (
         <Segment percent={getPercent(secondaryValue, max)} color={colors.produced} />
       )}
-      <Segment percent={percent} color={tone ? tones[tone].text : colors.primary} />
+      <Segment percent={percent} color={colors.primary} />
     </View>
   );
 }

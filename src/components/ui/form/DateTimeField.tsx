@@ -36,8 +36,7 @@ const valueFormats: Record<Mode, ValueFormat> = {
   },
 };
 
-interface DateTimeBoxProps
-  extends ChoiceProps, Pick<DateTimeInputProps, 'minimumDate' | 'maximumDate'> {
+interface DateTimeBoxProps extends ChoiceProps {
   mode?: Mode;
   /** By mode: an ISO 8601 instant, `YYYY-MM-DD` or `HH:mm`. Empty when unset. */
   value: string | null;
@@ -46,13 +45,11 @@ interface DateTimeBoxProps
   timeZone?: string;
 }
 
-function DateTimeBox({
+export function DateTimeBox({
   mode = 'datetime',
   value,
   onChange,
   timeZone: fixedTimeZone,
-  minimumDate,
-  maximumDate,
   ...choiceProps
 }: DateTimeBoxProps): ReactElement {
   const { DateTimeInput } = useDependencies();
@@ -82,8 +79,6 @@ function DateTimeBox({
         mode={mode}
         value={initialDate}
         timeZone={timeZone}
-        minimumDate={minimumDate}
-        maximumDate={maximumDate}
         onCancel={() => setIsOpen(false)}
         onConfirm={(date) => {
           setIsOpen(false);

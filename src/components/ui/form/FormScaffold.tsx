@@ -29,7 +29,6 @@ export interface FormProps<Values, Output, Result>
 }
 
 interface FormScaffoldProps<Values, Output, Result> extends FormProps<Values, Output, Result> {
-  headerActions?: ReactNode;
   /** Replaces the standard header. */
   header?: ReactNode;
 }
@@ -53,7 +52,6 @@ function DiscardGuard({ isEdited }: { isEdited: boolean }): null {
 export function FormScaffold<Values extends FormikValues, Output, Result>({
   title,
   subtitle,
-  headerActions,
   header,
   submitLabel,
   isDestructive,
@@ -87,7 +85,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
     <FormikProvider value={form}>
       <DiscardGuard isEdited={form.dirty} />
       <Screen>
-        {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />}
+        {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={coveredHeight + spacing.xxl}

@@ -126,7 +126,7 @@ function DialogPicker<Value extends OptionValue>(
 }
 
 /** The system picker for a short list: a wheel in a sheet on iOS, and a dialog on Android. */
-function PickerBox<Value extends OptionValue>(props: PickerBoxProps<Value>): ReactElement {
+export function PickerBox<Value extends OptionValue>(props: PickerBoxProps<Value>): ReactElement {
   const text = props.options.find((option) => option.value === props.value)?.label;
   return Platform.OS === 'ios' ? (
     <WheelPicker {...props} text={text} />

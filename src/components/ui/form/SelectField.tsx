@@ -10,7 +10,7 @@ interface SelectBoxProps<Value extends OptionValue> extends ChoiceProps, OptionL
   onChange: (value: Value) => void;
 }
 
-function SelectBox<Value extends OptionValue>({
+export function SelectBox<Value extends OptionValue>({
   value,
   onChange,
   options,

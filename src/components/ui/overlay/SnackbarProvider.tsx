@@ -14,13 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '../../../context/useRequiredContext';
 import { colors, durationsMs, radii, shadows, sizes, spacing, tones } from '../../../theme';
-import type { ButtonAction } from '../controls/Button';
-import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
 /** Clears the tallest footer and the floating button. */
 const BOTTOM_OFFSET = sizes.largeControl + spacing.xxl;
 
@@ -30,35 +26,31 @@ const appearances = {
     background: colors.text,
     iconColor: tones.green.tint,
     haptic: NotificationFeedbackType.Success,
+    durationMs: 3_000,
   },
   error: {
     icon: 'alert-circle',
     background: colors.danger,
     iconColor: colors.onPrimary,
     haptic: NotificationFeedbackType.Error,
+    durationMs: 6_000,
   },
 } as const;
 
 interface SnackbarMessage {
   kind: keyof typeof appearances;
   text: string;
-  action?: ButtonAction;
 }
 
 interface Snackbar {
-  showSuccess: (text: string, action?: ButtonAction) => void;
-  showError: (text: string, action?: ButtonAction) => void;
+  showSuccess: (text: string) => void;
+  showError: (text: string) => void;
 }
 
 const SnackbarContext = createContext<Snackbar | null>(null);
 SnackbarContext.displayName = 'SnackbarContext';
 
-function SnackbarView({
-  kind,
-  text,
-  action,
-  onDismiss,
-}: SnackbarMessage & { onDismiss: () => void }): ReactElement {
+function SnackbarView({ kind, text }: SnackbarMessage): ReactElement {
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: durationsMs.overlay })), [progress]);
@@ -67,13 +59,7 @@ function SnackbarView({
   }));
   const { icon, background, iconColor } = appearances[kind];
   return (
-    <KeyboardStickyView
-      style={[
-        styles.container,
-        action ? styles.interactive : styles.inert,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
-    >
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View style={appearStyle}>
         <View
           role={kind === 'error' ? 'alert' : 'status'}
@@ -83,19 +69,6 @@ function SnackbarView({
           <AppText variant="label" color="onPrimary" style={styles.text}>
             {text}
           </AppText>
-          {action && (
-            <Touchable
-              style={styles.action}
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
-            >
-              <AppText variant="label" weight="bold" color="produced">
-                {action.label}
-              </AppText>
-            </Touchable>
-          )}
         </View>
       </Animated.View>
     </KeyboardStickyView>
@@ -106,8 +79,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const snackbar = useMemo<Snackbar>(
     () => ({
-      showSuccess: (text, action) => setMessage({ kind: 'success', text, action }),
-      showError: (text, action) => setMessage({ kind: 'error', text, action }),
+      showSuccess: (text) => setMessage({ kind: 'success', text }),
+      showError: (text) => setMessage({ kind: 'error', text }),
     }),
     [],
   );
@@ -116,17 +89,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     if (!message) return undefined;
     void notificationAsync(appearances[message.kind].haptic);
     AccessibilityInfo.announceForAccessibility(message.text);
-    const isLong = message.kind === 'error' || message.action;
-    const timer = setTimeout(() => setMessage(null), isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(() => setMessage(null), appearances[message.kind].durationMs);
     return () => clearTimeout(timer);
   }, [message]);
 
   return (
     <SnackbarContext value={snackbar}>
       {children}
-      {message && (
-        <SnackbarView key={message.text} {...message} onDismiss={() => setMessage(null)} />
-      )}
+      {message && <SnackbarView key={message.text} {...message} />}
     </SnackbarContext>
   );
 }
@@ -136,9 +106,13 @@ export function useSnackbar(): Snackbar {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.xl, right: spacing.xl, alignItems: 'center' },
-  interactive: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -148,10 +122,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   text: { flexShrink: 1, paddingVertical: 14 },
-  action: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingLeft: spacing.sm,
-  },
 });
