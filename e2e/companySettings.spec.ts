@@ -1,4 +1,4 @@
-import { tapButton } from './support/appActions';
+import { submitLocation, tapButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { TestApi } from './support/testApi';
 
@@ -40,8 +40,7 @@ test('a project is saved at a pasted map link', async ({ company, openApp }) => 
   await page.getByLabel('Project name').fill('Depot Lane');
   await tapButton(page, /^Site location/);
   await expect(page.getByRole('dialog').getByText('North Plant')).toBeInViewport();
-  await page.getByLabel('Coordinates or map link').fill('https://maps.google.com/?q=51.92,4.47');
-  await tapButton(page, 'Use this location');
+  await submitLocation(page, 'https://maps.google.com/?q=51.92,4.47');
   await tapButton(page, 'Save project');
 
   await expect(page.getByRole('button', { name: 'Depot Lane' })).toBeVisible();

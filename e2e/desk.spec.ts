@@ -11,18 +11,18 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ desk }) => muteDeskNotifications(desk));
 
-function getButton(page: Page, name: string | RegExp) {
+function getButtonContaining(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });
 }
 
 async function openSetting(page: Page, name: string) {
-  await getButton(page, 'Settings').click();
-  await getButton(page, name).click();
+  await getButtonContaining(page, 'Settings').click();
+  await getButtonContaining(page, name).click();
 }
 
 async function searchCustomers(page: Page, text: string) {
-  await getButton(page, /^Customers/).click();
-  await getButton(page, 'Search').click();
+  await getButtonContaining(page, /^Customers/).click();
+  await getButtonContaining(page, 'Search').click();
   await page.getByRole('searchbox').fill(text);
 }
 
@@ -39,7 +39,7 @@ test('the inbox follows a conversation live, from the wait to the resolution', a
 }) => {
   const query = `?companyId=${company.id}`;
   const page = await openApp(desk);
-  const row = getButton(page, company.name);
+  const row = getButtonContaining(page, company.name);
   await page.getByRole('radio', { name: 'Mine 0' }).click();
 
   await company.manager.api.post('/service/messages', { text: 'A truck has vanished' });
@@ -64,9 +64,9 @@ test('the inbox search opens an old message in its conversation', async ({
     await company.manager.api.post('/service/messages', { text: `Later message ${index}` });
   }
   const page = await openApp(desk);
-  await getButton(page, 'Search').click();
+  await getButtonContaining(page, 'Search').click();
   await page.getByRole('searchbox').fill(code.toUpperCase());
-  await getButton(page, text).click();
+  await getButtonContaining(page, text).click();
 
   await expect(page.getByRole('heading', { name: company.name })).toBeVisible();
   await expect(page.getByText(text).filter({ visible: true })).toBeInViewport();
@@ -76,10 +76,10 @@ test('the desk creates a first manager, who lands in company setup', async ({ de
   const login = generateLogin();
   const page = await openApp(desk);
   await searchCustomers(page, login.username);
-  await getButton(page, 'New customer').click();
+  await getButtonContaining(page, 'New customer').click();
   await fillAccount(page, 'Alex Moreau', login);
-  await getButton(page, 'Create manager').click();
-  await expect(getButton(page, login.username)).toContainText('Company not set up yet');
+  await getButtonContaining(page, 'Create manager').click();
+  await expect(getButtonContaining(page, login.username)).toContainText('Company not set up yet');
 
   const managerPage = await openApp(login);
   await expect(managerPage.getByLabel('Company name')).toBeVisible();
@@ -100,12 +100,12 @@ test('a customer’s page shows its rating, and resets its manager’s password'
   });
   const page = await openApp(desk);
   await searchCustomers(page, company.name);
-  await getButton(page, company.name).click();
+  await getButtonContaining(page, company.name).click();
   await expect(page.getByText('Quick answer')).toBeVisible();
 
   const { password } = generateLogin();
-  await getButton(page, company.manager.username).click();
-  await getButton(page, 'Reset password').click();
+  await getButtonContaining(page, company.manager.username).click();
+  await getButtonContaining(page, 'Reset password').click();
   await page.getByLabel('New password').fill(password);
   await page
     .getByRole('dialog', { name: 'Reset password' })
@@ -122,31 +122,31 @@ test('deactivating a colleague signs them out', async ({ desk, openApp }) => {
   const colleaguePage = await openApp(colleague);
   const page = await openApp(desk);
   await openSetting(page, 'Desk accounts');
-  await getButton(page, colleague.username).click();
-  await getButton(page, 'Deactivate').click();
+  await getButtonContaining(page, colleague.username).click();
+  await getButtonContaining(page, 'Deactivate').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Deactivate' }).click();
 
-  await expect(getButton(page, colleague.username)).toContainText('Deactivated');
+  await expect(getButtonContaining(page, colleague.username)).toContainText('Deactivated');
   await expect(colleaguePage.getByText('You were signed out.')).toBeVisible();
 });
 
 test('a saved reply is created, edited and deleted', async ({ desk, openApp }) => {
   const suffix = randomUUID().slice(0, 6);
   const page = await openApp(desk);
-  const row = getButton(page, `/blown-fuse-${suffix}`);
+  const row = getButtonContaining(page, `/blown-fuse-${suffix}`);
   await openSetting(page, 'Saved replies');
-  await getButton(page, 'New saved reply').click();
+  await getButtonContaining(page, 'New saved reply').click();
   await page.getByLabel('Shortcut').fill(`/Blown Fuse ${suffix}`);
   await page.getByLabel('Reply', { exact: true }).fill('Check the fuse.');
-  await getButton(page, 'Save reply').click();
+  await getButtonContaining(page, 'Save reply').click();
 
   await row.click();
   await page.getByLabel('Reply', { exact: true }).fill('Replace the fuse.');
-  await getButton(page, 'Save reply').click();
+  await getButtonContaining(page, 'Save reply').click();
   await expect(row).toContainText('Replace the fuse.');
 
   await row.click();
-  await getButton(page, 'Delete saved reply').click();
+  await getButtonContaining(page, 'Delete saved reply').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByRole('heading', { name: 'Saved replies', exact: true })).toBeVisible();
   await expect(row).toBeHidden();
@@ -159,9 +159,9 @@ test('opening hours are saved and shown again', async ({ desk, openApp }) => {
   await tuesday.getByRole('switch').setChecked(true);
   await tuesday.getByRole('button', { name: /^Opens/ }).click();
   await page.getByLabel('Picker value').fill('06:30');
-  await getButton(page, 'Confirm').click();
-  await getButton(page, 'Save hours').click();
+  await getButtonContaining(page, 'Confirm').click();
+  await getButtonContaining(page, 'Save hours').click();
 
-  await getButton(page, 'Opening hours').click();
+  await getButtonContaining(page, 'Opening hours').click();
   await expect(tuesday.getByRole('button', { name: 'Opens: 06:30' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, generateLogin, type Login } from './support/accounts';
-import { tapButton } from './support/appActions';
+import { submitLocation, tapButton } from './support/appActions';
 import {
   getMessage,
   muteDeskNotifications,
@@ -15,8 +15,7 @@ import { expect, test } from './support/fixtures';
 
 async function pickLocation(page: Page, fieldName: RegExp, coordinates: string) {
   await tapButton(page, fieldName);
-  await page.getByLabel('Coordinates or map link').fill(coordinates);
-  await tapButton(page, 'Use this location');
+  await submitLocation(page, coordinates);
 }
 
 async function setUpCompany(page: Page, name: string) {

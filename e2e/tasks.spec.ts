@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { restartWithoutApi, tapButton } from './support/appActions';
+import { restartWithoutApi, submitLocation, tapButton } from './support/appActions';
 import { addTask, addVehicle } from './support/dispatchSetup';
 import { expect, test } from './support/fixtures';
 
@@ -19,8 +19,7 @@ test('a task is created with a new project and a grade outside the list', async 
   await tapButton(page, 'New project');
   await page.getByLabel('Project name').fill('Eastgate School');
   await tapButton(page, /^Site location:/);
-  await page.getByLabel('Coordinates or map link').fill('51.95, 4.45');
-  await tapButton(page, 'Use this location');
+  await submitLocation(page, '51.95, 4.45');
   await tapButton(page, 'Save project');
   await expect(page.getByRole('button', { name: 'Project: Eastgate School' })).toBeVisible();
   await page.getByLabel('Grade', { exact: true }).selectOption('Other');

@@ -1,7 +1,6 @@
 import type { Tank } from '../../src/types/api';
 import {
   expect,
-  getButton,
   getComposer,
   getMessage,
   pickFiles,
@@ -10,6 +9,7 @@ import {
   test,
 } from '../support/chatActions';
 import { addTask, addVehicle } from '../support/dispatchSetup';
+import { getButton } from '../support/appActions';
 
 test('six of seven photos are previewed, and each is sent as a message', async ({ chat }) => {
   const customer = await chat.openCustomer();

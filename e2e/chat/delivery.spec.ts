@@ -1,7 +1,6 @@
-import { restartWithoutApi, setOffline } from '../support/appActions';
+import { getButton, restartWithoutApi, setOffline } from '../support/appActions';
 import {
   expect,
-  getButton,
   getMessage,
   getMessageTexts,
   openServiceChat,

@@ -4,13 +4,13 @@ import { createAccount } from '../support/accounts';
 import {
   chooseMenuAction,
   expect,
-  getButton,
   getComposer,
   getMessage,
   sendText,
   test,
 } from '../support/chatActions';
 import { addVehicle } from '../support/dispatchSetup';
+import { getButton } from '../support/appActions';
 
 test('the header sums up the company, and a reply takes the conversation', async ({
   chat,

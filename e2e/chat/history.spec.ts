@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import {
   chooseMenuAction,
   expect,
-  getButton,
   getMessage,
   scrollThread,
   sendText,
   test,
 } from '../support/chatActions';
+import { getButton } from '../support/appActions';
 
 const LATEST_BUTTON = 'Go to the latest message';
 

@@ -1,13 +1,13 @@
 import {
   chooseMessageAction,
   expect,
-  getButton,
   getComposer,
   getMessage,
   openServiceChat,
   sendText,
   test,
 } from '../support/chatActions';
+import { getButton } from '../support/appActions';
 
 test('a first visit is welcomed, and the header says that the desk is online', async ({ chat }) => {
   await chat.openDesk();

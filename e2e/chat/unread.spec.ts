@@ -1,4 +1,5 @@
-import { expect, getButton, getMessage, openServiceChat, test } from '../support/chatActions';
+import { expect, getMessage, openServiceChat, test } from '../support/chatActions';
+import { getButton } from '../support/appActions';
 
 test('a reply raises Home’s badge and a banner, whose tap opens the thread', async ({
   chat,

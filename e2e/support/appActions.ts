@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Login } from './accounts';
 import { apiUrl } from './environment';
@@ -34,6 +34,16 @@ export async function restartWithoutApi(page: Page): Promise<() => void> {
 }
 
 /** A string must match the button's whole name. */
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
+}
+
+/** Enters `text` in the open location picker, and confirms it. */
+export async function submitLocation(page: Page, text: string): Promise<void> {
+  await page.getByLabel('Coordinates or map link').fill(text);
+  await tapButton(page, 'Use this location');
 }

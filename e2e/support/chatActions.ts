@@ -4,6 +4,7 @@ import type { Conversation, NewMessageInput, ServiceMessage } from '../../src/ty
 import type { TestAccount } from './accounts';
 import type { TestCompany } from './company';
 import { test as baseTest } from './fixtures';
+import { getButton } from './appActions';
 
 /** One account's access to a conversation over the API. */
 class ChatClient {
@@ -37,10 +38,6 @@ class ChatClient {
     const { lastSequence: sequence } = await this.getConversation();
     await this.account.api.sendRequest('PUT', `/service/read-cursor${this.query}`, { sequence });
   }
-}
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function openServiceChat(page: Page): Promise<Page> {

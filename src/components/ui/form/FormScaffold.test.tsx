@@ -8,6 +8,7 @@ import { RequestError } from '../../../utils/requestError';
 import { FormScaffold } from './FormScaffold';
 import { OFFLINE_REASON } from './SubmitButton';
 import { NumberField, TextField } from './TextField';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const validationSchema = Yup.object({
   plate: Yup.string().trim().required('Enter the plate'),
@@ -32,8 +33,6 @@ function renderForm(onSubmit = jest.fn()) {
 
 const typePlate = (plate) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Plate'), plate));
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function createRefusal(fieldErrors?) {
   return new RequestError({ status: 409, code: 'conflict', message: 'Not saved.', fieldErrors });

@@ -7,6 +7,7 @@ import { durationsMs } from '../../../theme';
 import { ActionMenu } from '../overlay/ActionSheet';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 function TripActions() {
   const [isOpen, setIsOpen] = useState(false);
@@ -30,9 +31,6 @@ function TripActions() {
     </>
   );
 }
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function openSheet() {
   await pressButton('More actions');
