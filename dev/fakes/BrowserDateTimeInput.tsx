@@ -18,7 +18,7 @@ function InputForm({ mode, value, timeZone, onConfirm }: DateTimeInputProps): Re
   const [text, setText] = useState(toText(value));
   const [isValid, setIsValid] = useState(true);
 
-  function confirm(): void {
+  function confirmValue(): void {
     const original = toLocalDateTime(value, timeZone);
     onConfirm(fromLocalDateTime(original.slice(0, start) + text + original.slice(end), timeZone));
   }
@@ -36,7 +36,7 @@ function InputForm({ mode, value, timeZone, onConfirm }: DateTimeInputProps): Re
         }}
         style={inputStyle}
       />
-      <Button label="Confirm" isDisabled={!isValid} onPress={confirm} />
+      <Button label="Confirm" isDisabled={!isValid} onPress={confirmValue} />
     </>
   );
 }

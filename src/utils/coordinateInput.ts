@@ -86,6 +86,6 @@ export function parseCoordinateInput(input: string): ParsedCoordinates {
 }
 
 /** Five decimals resolve about one metre. */
-export function formatCoordinates({ lat, lng }: Coordinates): string {
+export function formatLatLng({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

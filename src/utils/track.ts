@@ -104,12 +104,12 @@ export function getReplayFrame(timeline: Timeline, timeMs: number): ReplayFrame 
   };
 }
 
-/** The replay time after `stepMs` of driving. It hurries through a stop, but not into the next drive. */
+/** The replay time after `stepMs` of driving. A stop is fast-forwarded, up to its end. */
 export function advanceReplay(timeline: Timeline, timeMs: number, stepMs: number): number {
   const period = findPeriod(timeline, timeMs);
-  const hurriedMs =
+  const fastForwardMs =
     period && period.activity !== 'driving'
       ? Math.min(period.endMs, timeMs + (period.endMs - period.startMs) / MAX_IDLE_STEP_COUNT)
       : timeMs;
-  return Math.min(timeline.endMs, Math.max(hurriedMs, timeMs + stepMs));
+  return Math.min(timeline.endMs, Math.max(fastForwardMs, timeMs + stepMs));
 }

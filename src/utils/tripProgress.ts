@@ -44,7 +44,7 @@ export function canAddSignature(progress: TripProgress): boolean {
   return hasPassedStage(progress, 'unloading');
 }
 
-/** The first stage with a time, which stands in for a skipped Loaded. */
+/** The first stage with a time, which substitutes for a skipped Loaded. */
 export function getFirstStage({ stageTimes }: TripProgress): TripStage | undefined {
   return TRIP_STAGES.find((stage) => stageTimes[stage]);
 }

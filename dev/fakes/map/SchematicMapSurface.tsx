@@ -50,14 +50,14 @@ function GestureLayer({
   });
   const isTap = ({ x, y }: Point): boolean => Math.hypot(x, y) < TAP_TOLERANCE;
 
-  const pan = (event: GestureResponderEvent): void => {
+  const handleMove = (event: GestureResponderEvent): void => {
     const offset = getDragOffset(event);
     if (isTap(offset)) return;
     const point = { x: viewport.width / 2 - offset.x, y: viewport.height / 2 - offset.y };
     onCameraChange({ center: toCoordinates(drag.current.viewport, point), zoom: viewport.scale });
   };
 
-  const release = (event: GestureResponderEvent): void => {
+  const handleRelease = (event: GestureResponderEvent): void => {
     const { locationX: x, locationY: y } = event.nativeEvent;
     if (isTap(getDragOffset(event))) onMapPress?.(toCoordinates(viewport, { x, y }));
   };
@@ -79,8 +79,8 @@ function GestureLayer({
       onResponderGrant={({ nativeEvent }) => {
         drag.current = { start: { x: nativeEvent.pageX, y: nativeEvent.pageY }, viewport };
       }}
-      onResponderMove={pan}
-      onResponderRelease={release}
+      onResponderMove={handleMove}
+      onResponderRelease={handleRelease}
     >
       {children}
     </View>

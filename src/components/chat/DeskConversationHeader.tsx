@@ -41,21 +41,26 @@ export function DeskConversationHeader({
   const [openSheet, setOpenSheet] = useState<'menu' | 'handover'>();
 
   const disabledReason = isOnline ? undefined : OFFLINE_REASON;
-  const take = { label: 'Take', icon: 'hand-left', tone: 'blue', onPress: commands.take } as const;
-  const resolve = {
+  const claimAction = {
+    label: 'Take',
+    icon: 'hand-left',
+    tone: 'blue',
+    onPress: commands.claimConversation,
+  } as const;
+  const resolveAction = {
     label: 'Resolve',
     icon: 'checkmark',
     tone: 'green',
-    onPress: commands.resolve,
+    onPress: commands.resolveConversation,
   } as const;
-  const reopen = {
+  const reopenAction = {
     label: 'Reopen',
     icon: 'refresh',
     tone: 'grey',
-    onPress: commands.reopen,
+    onPress: commands.reopenConversation,
   } as const;
-  const openAction = conversation?.assignee ? resolve : take;
-  const mainAction = conversation?.status === 'resolved' ? reopen : openAction;
+  const openAction = conversation?.assignee ? resolveAction : claimAction;
+  const mainAction = conversation?.status === 'resolved' ? reopenAction : openAction;
   const subtitleParts = [
     conversation && describeAssignment(conversation, user.id),
     summary && `${formatTime(now, summary.timeZone)} their time`,
@@ -96,12 +101,12 @@ export function DeskConversationHeader({
         onClose={() => setOpenSheet(undefined)}
         actions={[
           { label: 'Search this conversation', icon: 'search', onPress: onSearch },
-          mainAction === resolve &&
+          mainAction === resolveAction &&
             conversation?.assignee?.id !== user.id && {
               label: 'Take over',
-              icon: take.icon,
+              icon: claimAction.icon,
               disabledReason,
-              onPress: () => commands.assign(user),
+              onPress: () => commands.assignConversation(user),
             },
           conversation && {
             label: 'Hand over',
@@ -109,7 +114,7 @@ export function DeskConversationHeader({
             disabledReason,
             onPress: () => setOpenSheet('handover'),
           },
-          conversation && mainAction === take && { ...resolve, disabledReason },
+          conversation && mainAction === claimAction && { ...resolveAction, disabledReason },
           {
             label: 'Customer details',
             icon: 'business',
@@ -120,7 +125,7 @@ export function DeskConversationHeader({
       <HandoverSheet
         isVisible={openSheet === 'handover'}
         assigneeId={conversation?.assignee?.id}
-        onSelect={commands.assign}
+        onSelect={commands.assignConversation}
         onClose={() => setOpenSheet(undefined)}
       />
     </ScreenHeader>

@@ -88,7 +88,7 @@ export function Thread({
           <QueryBoundary query={{ ...tailQuery, data: hasContent ? anchor : undefined }}>
             {(openAnchor) =>
               rows.length === 0 ? (
-                <EmptyThread onAttach={(source) => composer.current?.attach(source)} />
+                <EmptyThread onAttach={(source) => composer.current?.addAttachment(source)} />
               ) : (
                 <ThreadList
                   key={thread.jumpCount}
@@ -123,7 +123,7 @@ export function Thread({
       <MessageMenu
         companyId={companyId}
         message={menuMessage}
-        onReply={(message) => composer.current?.quote(message)}
+        onReply={(message) => composer.current?.addQuote(message)}
         onClose={() => setMenuMessage(undefined)}
       />
       <PhotoViewer photo={photoMessage} onClose={() => setPhotoMessage(undefined)} />

@@ -104,7 +104,7 @@ function NewTripForm({
 
 function NewTripPanel({ taskId, vehicleId, ...handlers }: NewTripPanelProps): ReactElement {
   const query = useTripOptions(taskId);
-  // Chosen once, so that a live update never swaps the truck under the dispatcher's thumb.
+  // Chosen once, so that a live update cannot change the vehicle just before the submit.
   const [initialVehicle, setInitialVehicle] = useState<VehicleCandidate>();
   if (query.data && !initialVehicle) {
     const { suggestions } = query.data;

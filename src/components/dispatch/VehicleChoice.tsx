@@ -36,13 +36,13 @@ function describeProximity(
     return isSuggested ? `nearest, ${distance}` : distance;
   }
   if (!isSuggested) return `waiting ${waitingTime} at ${task.plantName}`;
-  const hasOvertaken = suggestions.otherVehicles.some(
+  const skipsEarlierVehicle = suggestions.otherVehicles.some(
     (other) =>
       other.unavailableReason === null &&
       other.isAtPlant &&
       other.waitingSince < vehicle.waitingSince,
   );
-  return hasOvertaken
+  return skipsEarlierVehicle
     ? `first at ${task.plantName} that takes the rest in one load`
     : `first in at ${task.plantName}`;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '../../hooks/useCopyText';
 import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
-import { formatCoordinates } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/coordinateInput';
 import { createSiteCircle, createSiteMarker } from '../map/mapFeatures';
 import { MapPreview } from '../map/MapPreview';
 import { Button, Card, DetailRow, RowGroup, SectionHeader, TitleBlock } from '../ui';
@@ -12,7 +12,7 @@ import { Button, Card, DetailRow, RowGroup, SectionHeader, TitleBlock } from '..
 export function DeliveryDetails({ trip }: { trip: Trip }): ReactElement {
   const copyText = useCopyText();
   const { site, plant, task } = trip;
-  const coordinates = formatCoordinates(site);
+  const coordinates = formatLatLng(site);
   const mappedSite = { ...site, siteLat: site.lat, siteLng: site.lng, siteRadiusM: site.radiusM };
   return (
     <>

@@ -36,7 +36,7 @@ export function LocationExplanationSheet({
   onAccept,
   onClose,
 }: LocationExplanationSheetProps): ReactElement {
-  function accept(): void {
+  function acceptSharing(): void {
     onClose();
     onAccept();
   }
@@ -47,7 +47,7 @@ export function LocationExplanationSheet({
       title="Share your location"
       subtitle={`${plate} has no tracker, so this phone reports where it is.`}
       onClose={onClose}
-      footer={<Button label="Continue" onPress={accept} />}
+      footer={<Button label="Continue" onPress={acceptSharing} />}
     >
       {FACTS.map(({ icon, ...text }) => (
         <View key={icon} style={styles.fact}>

@@ -8,7 +8,7 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement 
   const state = useSessionState();
   const isOnline = useIsOnline();
 
-  function restart(): void {
+  function restartApp(): void {
     // Cached data may have caused the error. Offline, it could not be fetched again.
     if (isOnline && state.status === 'signed_in') state.session.discardCachedData();
     onRestart();
@@ -21,7 +21,7 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement 
         tone="amber"
         title="Something went wrong"
         hint="Drumway couldn’t show this screen. Anything waiting to be sent is safe."
-        action={{ label: 'Reopen Drumway', icon: 'refresh', onPress: restart }}
+        action={{ label: 'Reopen Drumway', icon: 'refresh', onPress: restartApp }}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ export function SignInForm(): ReactElement {
   const { form, notice } = useSignInForm();
   const passwordRef = useRef<TextInput>(null);
 
-  function submit(): void {
+  function submitCredentials(): void {
     if (!form.isSubmitting) void form.submitForm();
   }
 
@@ -38,10 +38,10 @@ export function SignInForm(): ReactElement {
           name="password"
           label="Password"
           enterKeyHint="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitCredentials}
         />
         {/* Enabled offline too: without a session, an attempt is the only check of the connection. */}
-        <Button label="Sign in" isLoading={form.isSubmitting} onPress={submit} />
+        <Button label="Sign in" isLoading={form.isSubmitting} onPress={submitCredentials} />
         <AppText variant="caption" color="muted" align="center">
           Forgot your password? Ask your manager to reset it.
         </AppText>

@@ -3,7 +3,7 @@ import { mixed, type MixedSchema } from 'yup';
 
 import type { Plant } from '../../types/api';
 import type { Coordinates } from '../../types/map';
-import { formatCoordinates } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/coordinateInput';
 import { MapPreview } from '../map/MapPreview';
 import { Sheet, useFormField, ValueBox } from '../ui';
 import { LocationPicker, type LocationFeatures } from './LocationPicker';
@@ -30,7 +30,7 @@ export function LocationField({
 }: LocationFieldProps): ReactElement {
   const { value: point, error, onChange } = useFormField<Coordinates | null>(name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const text = point && formatCoordinates(point);
+  const text = point && formatLatLng(point);
   return (
     <>
       <ValueBox

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import type { Plant } from '../../types/api';
 import type { Coordinates, MapSurfaceProps } from '../../types/map';
-import { formatCoordinates, parseCoordinateInput } from '../../utils/coordinateInput';
+import { formatLatLng, parseCoordinateInput } from '../../utils/coordinateInput';
 import { AppMap } from '../map/AppMap';
 import { createPlantMarker } from '../map/mapFeatures';
 import { Button, TextBox } from '../ui';
@@ -29,7 +29,7 @@ export function LocationPicker({
   getFeatures,
   onConfirm,
 }: LocationPickerProps): ReactElement {
-  const [text, setText] = useState(initialPoint ? formatCoordinates(initialPoint) : '');
+  const [text, setText] = useState(initialPoint ? formatLatLng(initialPoint) : '');
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   // A tap must not move the camera, so only typed text changes the focus.
   const [focusPoint, setFocusPoint] = useState(initialPoint);
@@ -44,7 +44,7 @@ export function LocationPicker({
   };
   const pickPoint = (pressedPoint: Coordinates): void => {
     Keyboard.dismiss();
-    setText(formatCoordinates(pressedPoint));
+    setText(formatLatLng(pressedPoint));
   };
 
   return (
@@ -67,7 +67,7 @@ export function LocationPicker({
         <AppMap
           label="Map. Tap to set the location"
           focus={focusPoint ? [focusPoint] : plants}
-          focusKey={focusPoint ? formatCoordinates(focusPoint) : plants.length}
+          focusKey={focusPoint ? formatLatLng(focusPoint) : plants.length}
           minSpanM={focusPoint ? POINT_SPAN_M : PLANT_AREA_SPAN_M}
           markers={[...plants.map(createPlantMarker), ...(features?.markers ?? [])]}
           circles={features?.circles}

@@ -17,7 +17,7 @@ import { StageBar } from './StageBar';
 interface TripCardProps {
   trip: Trip;
   onPress: () => void;
-  /** With it, the card leads with the site over this text, in place of the plate and driver. */
+  /** When set, the title is the site and this text is its subtitle, instead of plate and driver. */
   siteDetail?: string;
 }
 

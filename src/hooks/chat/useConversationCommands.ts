@@ -9,10 +9,10 @@ import { getConversationKey } from './useConversation';
 
 interface ConversationCommands {
   isPending: boolean;
-  take: () => void;
-  assign: (assignee: User | null) => void;
-  resolve: () => void;
-  reopen: () => void;
+  claimConversation: () => void;
+  assignConversation: (assignee: User | null) => void;
+  resolveConversation: () => void;
+  reopenConversation: () => void;
 }
 
 /** The desk's commands. Each confirms its result, or shows why it was refused. */
@@ -33,17 +33,17 @@ export function useConversationCommands(
 
   return {
     isPending,
-    take: () => runCommand({ type: 'claim' }, 'This conversation is yours'),
-    assign: (assignee) =>
+    claimConversation: () => runCommand({ type: 'claim' }, 'This conversation is yours'),
+    assignConversation: (assignee) =>
       runCommand(
         { type: 'assign', assigneeId: assignee?.id ?? null },
         assignee ? `Assigned to ${assignee.name}` : 'Left unassigned',
       ),
-    resolve: () =>
+    resolveConversation: () =>
       runCommand(
         { type: 'resolve', seenSequence: conversation?.lastSequence ?? 0 },
         'Conversation resolved',
       ),
-    reopen: () => runCommand({ type: 'reopen' }, 'Conversation reopened'),
+    reopenConversation: () => runCommand({ type: 'reopen' }, 'Conversation reopened'),
   };
 }

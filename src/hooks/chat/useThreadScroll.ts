@@ -54,7 +54,7 @@ function measureViewport(
 
 /**
  * Keeps the end of the list in view until the user scrolls up, and reports what is on screen.
- * FlashList's own callbacks cannot: its autoscroll gives up after a row taller than its threshold,
+ * FlashList's own callbacks cannot: its autoscroll stops after a row taller than its threshold,
  * and its viewability is by index, so it misses a message that replaces the typing indicator.
  */
 export function useThreadScroll({

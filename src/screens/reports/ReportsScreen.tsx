@@ -50,7 +50,7 @@ export function ReportsScreen(): ReactElement {
     await preloadReport(customPeriod);
     setSelection({ kind: 'custom', period: customPeriod });
   };
-  const refresh = (): Promise<unknown> =>
+  const refetchReport = (): Promise<unknown> =>
     Promise.all([presetsQuery.refetch(), reportQuery.refetch()]);
 
   return (
@@ -91,7 +91,7 @@ export function ReportsScreen(): ReactElement {
             />
             <QueryBoundary query={reportQuery} placeholder="detail" hasStaleNotice={false}>
               {(loadedReport) => (
-                <ScreenScroll key={groupBy} onRefresh={refresh} contentStyle={styles.content}>
+                <ScreenScroll key={groupBy} onRefresh={refetchReport} contentStyle={styles.content}>
                   <ReportContent report={loadedReport} />
                 </ScreenScroll>
               )}

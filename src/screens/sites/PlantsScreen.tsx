@@ -7,7 +7,7 @@ import { ListScaffold } from '../../components/ui';
 import { useAllPlants } from '../../hooks/sites/usePlants';
 import type { Plant } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { formatCoordinates } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/coordinateInput';
 
 export function PlantsScreen({ navigation }: ScreenProps<'Plants'>): ReactElement {
   const query = useAllPlants();
@@ -23,7 +23,7 @@ export function PlantsScreen({ navigation }: ScreenProps<'Plants'>): ReactElemen
             label="Plants on the map"
             height={200}
             focus={plants}
-            focusKey={plants.map(formatCoordinates).join()}
+            focusKey={plants.map(formatLatLng).join()}
             markers={plants.map(createPlantMarker)}
           />
         )
@@ -32,7 +32,7 @@ export function PlantsScreen({ navigation }: ScreenProps<'Plants'>): ReactElemen
       renderItem={(plant) => (
         <SiteCard
           marker={createPlantMarker(plant)}
-          subtitle={formatCoordinates(plant)}
+          subtitle={formatLatLng(plant)}
           onPress={() => navigation.navigate('PlantEdit', { plantId: plant.id })}
         />
       )}

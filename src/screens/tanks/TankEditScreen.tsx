@@ -5,7 +5,7 @@ import { RecordLoader } from '../../components/ui';
 import { useTank } from '../../hooks/tanks/useTanks';
 import type { ScreenProps } from '../../types/navigation';
 
-function ExistingTankForm({ tankId }: { tankId: string }): ReactElement {
+function StoredTankForm({ tankId }: { tankId: string }): ReactElement {
   return (
     <RecordLoader title="Edit tank" query={useTank(tankId)}>
       {(tank) => <TankForm tank={tank} />}
@@ -15,5 +15,5 @@ function ExistingTankForm({ tankId }: { tankId: string }): ReactElement {
 
 export function TankEditScreen({ route }: ScreenProps<'TankEdit'>): ReactElement {
   const tankId = route.params?.tankId;
-  return tankId ? <ExistingTankForm tankId={tankId} /> : <TankForm />;
+  return tankId ? <StoredTankForm tankId={tankId} /> : <TankForm />;
 }

@@ -11,29 +11,29 @@ async function openThread(entryCount: number) {
   const cache = new LogCache(client, queryClient, undefined);
   const threadWindow = new ThreadWindow(cache, { type: 'end' });
   threadWindow.start();
-  const poll = () =>
+  const pollLog = () =>
     queryClient.fetchQuery({ queryKey: cache.queryKey, queryFn: () => cache.fetchTail() });
-  await poll();
+  await pollLog();
   const getSequences = () =>
     threadWindow.state.get().segment?.entries.map(({ sequence }) => sequence);
-  return { api, chat, cache, threadWindow, poll, getSequences };
+  return { api, chat, cache, threadWindow, pollLog, getSequences };
 }
 
 it('shows reply 11 although the own message 12 was stored first', async () => {
-  const { chat, cache, poll, getSequences } = await openThread(10);
+  const { chat, cache, pollLog, getSequences } = await openThread(10);
   chat.append();
   cache.addSentMessage(chat.append({ fromDesk: false }));
 
-  await poll();
+  await pollLog();
 
   expect(getSequences()).toEqual(createSequences(1, 12));
 });
 
 it('shows 120 missed messages once, in order', async () => {
-  const { chat, threadWindow, poll, getSequences } = await openThread(10);
+  const { chat, threadWindow, pollLog, getSequences } = await openThread(10);
   chat.appendMany(120);
 
-  await poll();
+  await pollLog();
   while (threadWindow.state.get().hasNewer) await threadWindow.loadNewer();
 
   expect(getSequences()).toEqual(createSequences(1, 130));
@@ -49,10 +49,10 @@ it('pages back to the first entry', async () => {
 });
 
 it('bounds the cache, while the open thread keeps what it showed', async () => {
-  const { chat, cache, poll, getSequences } = await openThread(50);
+  const { chat, cache, pollLog, getSequences } = await openThread(50);
   chat.appendMany(90);
 
-  await poll();
+  await pollLog();
 
   expect(cache.getTail()?.entries).toHaveLength(100);
   expect(getSequences()).toEqual(createSequences(1, 140));

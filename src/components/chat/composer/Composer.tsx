@@ -28,8 +28,8 @@ import { MessageInput } from './MessageInput';
 import { PhotoPreviewSheet } from './PhotoPreviewSheet';
 
 export interface ComposerHandle {
-  quote: (message: ServiceMessage) => void;
-  attach: (source: AttachmentSource) => void;
+  addQuote: (message: ServiceMessage) => void;
+  addAttachment: (source: AttachmentSource) => void;
 }
 
 interface ComposerProps {
@@ -76,7 +76,7 @@ export function Composer({
   const isDesk = companyId !== undefined;
 
   const focusInput = (): void => input.current?.focus();
-  const attach = (source: AttachmentSource): void => {
+  const addAttachment = (source: AttachmentSource): void => {
     setIsTrayOpen(false);
     if (source === 'camera' || source === 'library') void composer.addPhotos(source);
     else setPickerType(source);
@@ -92,8 +92,8 @@ export function Composer({
   };
 
   useImperativeHandle(ref, () => ({
-    attach,
-    quote: (message) => {
+    addAttachment,
+    addQuote: (message) => {
       setDraft(quoteMessage(draft, message));
       // The keyboard opens once the message's menu has closed.
       setTimeout(focusInput, durationsMs.overlay);
@@ -138,7 +138,7 @@ export function Composer({
           <RecordSummary companyId={companyId} reference={draft.reference} />
         </DraftAttachment>
       )}
-      {isTrayOpen && <AttachmentTray hasRecords={!isDesk} onSelect={attach} />}
+      {isTrayOpen && <AttachmentTray hasRecords={!isDesk} onSelect={addAttachment} />}
       <MessageInput
         ref={input}
         composer={composer}
@@ -163,7 +163,7 @@ export function Composer({
               icon="camera-outline"
               label="Take a photo"
               variant="muted"
-              onPress={() => attach('camera')}
+              onPress={() => addAttachment('camera')}
             />
           )
         }

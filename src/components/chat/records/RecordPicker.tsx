@@ -36,7 +36,7 @@ interface ChoicesProps {
 
 interface ChoiceListProps<Item> extends ChoicesProps {
   query: ListQueryState<Item>;
-  describe: (item: Item) => {
+  describeItem: (item: Item) => {
     title: string;
     description?: string;
     status?: ComponentProps<typeof StatusPill>;
@@ -48,11 +48,11 @@ function ChoiceList<Item extends { id: string }>({
   search,
   onSelect,
   query,
-  describe,
+  describeItem,
 }: ChoiceListProps<Item>): ReactElement {
   const { icon, label } = recordTypeStyles[type];
   const renderChoice = ({ item }: { item: Item }): ReactElement => {
-    const { title, description, status } = describe(item);
+    const { title, description, status } = describeItem(item);
     return (
       <MenuRow
         icon={icon}
@@ -92,7 +92,7 @@ function VehicleChoices(props: ChoicesProps): ReactElement {
     <ChoiceList
       {...props}
       query={useVehicles('all', props.search)}
-      describe={(vehicle) => ({
+      describeItem={(vehicle) => ({
         title: vehicle.plate,
         description: vehicle.driver?.name,
         status: vehicleStatusStyles[vehicle.status],
@@ -106,7 +106,7 @@ function TaskChoices(props: ChoicesProps): ReactElement {
     <ChoiceList
       {...props}
       query={useTasks({ search: props.search })}
-      describe={(task) => ({
+      describeItem={(task) => ({
         title: task.code,
         description: `${task.projectName} · ${task.grade}`,
         status: taskStatusStyles[task.status],
@@ -120,7 +120,7 @@ function TankChoices(props: ChoicesProps): ReactElement {
     <ChoiceList
       {...props}
       query={useTanks('all', props.search)}
-      describe={(tank) => ({
+      describeItem={(tank) => ({
         title: tank.code,
         description: tank.projectName,
         status: getTankStatusStyles(tank)[0],
@@ -134,7 +134,7 @@ function TopUpChoices(props: ChoicesProps): ReactElement {
     <ChoiceList
       {...props}
       query={useTopUpOrders({ search: props.search })}
-      describe={(order) => ({
+      describeItem={(order) => ({
         title: order.plate,
         description: `${order.months}-month top-up · ${order.reference}`,
         status: topUpStatusStyles[order.status],

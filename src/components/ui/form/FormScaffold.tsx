@@ -79,7 +79,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
     );
   }, [form.isSubmitting, form.submitCount, invalidFrames]);
 
-  // The footer rides on the keyboard, which hides the footer's bottom inset.
+  // The footer moves up with the keyboard, which covers the footer's bottom inset.
   const coveredHeight = Math.max(0, footerHeight - insets.bottom);
   return (
     <FormikProvider value={form}>

@@ -40,16 +40,16 @@ function ConfirmDialog({
     opacity: progress.get(),
     transform: [{ scale: 0.94 + 0.06 * progress.get() }],
   }));
-  const cancel = (): void => onAnswer(false);
+  const handleCancel = (): void => onAnswer(false);
   return (
     <>
-      <Backdrop onClose={cancel} />
+      <Backdrop onClose={handleCancel} />
       <View style={styles.container}>
         <Animated.View
           role="alertdialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={cancel}
+          onAccessibilityEscape={handleCancel}
           style={[styles.dialog, appearStyle]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
@@ -59,7 +59,7 @@ function ConfirmDialog({
             {message ? <AppText color="muted">{message}</AppText> : null}
           </ScrollView>
           <ButtonRow>
-            <Button label={cancelLabel} variant="secondary" tone="grey" onPress={cancel} />
+            <Button label={cancelLabel} variant="secondary" tone="grey" onPress={handleCancel} />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}

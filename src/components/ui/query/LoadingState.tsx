@@ -29,7 +29,7 @@ export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): Re
     return () => clearTimeout(timer);
   }, [isSlow]);
 
-  const retry = (): void => {
+  const handleRetry = (): void => {
     setIsSlow(false);
     onRetry();
   };
@@ -47,7 +47,7 @@ export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): Re
           tone="amber"
           icon="time"
           message="This is taking longer than usual."
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: handleRetry }}
         />
       )}
       {placeholderHeights[shape].map((height, index) => (

@@ -36,7 +36,7 @@ export function QueryBoundary<Data>({
     );
   }
 
-  const retry = async (): Promise<void> => {
+  const retryLoad = async (): Promise<void> => {
     // refetch joins a first load that is still in flight, so the stalled loads are cancelled first.
     const unloadedQueries: QueryFilters = {
       type: 'active',
@@ -45,7 +45,7 @@ export function QueryBoundary<Data>({
     await queryClient.cancelQueries(unloadedQueries);
     await Promise.all([query.refetch(), queryClient.refetchQueries(unloadedQueries)]);
   };
-  const retryAction = { label: 'Retry', icon: 'refresh', onPress: () => void retry() } as const;
+  const retryAction = { label: 'Retry', icon: 'refresh', onPress: () => void retryLoad() } as const;
 
   if (!isOnline) {
     return (
