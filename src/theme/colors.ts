@@ -51,6 +51,11 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+export interface StatusStyle {
+  label: string;
+  tone: Tone;
+}
+
 export const gradients = {
   header: [colors.primary, colors.deep],
   signIn: ['#00A0CE', colors.primary, colors.deep],

@@ -1,13 +1,10 @@
 import { formatTime } from './dateFormat';
 import type { Instant } from './timeZone';
+import { getFirstName } from './personName';
 
 function getDayPeriod(time: string): string {
   if (time < '12:00') return 'morning';
   return time < '18:00' ? 'afternoon' : 'evening';
-}
-
-export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
 }
 
 /** "Good morning, Maria". */

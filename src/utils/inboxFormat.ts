@@ -1,7 +1,7 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { MessagePreview } from '../types/api';
 import { formatDay, formatDuration, formatTime, getElapsedMinutes, isSameDate } from './dateFormat';
-import { getFirstName } from './greeting';
+import { getFirstName } from './personName';
 import { formatCount } from './numberFormat';
 import { type Instant } from './timeZone';
 
@@ -15,7 +15,7 @@ export function formatActivityTime(at: Instant, timeZone: string, now: Instant):
   return isToday ? formatTime(at, timeZone) : formatDay(at, timeZone, now);
 }
 
-export function describeWait(waitingSince: Instant, now: Instant): { label: string; tone: Tone } {
+export function describeWait(waitingSince: Instant, now: Instant): StatusStyle {
   const minutes = getElapsedMinutes(waitingSince, now);
   const dayCount = Math.floor(minutes / MINUTES_PER_DAY);
   const duration = dayCount > 0 ? formatCount(dayCount, 'day') : formatDuration(minutes);

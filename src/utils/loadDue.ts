@@ -1,4 +1,4 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { Task } from '../types/api';
 import {
   formatDateTime,
@@ -15,7 +15,7 @@ export function describeLoadDue(
   { nextLoadDueAt }: Pick<Task, 'nextLoadDueAt'>,
   now: Date,
   timeZone: string,
-): { label: string; tone: Tone } {
+): StatusStyle {
   if (nextLoadDueAt === null) return { label: 'Under way', tone: 'blue' };
   const lateMinutes = getElapsedMinutes(nextLoadDueAt, now);
   if (lateMinutes > 0) return { label: `${formatShortDuration(lateMinutes)} late`, tone: 'red' };

@@ -1,4 +1,4 @@
-import * as Yup from 'yup';
+import { number, type AnyObject, type NumberSchema } from 'yup';
 
 import { formatCount, formatNumber } from './numberFormat';
 
@@ -58,8 +58,8 @@ function getRuleMessage(
 /** A schema that casts a number field's text to a number, or to null when it is empty. */
 export function createOptionalNumberSchema(
   rules: NumberRules = {},
-): Yup.NumberSchema<number | null, Yup.AnyObject, null, 'd'> {
-  return Yup.number()
+): NumberSchema<number | null, AnyObject, null, 'd'> {
+  return number()
     .transform((value: unknown, text: unknown) => {
       if (typeof text !== 'string') return value;
       return text.trim() === '' ? null : (parseNumberInput(text) ?? NaN);
@@ -78,11 +78,6 @@ export function createOptionalNumberSchema(
 export function createNumberSchema({
   requiredMessage = 'Enter a number',
   ...rules
-}: NumberRules & { requiredMessage?: string } = {}): Yup.NumberSchema<
-  number,
-  Yup.AnyObject,
-  null,
-  'd'
-> {
+}: NumberRules & { requiredMessage?: string } = {}): NumberSchema<number, AnyObject, null, 'd'> {
   return createOptionalNumberSchema(rules).required(requiredMessage);
 }

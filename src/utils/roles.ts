@@ -1,7 +1,7 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { Role } from '../types/api';
 
-export const roleStyles: Record<Role, { label: string; tone: Tone }> = {
+export const roleStyles: Record<Role, StatusStyle> = {
   manager: { label: 'Manager', tone: 'violet' },
   dispatcher: { label: 'Dispatcher', tone: 'teal' },
   driver: { label: 'Driver', tone: 'blue' },

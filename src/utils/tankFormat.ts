@@ -1,10 +1,8 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { Tank } from '../types/api';
 import { formatTonnes } from './numberFormat';
 
-interface TankStatusStyle {
-  label: string;
-  tone: Tone;
+interface TankStatusStyle extends StatusStyle {
   icon?: 'warning' | 'cloud-offline' | 'time';
 }
 

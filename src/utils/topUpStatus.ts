@@ -1,7 +1,7 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { TopUpStatus } from '../types/api';
 
-export const topUpStatusStyles: Record<TopUpStatus, { label: string; tone: Tone }> = {
+export const topUpStatusStyles: Record<TopUpStatus, StatusStyle> = {
   submitted: { label: 'Awaiting payment', tone: 'amber' },
   paid: { label: 'Paid', tone: 'blue' },
   applied: { label: 'Applied', tone: 'green' },

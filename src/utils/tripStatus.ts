@@ -1,4 +1,4 @@
-import type { Tone } from '../theme';
+import type { StatusStyle, Tone } from '../theme';
 import type { ConcreteAge, Trip, TripStage, TripStatus } from '../types/api';
 import { formatDay, formatDuration, formatTime, getElapsedMinutes } from './dateFormat';
 
@@ -11,7 +11,7 @@ export const TRIP_STAGES: TripStage[] = [
   'returned',
 ];
 
-export const tripStatusStyles: Record<TripStatus, { label: string; tone: Tone }> = {
+export const tripStatusStyles: Record<TripStatus, StatusStyle> = {
   assigned: { label: 'Assigned', tone: 'amber' },
   loaded: { label: 'Loaded', tone: 'amber' },
   departed: { label: 'Departed', tone: 'blue' },

@@ -1,8 +1,8 @@
-import type { Tone } from '../theme';
+import type { StatusStyle } from '../theme';
 import type { UnavailableReason, Vehicle, VehicleStatus } from '../types/api';
 import { formatCount } from './numberFormat';
 
-export const vehicleStatusStyles: Record<VehicleStatus, { label: string; tone: Tone }> = {
+export const vehicleStatusStyles: Record<VehicleStatus, StatusStyle> = {
   idle: { label: 'Waiting', tone: 'green' },
   loading: { label: 'Loading', tone: 'amber' },
   en_route: { label: 'En route', tone: 'blue' },
@@ -21,7 +21,7 @@ export function getCurrentStatus(
   return isOffline ? 'offline' : status;
 }
 
-export const unavailableReasonStyles: Record<UnavailableReason, { label: string; tone: Tone }> = {
+export const unavailableReasonStyles: Record<UnavailableReason, StatusStyle> = {
   inactive: vehicleStatusStyles.inactive,
   on_trip: { label: 'On a trip', tone: 'blue' },
   service_expired: { label: 'Service expired', tone: 'red' },
@@ -33,7 +33,7 @@ export const unavailableReasonStyles: Record<UnavailableReason, { label: string;
 export function getServiceStyle({
   serviceDaysLeft,
   isServiceExpiring,
-}: Pick<Vehicle, 'serviceDaysLeft' | 'isServiceExpiring'>): { label: string; tone: Tone } {
+}: Pick<Vehicle, 'serviceDaysLeft' | 'isServiceExpiring'>): StatusStyle {
   if (serviceDaysLeft < 0) return unavailableReasonStyles.service_expired;
   return {
     label:

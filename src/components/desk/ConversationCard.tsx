@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/session';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { InboxItem } from '../../types/api';
-import { getFirstName } from '../../utils/greeting';
+import { getFirstName } from '../../utils/personName';
 import { describeAuthor, describeWait, formatActivityTime } from '../../utils/inboxFormat';
 import { describeMessage } from '../../utils/messagePreview';
 import { formatCount } from '../../utils/numberFormat';

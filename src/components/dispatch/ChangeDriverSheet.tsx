@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { useUpdateVehicle } from '../../hooks/vehicles/useVehicles';
 import type { BoardVehicle } from '../../types/api';
 import { FormSheet } from '../ui';
 import { DriverField } from '../people/DriverField';
 
-const driverSchema = Yup.object({ driverId: Yup.string().default('') });
+const driverSchema = object({ driverId: string().default('') });
 
 interface ChangeDriverSheetProps {
   /** Undefined closes the sheet. */

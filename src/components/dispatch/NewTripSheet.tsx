@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { useTripOptions, type TripOptions } from '../../hooks/dispatch/useBoard';
 import { useOverrunConfirmation } from '../../hooks/trips/useOverrunConfirmation';
@@ -15,7 +15,7 @@ import { NoVehicleState } from './NoVehicleState';
 import { listCandidates, VehicleChoice } from './VehicleChoice';
 
 const TITLE = 'New trip';
-const newTripSchema = Yup.object({ vehicleId: Yup.string().required(), loadM3: loadSchema });
+const newTripSchema = object({ vehicleId: string().required(), loadM3: loadSchema });
 
 interface NewTripPanelProps {
   taskId: string;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import type { ReportPeriod } from '../../types/api';
 import { DateTimeField, FormRow, FormSheet } from '../ui';
 
-const periodSchema = Yup.object({
-  from: Yup.string().required('Choose the first day'),
-  to: Yup.string().required('Choose the last day'),
+const periodSchema = object({
+  from: string().required('Choose the first day'),
+  to: string().required('Choose the last day'),
 });
 
 interface CustomPeriodSheetProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as Yup from 'yup';
+import { object } from 'yup';
 
 import { useServices } from '../../context/services';
 import { useCalibrateTank } from '../../hooks/tanks/useTankHistory';
@@ -13,7 +13,7 @@ import { formatSignedTonnes, getLevelPct } from '../../utils/tankFormat';
 import { AppText, Card, FormSheet, Icon, NumberField, useConfirm } from '../ui';
 import type { TankSheetProps } from './RefillSheet';
 
-const calibrationSchema = Yup.object({
+const calibrationSchema = object({
   actualT: createNumberSchema({
     requiredMessage: 'Enter the tonnes you measured',
     min: 0,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object } from 'yup';
 
 import { useRecordRefill } from '../../hooks/tanks/useTankHistory';
 import type { Tank } from '../../types/api';
@@ -8,7 +8,7 @@ import { formatTonnes } from '../../utils/numberFormat';
 import { createNumberSchema } from '../../utils/numberInput';
 import { FormSheet, NumberField } from '../ui';
 
-const refillSchema = Yup.object({
+const refillSchema = object({
   addedT: createNumberSchema({
     requiredMessage: 'Enter the tonnes delivered',
     moreThan: 0,

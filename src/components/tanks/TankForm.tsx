@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object, string, type InferType } from 'yup';
 
 import { useSaveTank } from '../../hooks/tanks/useTanks';
 import type { Tank } from '../../types/api';
@@ -10,10 +10,10 @@ import { FormRow, FormScaffold, FormSection, NumberField, TextField, useConfirm 
 
 const DEFAULT_ALARM_PCT = 15;
 
-const tankSchema = Yup.object({
-  code: Yup.string().trim().required('Enter the tank’s code'),
-  projectId: Yup.string().required('Choose a project'),
-  material: Yup.string().trim().required('Enter the material'),
+const tankSchema = object({
+  code: string().trim().required('Enter the tank’s code'),
+  projectId: string().required('Choose a project'),
+  material: string().trim().required('Enter the material'),
   capacityT: createNumberSchema({
     requiredMessage: 'Enter the capacity',
     moreThan: 0,
@@ -32,7 +32,7 @@ export function TankForm({ tank }: { tank?: Tank }): ReactElement {
   const saveTank = useSaveTank(tank);
   const confirm = useConfirm();
 
-  async function submitTank(fields: Yup.InferType<typeof tankSchema>): Promise<Tank | false> {
+  async function submitTank(fields: InferType<typeof tankSchema>): Promise<Tank | false> {
     const { sensorId } = fields;
     const losesLevel = Boolean(tank?.lastReadingAt) && sensorId !== tank?.sensorId;
     const isConfirmed =

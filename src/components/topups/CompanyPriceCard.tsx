@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object } from 'yup';
 
 import { useCompanyPrice, useSaveCompanyPrice } from '../../hooks/topups/usePricing';
 import type { CompanyPrice } from '../../types/api';
@@ -8,7 +8,7 @@ import { toNumberInput } from '../../utils/numberInput';
 import { FormSheet, MenuRow, NumberField, RowGroup, SectionPlaceholder } from '../ui';
 import { priceSchema } from './priceSchema';
 
-const companyPriceSchema = Yup.object({ packagePrice: priceSchema });
+const companyPriceSchema = object({ packagePrice: priceSchema });
 
 function describePrice({ packagePrice, defaultPackagePrice, currency }: CompanyPrice): string {
   if (packagePrice !== null) return `${formatMoney(packagePrice, currency)} a truck · own price`;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { useConfirmPayment, useRejectTopUp } from '../../hooks/topups/useTopUps';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,8 +8,8 @@ import { formatCount, formatMoney } from '../../utils/numberFormat';
 import { Button, ButtonRow, FormSheet, OFFLINE_REASON, TextField } from '../ui';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
-const rejectionSchema = Yup.object({
-  reason: Yup.string().trim().required('Say why the order is rejected'),
+const rejectionSchema = object({
+  reason: string().trim().required('Say why the order is rejected'),
 });
 
 interface DecisionButtonsProps {

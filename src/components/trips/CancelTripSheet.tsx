@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as Yup from 'yup';
+import { boolean, object, string } from 'yup';
 
 import { useCancelTrip } from '../../hooks/trips/useTrips';
 import { spacing } from '../../theme';
@@ -15,12 +15,12 @@ const COMMON_REASONS = [
   'Assigned by mistake',
 ];
 
-const cancellationSchema = Yup.object({
-  reason: Yup.string()
+const cancellationSchema = object({
+  reason: string()
     .trim()
     .required('Pick a reason or write one')
     .max(300, 'Use at most 300 characters'),
-  deactivateVehicle: Yup.boolean().required(),
+  deactivateVehicle: boolean().required(),
 });
 
 interface CancelTripSheetProps {

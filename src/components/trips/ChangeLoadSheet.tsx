@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object } from 'yup';
 
 import { useOverrunConfirmation } from '../../hooks/trips/useOverrunConfirmation';
 import { useChangeLoad } from '../../hooks/trips/useTrips';
@@ -7,7 +7,7 @@ import type { Trip } from '../../types/api';
 import { FormSheet } from '../ui';
 import { LoadField, loadSchema, toLoadInput } from './LoadField';
 
-const loadChangeSchema = Yup.object({ loadM3: loadSchema });
+const loadChangeSchema = object({ loadM3: loadSchema });
 
 interface ChangeLoadSheetProps {
   trip: Trip;

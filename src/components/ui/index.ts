@@ -3,6 +3,7 @@ export { Button, type ButtonAction } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
 export { DropdownChip } from './controls/DropdownChip';
 export { ChipRow, FilterChip } from './controls/FilterChip';
+export { GroupChips } from './controls/GroupChips';
 export { IconButton } from './controls/IconButton';
 export { MenuRow, SwitchRow, type MenuRowProps } from './controls/MenuRow';
 export type { Option } from './controls/option';

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
 import { PersonCard } from '../../components/people/PersonCard';
-import { FilterChip, ListScaffold } from '../../components/ui';
+import { GroupChips, ListScaffold, type Option } from '../../components/ui';
 import { useAccount, useHasPermission } from '../../context/session';
 import { useUsers, type UserGroup } from '../../hooks/people/useUsers';
 import { useSearch } from '../../hooks/useSearch';
 import type { CompanyUser } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 
-const CHIPS: { group: UserGroup; label: string }[] = [
-  { group: 'all', label: 'All' },
-  { group: 'driver', label: 'Drivers' },
-  { group: 'dispatcher', label: 'Dispatchers' },
-  { group: 'manager', label: 'Managers' },
-  { group: 'inactive', label: 'Deactivated' },
+const GROUP_OPTIONS: Option<UserGroup>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'driver', label: 'Drivers' },
+  { value: 'dispatcher', label: 'Dispatchers' },
+  { value: 'manager', label: 'Managers' },
+  { value: 'inactive', label: 'Deactivated' },
 ];
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElement {
@@ -29,15 +29,9 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
       title="People"
       subtitle={canEdit ? company?.name : 'Only managers can edit'}
       search={search}
-      filters={CHIPS.filter((chip) => chip.group === group || counts?.[chip.group]).map((chip) => (
-        <FilterChip
-          key={chip.group}
-          label={chip.label}
-          count={counts?.[chip.group]}
-          isSelected={chip.group === group}
-          onPress={() => setGroup(chip.group)}
-        />
-      ))}
+      filters={
+        <GroupChips options={GROUP_OPTIONS} counts={counts} value={group} onChange={setGroup} />
+      }
       isFiltered={group !== 'all'}
       onClearFilters={() => setGroup('all')}
       query={query}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { priceSchema } from '../../components/topups/priceSchema';
 import {
@@ -15,10 +15,10 @@ import { usePricing, useSavePricing } from '../../hooks/topups/usePricing';
 import type { Pricing } from '../../types/api';
 import { toNumberInput } from '../../utils/numberInput';
 
-const pricingSchema = Yup.object({
-  currency: Yup.string().required('Choose a currency'),
+const pricingSchema = object({
+  currency: string().required('Choose a currency'),
   defaultPackagePrice: priceSchema,
-  paymentInstructions: Yup.string().default(''),
+  paymentInstructions: string().default(''),
 });
 
 export function PricesScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import * as Yup from 'yup';
+import { mixed, object, string } from 'yup';
 
 import { QuoteDetails } from '../../components/topups/QuoteDetails';
 import { VehicleField } from '../../components/topups/VehicleField';
@@ -19,9 +19,9 @@ import type { ScreenProps } from '../../types/navigation';
 const TITLE = 'New top-up';
 const DEFAULT_MONTHS = 12;
 
-const orderSchema = Yup.object({
-  vehicleId: Yup.string().required('Choose a truck'),
-  months: Yup.mixed<NewTopUpOrderInput['months']>().required(),
+const orderSchema = object({
+  vehicleId: string().required('Choose a truck'),
+  months: mixed<NewTopUpOrderInput['months']>().required(),
 });
 
 function getDisabledReason(vehicleId: string, quote: TopUpQuote | undefined): string | null {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { FilterChip, ListScaffold } from '../../components/ui';
+import { GroupChips, ListScaffold, type Option } from '../../components/ui';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
 import { useNow } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
@@ -9,12 +9,12 @@ import type { Vehicle, VehicleGroup } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/numberFormat';
 
-const CHIPS: { group: VehicleGroup; label: string }[] = [
-  { group: 'all', label: 'All' },
-  { group: 'on_trip', label: 'On trip' },
-  { group: 'expiring', label: 'Expiring' },
-  { group: 'offline', label: 'Offline' },
-  { group: 'inactive', label: 'Inactive' },
+const GROUP_OPTIONS: Option<VehicleGroup>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'on_trip', label: 'On trip' },
+  { value: 'expiring', label: 'Expiring' },
+  { value: 'offline', label: 'Offline' },
+  { value: 'inactive', label: 'Inactive' },
 ];
 
 export function VehiclesScreen({ navigation, route }: ScreenProps<'Vehicles'>): ReactElement {
@@ -23,23 +23,16 @@ export function VehiclesScreen({ navigation, route }: ScreenProps<'Vehicles'>): 
   const query = useVehicles(group, term);
   const now = useNow(15_000);
   const counts = query.data?.pages[0]?.counts;
-  const chips = CHIPS.filter((chip) => chip.group === group || counts?.[chip.group]);
+  const hasChoice = GROUP_OPTIONS.some(({ value }) => value !== 'all' && counts?.[value]);
   return (
     <ListScaffold<Vehicle>
       title="Vehicles"
       subtitle={counts?.all ? formatCount(counts.active, 'active truck') : undefined}
       search={search}
       filters={
-        (group !== 'all' || chips.length > 1) &&
-        chips.map((chip) => (
-          <FilterChip
-            key={chip.group}
-            label={chip.label}
-            count={counts?.[chip.group]}
-            isSelected={chip.group === group}
-            onPress={() => setGroup(chip.group)}
-          />
-        ))
+        (group !== 'all' || hasChoice) && (
+          <GroupChips options={GROUP_OPTIONS} counts={counts} value={group} onChange={setGroup} />
+        )
       }
       isFiltered={group !== 'all'}
       onClearFilters={() => setGroup('all')}

@@ -1,5 +1,5 @@
 import type { ServiceMessage } from '../../types/api';
-import { getFirstName } from '../greeting';
+import { getFirstName } from '../personName';
 
 /** The sentence for a log entry that has no bubble. */
 export function describeEvent(

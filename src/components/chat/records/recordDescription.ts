@@ -1,4 +1,4 @@
-import type { Tone } from '../../../theme';
+import type { StatusStyle } from '../../../theme';
 import type { RecordCard, ReferenceType } from '../../../types/api';
 import { formatAge, formatCalendarDate } from '../../../utils/dateFormat';
 import { formatMoney, formatTonnes, formatVolumeProgress } from '../../../utils/numberFormat';
@@ -18,7 +18,7 @@ export const recordTypeStyles: Record<ReferenceType, { label: string; icon: Icon
 interface RecordDescription {
   title: string;
   subtitle: string;
-  status: { label: string; tone: Tone } | undefined;
+  status: StatusStyle | undefined;
   /** Labels and values, for the desk, which cannot open the record itself. */
   details: Record<string, string>;
 }

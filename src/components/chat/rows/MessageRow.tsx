@@ -9,7 +9,7 @@ import { colors, radii, spacing } from '../../../theme';
 import type { ServiceMessage, User } from '../../../types/api';
 import { createQuote } from '../../../utils/chat/messageDraft';
 import { formatTime } from '../../../utils/dateFormat';
-import { getFirstName } from '../../../utils/greeting';
+import { getFirstName } from '../../../utils/personName';
 import { roleStyles } from '../../../utils/roles';
 import { AppText, Avatar, getNameTone, Icon, Touchable } from '../../ui';
 import { AttachedRecord } from '../records/AttachedRecord';

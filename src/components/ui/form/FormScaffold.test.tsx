@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { setOnline } from '../../../../dev/testing/testServices';
@@ -10,8 +10,8 @@ import { OFFLINE_REASON } from './SubmitButton';
 import { NumberField, TextField } from './TextField';
 import { pressButton } from '../../../../dev/testing/userActions';
 
-const validationSchema = Yup.object({
-  plate: Yup.string().trim().required('Enter the plate'),
+const validationSchema = object({
+  plate: string().trim().required('Enter the plate'),
   capacityM3: createNumberSchema(),
 });
 

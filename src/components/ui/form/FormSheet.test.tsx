@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import * as Yup from 'yup';
+import { object, string } from 'yup';
 
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { durationsMs } from '../../../theme';
@@ -22,7 +22,7 @@ function TripActions() {
         onClose={() => setIsOpen(false)}
         title="Cancel trip"
         initialValues={{ reason: '' }}
-        validationSchema={Yup.object({ reason: Yup.string().required() })}
+        validationSchema={object({ reason: string().required() })}
         onSubmit={jest.fn()}
         submitLabel="Confirm"
       >

@@ -1,0 +1,3 @@
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
