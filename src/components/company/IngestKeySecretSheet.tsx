@@ -1,30 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/dependencies';
-import { useCopyText } from '../../hooks/useCopyText';
-import { spacing } from '../../theme';
 import type { CreatedIngestKey } from '../../types/api';
-import { AppText, Button, Card, IconButton, Notice, Sheet } from '../ui';
-
-function CopyableValue({ label, value }: { label: string; value: string }): ReactElement {
-  const copyText = useCopyText();
-  return (
-    <Card isFlat style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="bodySmall" selectable>
-          {value}
-        </AppText>
-      </View>
-      <IconButton
-        icon="copy-outline"
-        label={`Copy ${label}`}
-        onPress={() => void copyText(label, value)}
-      />
-    </Card>
-  );
-}
+import { Button, Notice, RowGroup, Sheet } from '../ui';
+import { CopyableRow } from '../clipboard/CopyableRow';
 
 interface IngestKeySecretSheetProps {
   createdKey: CreatedIngestKey | null;
@@ -48,11 +27,13 @@ export function IngestKeySecretSheet({
       {secret ? (
         <>
           <Notice tone="amber" icon="eye-off" message="Copy it now. It won’t be shown again." />
-          <CopyableValue label="Key" value={secret} />
-          <CopyableValue
-            label="Address for Traccar Client"
-            value={`${apiUrl}/ingest/osmand/${secret}`}
-          />
+          <RowGroup>
+            <CopyableRow label="Key" text={secret} />
+            <CopyableRow
+              label="Address for Traccar Client"
+              text={`${apiUrl}/ingest/osmand/${secret}`}
+            />
+          </RowGroup>
         </>
       ) : (
         <Notice tone="red" message="This key can’t be shown again. Revoke it and create another." />
@@ -60,8 +41,3 @@ export function IngestKeySecretSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
-});

@@ -60,7 +60,7 @@ test('a new ingest key can be copied', async () => {
   await pressButton('New key');
   await fillFields({ 'Key name': 'Trackers' });
   await pressButton('Create key');
-  await pressButton('Copy Key');
+  await pressButton('Copy key');
 
   expect(setStringAsync).toHaveBeenCalledWith('secret');
   expect(screen.getByText('Key copied')).toBeOnTheScreen();
