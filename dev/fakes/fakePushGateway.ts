@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Tank } from '../../src/types/api';
 import type { Unsubscribe } from '../../src/types/dependencies';
 import type { PushGateway, PushHandler, PushMessage } from '../../src/types/push';
-import { getLevelPct } from '../../src/utils/tankFormat';
+import { getLevelPct } from '../../src/utils/tanks/tankFormat';
 
 type AlarmTank = Pick<Tank, 'id' | 'code' | 'capacityT' | 'lowAlarmPct'>;
 

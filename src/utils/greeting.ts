@@ -1,6 +1,6 @@
 import { formatTime } from './dateFormat';
 import type { Instant } from './timeZone';
-import { getFirstName } from './personName';
+import { getFirstName } from './people/personName';
 
 function getDayPeriod(time: string): string {
   if (time < '12:00') return 'morning';

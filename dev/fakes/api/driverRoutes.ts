@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { LocationSharing, StageReportInput, Trip } from '../../../src/types/api';
-import { countReachedStages, TRIP_STAGES } from '../../../src/utils/tripStatus';
+import { countReachedStages, TRIP_STAGES } from '../../../src/utils/trips/tripStatus';
 import { FakeReply, type FakeApi } from './fakeApi';
 
 /** What the routes return. A test changes it, and then emits the event. */

@@ -4,7 +4,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { getCircleStyle, getPolylineStyle } from '../../../src/components/map/overlayStyles';
 import type { Coordinates, MapRegion, MapSurfaceProps } from '../../../src/types/map';
-import { METERS_PER_DEGREE } from '../../../src/utils/mapRegion';
+import { METERS_PER_DEGREE } from '../../../src/utils/map/mapRegion';
 import { SchematicMarkers } from './SchematicMarkers';
 import { SchematicTerrain } from './SchematicTerrain';
 import {

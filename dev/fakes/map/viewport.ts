@@ -1,5 +1,5 @@
 import type { Coordinates, MapRegion } from '../../../src/types/map';
-import { getLongitudeScale, type MapSize } from '../../../src/utils/mapRegion';
+import { getLongitudeScale, type MapSize } from '../../../src/utils/map/mapRegion';
 
 const MIN_SCALE = 2;
 const MAX_SCALE = 600_000;

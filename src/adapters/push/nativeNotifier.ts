@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import type { NotificationPermission, NotificationTap, SystemNotifier } from '../../types/push';
-import { getSubjectKey } from '../../utils/pushSubject';
+import { getSubjectKey } from '../../utils/notifications/pushSubject';
 
 const CHANNEL_ID = 'alerts';
 

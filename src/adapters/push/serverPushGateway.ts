@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../types/dependencies';
 import type { PushBackend, PushGateway, PushHandler, PushMessage } from '../../types/push';
-import { getSubjectKey } from '../../utils/pushSubject';
+import { getSubjectKey } from '../../utils/notifications/pushSubject';
 import { parseRecord, serializeRecord } from '../../utils/versionedRecord';
 
 const HANDLED_IDS_KEY = 'push/handledIds';

@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { Conversation } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
-import { getFirstName } from '../../utils/personName';
+import { getFirstName } from '../../utils/people/personName';
 import { CustomerStatusPills } from '../desk/CustomerStatusPills';
 import { ActionSheet, AppText, Button, IconButton, OFFLINE_REASON, ScreenHeader } from '../ui';
 import { HandoverSheet } from './HandoverSheet';

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAccount } from '../../context/session';
 import { spacing } from '../../theme';
-import { getFirstName } from '../../utils/personName';
+import { getFirstName } from '../../utils/people/personName';
 import { EmptyState, MenuRow, RowGroup } from '../ui';
 import type { AttachmentSource } from './composer/AttachmentTray';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/session';
 import { colors, radii, spacing } from '../../theme';
 import type { Quote } from '../../types/chat';
-import { describeAuthor } from '../../utils/inboxFormat';
+import { describeAuthor } from '../../utils/desk/inboxFormat';
 import { AppText } from '../ui';
 
 export function QuoteBlock({ quote }: { quote: Quote }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { NewAccountInput, User } from '../../types/api';
-import { newAccountSchema } from '../../utils/accountSchemas';
+import { newAccountSchema } from '../../utils/people/accountSchemas';
 import { AssignedPasswordField, ContactFields, UsernameField } from '../people/AccountFields';
 import { FormScaffold, FormSection } from '../ui';
 

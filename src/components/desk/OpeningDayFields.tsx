@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { describeOpeningDay, WEEKDAY_NAMES, type OpeningDay } from '../../utils/openingHours';
+import { describeOpeningDay, WEEKDAY_NAMES, type OpeningDay } from '../../utils/desk/openingHours';
 import { DateTimeField, SwitchField } from '../ui';
 
 /** Edits `days[index]` of the enclosing form. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Board } from '../../types/api';
-import { listBoardAlerts } from '../../utils/boardAlerts';
+import { listBoardAlerts } from '../../utils/dispatch/boardAlerts';
 import { Notice } from '../ui';
 
 interface BoardAlertNoticeProps {

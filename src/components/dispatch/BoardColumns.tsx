@@ -3,8 +3,8 @@ import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { colors, radii, spacing, tones } from '../../theme';
 import type { BoardVehicle } from '../../types/api';
-import { WORK_STATUSES, type BoardColumn } from '../../utils/boardColumns';
-import { vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { WORK_STATUSES, type BoardColumn } from '../../utils/dispatch/boardColumns';
+import { vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import { AppText, ChipRow, FilterChip } from '../ui';
 
 const COLUMN_WIDTH = 158;

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import type { Board, BoardVehicle } from '../../types/api';
-import { buildBoardColumns, type BoardColumn } from '../../utils/boardColumns';
+import { buildBoardColumns, type BoardColumn } from '../../utils/dispatch/boardColumns';
 import { BoardAlertNotice } from './BoardAlertNotice';
 import { BoardColumns, type BoardColumnsHandle } from './BoardColumns';
 import { BoardMap } from './BoardMap';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { VehicleCandidate } from '../../types/api';
-import { unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { unavailableReasonStyles } from '../../utils/vehicles/vehicleStatus';
 import { DetailRow, EmptyState, RowGroup } from '../ui';
 
 /** Counts the reasons why none of `vehicles` can be assigned. */

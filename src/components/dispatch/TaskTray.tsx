@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import type { Task } from '../../types/api';
-import { describeLoadDue } from '../../utils/loadDue';
+import { describeLoadDue } from '../../utils/dispatch/loadDue';
 import { formatCount, formatVolume } from '../../utils/numberFormat';
 import { AppText, Button, Card, IconButton, OFFLINE_REASON, StatusPill } from '../ui';
 

@@ -6,7 +6,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { BoardTrip, BoardVehicle } from '../../types/api';
 import { formatShortDuration, formatTime, getElapsedMinutes } from '../../utils/dateFormat';
-import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/tripStatus';
+import { concreteAgeTones, getAgeOnBoard, tripStatusStyles } from '../../utils/trips/tripStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
 

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import type { VehicleCandidate } from '../../types/api';
 import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
 import { formatDistance, formatVolume } from '../../utils/numberFormat';
-import { unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { unavailableReasonStyles } from '../../utils/vehicles/vehicleStatus';
 import { AppText, Button, Card, IconCircle, OptionSheet, StatusPill, type Option } from '../ui';
 
 interface VehicleChoiceProps extends TripOptions {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { BoardVehicle } from '../../types/api';
 import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
-import { getOfflineAdvice, unavailableReasonStyles } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, unavailableReasonStyles } from '../../utils/vehicles/vehicleStatus';
 import { AppText, StatusPill } from '../ui';
 import { VehicleCardFrame } from './VehicleCardFrame';
 

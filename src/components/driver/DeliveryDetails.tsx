@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '../../hooks/useCopyText';
 import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
-import { formatLatLng } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/sites/coordinateInput';
 import { createSiteCircle, createSiteMarker } from '../map/mapFeatures';
 import { MapPreview } from '../map/MapPreview';
 import { Button, Card, DetailRow, RowGroup, SectionHeader, TitleBlock } from '../ui';

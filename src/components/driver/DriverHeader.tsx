@@ -12,7 +12,7 @@ import {
 } from '../../utils/dateFormat';
 import { formatGreeting } from '../../utils/greeting';
 import { formatVolume } from '../../utils/numberFormat';
-import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
+import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
 import { DashboardHeader, IconButton, type HeaderStat } from '../ui';
 import { SettingsButton } from '../settings/SettingsButton';
 

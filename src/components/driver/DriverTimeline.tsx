@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TripStage } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
-import { hasPassedStage, type TripProgress } from '../../utils/tripProgress';
-import { TRIP_STAGES, tripStatusStyles } from '../../utils/tripStatus';
+import { hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
+import { TRIP_STAGES, tripStatusStyles } from '../../utils/trips/tripStatus';
 import { StageTimeline, type TimelineStep } from '../trips/StageTimeline';
 import { useConfirm } from '../ui';
 

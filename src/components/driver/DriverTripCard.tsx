@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useStageEntries } from '../../hooks/driver/useStageQueue';
 import type { Trip } from '../../types/api';
-import { getTripProgress } from '../../utils/tripProgress';
+import { getTripProgress } from '../../utils/driver/tripProgress';
 import { TripCard } from '../trips/TripCard';
 
 interface DriverTripCardProps {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useLocationControls, useLocationState } from '../../hooks/driver/useLocationSharing';
 import { useNow } from '../../hooks/useNow';
-import { describeSharing, type Destination } from '../../utils/locationStatus';
+import { describeSharing, type Destination } from '../../utils/driver/locationStatus';
 import { Notice, PermissionNotice, RowGroup, SwitchRow, useConfirm } from '../ui';
 import { LocationExplanationSheet } from './LocationExplanationSheet';
 

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { TripStage } from '../../types/api';
-import { canAddSignature, hasPassedStage, type TripProgress } from '../../utils/tripProgress';
+import {
+  canAddSignature,
+  hasPassedStage,
+  type TripProgress,
+} from '../../utils/driver/tripProgress';
 import { ConcreteAgeNotice } from '../trips/ConcreteAgeNotice';
 import { Notice } from '../ui';
 import { DeliveryDetails } from './DeliveryDetails';

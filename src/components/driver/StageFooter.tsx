@@ -2,8 +2,8 @@ import { type ReactElement } from 'react';
 
 import type { StageQueue } from '../../hooks/driver/useStageQueue';
 import type { TripStage } from '../../types/api';
-import type { TripProgress } from '../../utils/tripProgress';
-import { tripStatusStyles } from '../../utils/tripStatus';
+import type { TripProgress } from '../../utils/driver/tripProgress';
+import { tripStatusStyles } from '../../utils/trips/tripStatus';
 import { Button, ScreenFooter, type IconName } from '../ui';
 import { UndoBar } from './UndoBar';
 import { useExpiringState } from '../../hooks/useExpiringState';

@@ -10,7 +10,7 @@ import Animated, {
 import { UNDO_DELAY_MS } from '../../hooks/driver/useStageQueue';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import type { TripStage } from '../../types/api';
-import { tripStatusStyles } from '../../utils/tripStatus';
+import { tripStatusStyles } from '../../utils/trips/tripStatus';
 import { AppText, Icon, Touchable } from '../ui';
 
 interface UndoBarProps {

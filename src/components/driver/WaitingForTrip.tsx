@@ -6,7 +6,7 @@ import { useLocationState } from '../../hooks/driver/useLocationSharing';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { LocationSharing, Trip } from '../../types/api';
-import { formatTripDay } from '../../utils/tripStatus';
+import { formatTripDay } from '../../utils/trips/tripStatus';
 import { Card, EmptyState, SectionHeader, StatusPill, type EmptyStateProps } from '../ui';
 import { DriverTripCard } from './DriverTripCard';
 import { LocationCard } from './LocationCard';

@@ -11,7 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDependencies } from '../../context/dependencies';
 import { mapColors } from '../../theme';
 import type { Coordinates, MapCamera, MapSurfaceProps } from '../../types/map';
-import { fitRegion, getExtentM } from '../../utils/mapRegion';
+import { fitRegion, getExtentM } from '../../utils/map/mapRegion';
 
 /** Markers this close together are parked side by side, and zooming in may never separate them. */
 const GROUP_EXTENT_M = 200;

@@ -1,11 +1,13 @@
 import type { Vehicle } from '../../types/api';
 import type { Coordinates, MapCircle, MapMarker } from '../../types/map';
-import { getCurrentStatus, vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { getCurrentStatus, vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 
 /** The radius within which the server considers a truck to be at a plant. */
 export const PLANT_RADIUS_M = 200;
 
-type MappedVehicle = Pick<Vehicle, 'id' | 'plate' | 'status' | 'offlineAt'> & { lastPosition: Coordinates | null };
+type MappedVehicle = Pick<Vehicle, 'id' | 'plate' | 'status' | 'offlineAt'> & {
+  lastPosition: Coordinates | null;
+};
 
 interface MappedPlant extends Coordinates {
   id: string;

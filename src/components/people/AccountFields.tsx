@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PASSWORD_HINT } from '../../utils/accountSchemas';
+import { PASSWORD_HINT } from '../../utils/people/accountSchemas';
 import { PasswordField, TextField } from '../ui';
 
 // Autofill is off, because it would offer or overwrite the details of the phone's owner.

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useHasPermission } from '../../context/session';
 import { useAllDrivers, useSaveUser } from '../../hooks/people/useUsers';
 import type { CompanyUser } from '../../types/api';
-import { newAccountSchema } from '../../utils/accountSchemas';
+import { newAccountSchema } from '../../utils/people/accountSchemas';
 import {
   FormSheet,
   QuerySelectField,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { CompanyUser } from '../../types/api';
-import { roleStyles } from '../../utils/roles';
+import { roleStyles } from '../../utils/people/roles';
 import { AppText, Avatar, Card, StatusPill, Touchable } from '../ui';
 import { CallButton } from './CallButton';
 

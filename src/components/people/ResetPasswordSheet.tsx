@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
-import { newPasswordSchema } from '../../utils/accountSchemas';
+import { newPasswordSchema } from '../../utils/people/accountSchemas';
 import { FormSheet } from '../ui';
 import { AssignedPasswordField } from './AccountFields';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { object, string } from 'yup';
 
 import { useChangePassword } from '../../hooks/settings/useProfile';
-import { newPasswordSchema, PASSWORD_HINT } from '../../utils/accountSchemas';
+import { newPasswordSchema, PASSWORD_HINT } from '../../utils/people/accountSchemas';
 import { FormSheet, MenuRow, PasswordField } from '../ui';
 
 const validationSchema = object({

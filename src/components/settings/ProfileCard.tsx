@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/session';
 import { useUpdateProfile } from '../../hooks/settings/useProfile';
 import { colors, spacing } from '../../theme';
-import { profileSchema } from '../../utils/accountSchemas';
-import { roleStyles } from '../../utils/roles';
+import { profileSchema } from '../../utils/people/accountSchemas';
+import { roleStyles } from '../../utils/people/roles';
 import { ContactFields } from '../people/AccountFields';
 import { AppText, Avatar, Card, FormSheet, Icon, StatusPill } from '../ui';
 

@@ -3,7 +3,7 @@ import { mixed, type MixedSchema } from 'yup';
 
 import type { Plant } from '../../types/api';
 import type { Coordinates } from '../../types/map';
-import { formatLatLng } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/sites/coordinateInput';
 import { MapPreview } from '../map/MapPreview';
 import { Sheet, useFormField, ValueBox } from '../ui';
 import { LocationPicker, type LocationFeatures } from './LocationPicker';

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import type { Plant } from '../../types/api';
 import type { Coordinates, MapSurfaceProps } from '../../types/map';
-import { formatLatLng, parseCoordinateInput } from '../../utils/coordinateInput';
+import { formatLatLng, parseCoordinateInput } from '../../utils/sites/coordinateInput';
 import { AppMap } from '../map/AppMap';
 import { createPlantMarker } from '../map/mapFeatures';
 import { Button, TextBox } from '../ui';

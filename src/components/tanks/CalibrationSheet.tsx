@@ -9,7 +9,7 @@ import type { Tank, TankCalibration } from '../../types/api';
 import { formatAge } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
 import { createNumberSchema, parseNumberInput } from '../../utils/numberInput';
-import { formatSignedTonnes, getLevelPct } from '../../utils/tankFormat';
+import { formatSignedTonnes, getLevelPct } from '../../utils/tanks/tankFormat';
 import { AppText, Card, FormSheet, Icon, NumberField, useConfirm } from '../ui';
 import type { TankSheetProps } from './RefillSheet';
 

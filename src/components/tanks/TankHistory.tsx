@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import type { TankCalibration, TankRefill } from '../../types/api';
 import { formatDateTime } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
-import { formatSignedTonnes } from '../../utils/tankFormat';
+import { formatSignedTonnes } from '../../utils/tanks/tankFormat';
 import {
   AppText,
   Card,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { Tank } from '../../types/api';
-import { getTankStatusStyles } from '../../utils/tankFormat';
+import { getTankStatusStyles } from '../../utils/tanks/tankFormat';
 import { StatusPill } from '../ui';
 
 export function TankStatusPills({ tank }: { tank: Tank }): ReactElement {

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import type { Task } from '../../types/api';
 import { formatDateTimeUnlessToday } from '../../utils/dateFormat';
 import { formatNumber, formatVolume } from '../../utils/numberFormat';
-import { taskStatusStyles } from '../../utils/taskStatus';
+import { taskStatusStyles } from '../../utils/tasks/taskStatus';
 import { AppText, Card, ProgressBar, StatusPill } from '../ui';
 
 interface TaskCardProps {

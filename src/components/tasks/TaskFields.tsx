@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useGrades } from '../../hooks/tasks/useTasks';
 import type { Task } from '../../types/api';
-import { OTHER_GRADE, type TaskFormValues } from '../../utils/taskForm';
+import { OTHER_GRADE, type TaskFormValues } from '../../utils/tasks/taskForm';
 import { PlantField } from '../sites/PlantField';
 import { ProjectField } from '../sites/ProjectField';
 import {

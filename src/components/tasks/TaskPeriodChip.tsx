@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useDependencies } from '../../context/dependencies';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatCalendarDay } from '../../utils/dateFormat';
-import { TASK_PERIOD_OPTIONS, type TaskPeriod } from '../../utils/taskPeriod';
+import { TASK_PERIOD_OPTIONS, type TaskPeriod } from '../../utils/tasks/taskPeriod';
 import { fromLocalDateTime, toCalendarDate } from '../../utils/timeZone';
 import { DropdownChip } from '../ui';
 

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import type { Task } from '../../types/api';
 import { formatDateTime } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
-import { taskStatusStyles } from '../../utils/taskStatus';
+import { taskStatusStyles } from '../../utils/tasks/taskStatus';
 import { Card, Figure, ProgressBar, StatusPill } from '../ui';
 
 export function TaskProgressCard({ task }: { task: Task }): ReactElement {

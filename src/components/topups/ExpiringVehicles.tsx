@@ -6,7 +6,7 @@ import { useTopUpOrders } from '../../hooks/topups/useTopUps';
 import { useAllVehicles } from '../../hooks/vehicles/useVehicles';
 import { spacing } from '../../theme';
 import type { Vehicle } from '../../types/api';
-import { getServiceStyle } from '../../utils/vehicleStatus';
+import { getServiceStyle } from '../../utils/vehicles/vehicleStatus';
 import { AppText, Button, IconCircle, RowGroup, SectionHeader, StatusPill } from '../ui';
 
 const COLLAPSED_ROW_COUNT = 4;

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import type { TopUpOrder } from '../../types/api';
 import { formatCalendarDate } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
-import { topUpStatusStyles } from '../../utils/topUpStatus';
+import { topUpStatusStyles } from '../../utils/topups/topUpStatus';
 import { DetailRow, Figure, RowGroup, StatusPill } from '../ui';
 
 interface OrderOverviewProps {

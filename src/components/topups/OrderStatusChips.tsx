@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { TopUpCounts } from '../../types/api';
-import { topUpStatusStyles } from '../../utils/topUpStatus';
+import { topUpStatusStyles } from '../../utils/topups/topUpStatus';
 import { FilterChip } from '../ui';
 
 export type ListedStatus = keyof TopUpCounts;

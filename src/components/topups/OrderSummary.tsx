@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import type { TopUpOrder } from '../../types/api';
 import { formatDay } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
-import { topUpStatusStyles } from '../../utils/topUpStatus';
+import { topUpStatusStyles } from '../../utils/topups/topUpStatus';
 import { AppText, StatusPill, TitleBlock } from '../ui';
 
 interface OrderSummaryProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Vehicle } from '../../types/api';
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { getServiceStyle } from '../../utils/vehicleStatus';
+import { getServiceStyle } from '../../utils/vehicles/vehicleStatus';
 import { SelectField, useFormField, type Option } from '../ui';
 
 function toOption(vehicle: Vehicle): Option {

@@ -7,9 +7,9 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, spacing } from '../../theme';
 import type { LiveTrip, LiveVehicle } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
-import { describeLastFix } from '../../utils/liveMap';
+import { describeLastFix } from '../../utils/tracking/liveMap';
 import { formatVolume } from '../../utils/numberFormat';
-import { getOfflineAdvice, vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import {
   AppText,
   Button,

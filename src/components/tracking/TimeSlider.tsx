@@ -2,7 +2,7 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue, type GestureResponderEvent } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
-import type { Activity, Timeline } from '../../utils/track';
+import type { Activity, Timeline } from '../../utils/tracking/track';
 import { AppText } from '../ui';
 
 const THUMB_SIZE = 22;

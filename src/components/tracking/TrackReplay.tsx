@@ -7,8 +7,13 @@ import { sizes, spacing } from '../../theme';
 import type { Track } from '../../types/api';
 import type { Coordinates, MapMarker, MapPolyline } from '../../types/map';
 import { formatDateTime, formatDuration, formatTime } from '../../utils/dateFormat';
-import { describeSpeed } from '../../utils/liveMap';
-import { getReplayFrame, splitAtGaps, type ReplayFrame, type Timeline } from '../../utils/track';
+import { describeSpeed } from '../../utils/tracking/liveMap';
+import {
+  getReplayFrame,
+  splitAtGaps,
+  type ReplayFrame,
+  type Timeline,
+} from '../../utils/tracking/track';
 import { AppMap } from '../map/AppMap';
 import { AppText, Button, IconButton } from '../ui';
 import { MapButton, MapPanel, PANEL_OVERLAP } from './MapPanel';

@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { LiveVehicle } from '../../types/api';
-import { searchVehicles } from '../../utils/liveMap';
-import { vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { searchVehicles } from '../../utils/tracking/liveMap';
+import { vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import { Divider, EmptyState, MenuRow, SearchField, Sheet, StatusPill } from '../ui';
 
 interface VehicleFinderSheetProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Trip } from '../../types/api';
-import { concreteAgeTones, getAgeOnBoard } from '../../utils/tripStatus';
+import { concreteAgeTones, getAgeOnBoard } from '../../utils/trips/tripStatus';
 import { Notice } from '../ui';
 
 export function ConcreteAgeNotice({ trip }: { trip: Trip }): ReactElement | null {

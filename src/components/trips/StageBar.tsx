@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
 import type { TripStatus } from '../../types/api';
-import { countReachedStages, TRIP_STAGES } from '../../utils/tripStatus';
+import { countReachedStages, TRIP_STAGES } from '../../utils/trips/tripStatus';
 
 /** One segment for each stage. Decorative: the status is always written beside it. */
 export function StageBar({ status }: { status: TripStatus }): ReactElement {

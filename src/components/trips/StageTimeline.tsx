@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import type { TripStatus } from '../../types/api';
-import { tripStatusStyles } from '../../utils/tripStatus';
+import { tripStatusStyles } from '../../utils/trips/tripStatus';
 import { AppText, Card, Icon, Touchable, type IconName } from '../ui';
 
 type StepState = 'done' | 'queued' | 'skipped' | 'next' | 'upcoming' | 'cancelled';

@@ -10,7 +10,7 @@ import {
   describeTripProgress,
   getAgeOnBoard,
   tripStatusStyles,
-} from '../../utils/tripStatus';
+} from '../../utils/trips/tripStatus';
 import { AppText, Card, StatusPill, TitleBlock } from '../ui';
 import { StageBar } from './StageBar';
 

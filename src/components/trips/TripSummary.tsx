@@ -11,7 +11,7 @@ import {
   formatTripDay,
   getAgeOnBoard,
   tripStatusStyles,
-} from '../../utils/tripStatus';
+} from '../../utils/trips/tripStatus';
 import { AppText, Card, Figure, StatusPill } from '../ui';
 import { ConcreteAgeNotice } from './ConcreteAgeNotice';
 import { StageBar } from './StageBar';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { StageAuthor, Trip, TripStage, TripStatus } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
-import { countReachedStages, TRIP_STAGES } from '../../utils/tripStatus';
+import { countReachedStages, TRIP_STAGES } from '../../utils/trips/tripStatus';
 import { StageTimeline, type TimelineStep } from './StageTimeline';
 
 interface TripTimelineProps {

@@ -10,7 +10,7 @@ import {
   getServiceStyle,
   unavailableReasonStyles,
   vehicleStatusStyles,
-} from '../../utils/vehicleStatus';
+} from '../../utils/vehicles/vehicleStatus';
 import { Card, IconCircle, StatusPill, TitleBlock } from '../ui';
 
 interface VehicleCardProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useHasPermission } from '../../context/session';
 import type { Vehicle } from '../../types/api';
-import { getOfflineAdvice, getCurrentStatus } from '../../utils/vehicleStatus';
+import { getOfflineAdvice, getCurrentStatus } from '../../utils/vehicles/vehicleStatus';
 import { Notice } from '../ui';
 
 /** Everything that keeps an active truck from taking a trip, each with its remedy. */

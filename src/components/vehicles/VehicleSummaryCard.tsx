@@ -5,7 +5,11 @@ import { spacing } from '../../theme';
 import type { Vehicle } from '../../types/api';
 import { formatAge } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
-import { getCurrentStatus, getServiceStyle, vehicleStatusStyles } from '../../utils/vehicleStatus';
+import {
+  getCurrentStatus,
+  getServiceStyle,
+  vehicleStatusStyles,
+} from '../../utils/vehicles/vehicleStatus';
 import { MapPreview } from '../map/MapPreview';
 import { createVehicleMarker } from '../map/mapFeatures';
 import { Card, Figure, IconCircle, TitleBlock } from '../ui';

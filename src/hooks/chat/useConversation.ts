@@ -8,7 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useApiClient } from '../../context/session';
-import { fetchConversation, rateResolution, removeMessage } from '../../services/chatApi';
+import { fetchConversation, rateResolution, removeMessage } from '../../services/resources/chatApi';
 import type { Conversation, NewRatingInput, ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { useScreenQuery } from '../useScreenQuery';

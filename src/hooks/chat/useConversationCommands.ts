@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useSnackbar } from '../../components/ui';
 import { useSession } from '../../context/session';
-import { updateConversation, type ConversationCommand } from '../../services/chatApi';
+import { updateConversation, type ConversationCommand } from '../../services/resources/chatApi';
 import type { Conversation, User } from '../../types/api';
 import { getErrorMessage } from '../../utils/requestError';
 import { getConversationKey } from './useConversation';

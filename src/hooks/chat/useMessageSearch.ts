@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { searchMessages } from '../../services/chatApi';
+import { searchMessages } from '../../services/resources/chatApi';
 import type { MessageSearchResult } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { useScreenListQuery } from '../useScreenQuery';

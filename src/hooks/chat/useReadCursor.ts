@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useSession } from '../../context/session';
-import { advanceReadCursor } from '../../services/chatApi';
+import { advanceReadCursor } from '../../services/resources/chatApi';
 import type { Conversation } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { getConversationKey } from './useConversation';

@@ -1,5 +1,5 @@
 import { useApiClient } from '../../context/session';
-import { fetchRecordCard } from '../../services/chatApi';
+import { fetchRecordCard } from '../../services/resources/chatApi';
 import type { EventTopic, RecordCard, ReferenceType } from '../../types/api';
 import type { ConversationId, RecordReference } from '../../types/chat';
 import { POLL_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 import { useApiClient } from '../../context/session';
-import { publishTyping } from '../../services/chatApi';
+import { publishTyping } from '../../services/resources/chatApi';
 import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { useServerEvent } from '../useServerEvent';

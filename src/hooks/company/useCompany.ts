@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useApiClient } from '../../context/session';
-import { fetchTimeZones, setUpCompany, updateCompany } from '../../services/companyApi';
+import { fetchTimeZones, setUpCompany, updateCompany } from '../../services/resources/companyApi';
 import type { Company, CompanyChangesInput, NewCompanyInput, TimeZone } from '../../types/api';
 
 export function useSetUpCompany(): (company: NewCompanyInput) => Promise<Company> {

@@ -2,7 +2,11 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { randomUUID } from 'expo-crypto';
 
 import { useApiClient } from '../../context/session';
-import { createIngestKey, fetchIngestKeys, revokeIngestKey } from '../../services/companyApi';
+import {
+  createIngestKey,
+  fetchIngestKeys,
+  revokeIngestKey,
+} from '../../services/resources/companyApi';
 import type { CreatedIngestKey, IngestKey } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 

@@ -5,7 +5,11 @@ import {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchAllAccounts, fetchCustomers, fetchCustomerSummary } from '../../services/deskApi';
+import {
+  fetchAllAccounts,
+  fetchCustomers,
+  fetchCustomerSummary,
+} from '../../services/resources/deskApi';
 import type { Customer, CustomerSummary, User } from '../../types/api';
 import { POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from '../useScreenQuery';
 

@@ -9,7 +9,7 @@ import {
   resetAccountPassword,
   updateDeskAccount,
   type AccountResource,
-} from '../../services/deskApi';
+} from '../../services/resources/deskApi';
 import type { NewAccountInput, User } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchDeskSettings, saveDeskSettings } from '../../services/deskApi';
+import { fetchDeskSettings, saveDeskSettings } from '../../services/resources/deskApi';
 import type { DeskSettings } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 

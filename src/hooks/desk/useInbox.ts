@@ -5,8 +5,8 @@ import {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { searchMessages } from '../../services/chatApi';
-import { fetchDeskOverview, fetchInbox } from '../../services/deskApi';
+import { searchMessages } from '../../services/resources/chatApi';
+import { fetchDeskOverview, fetchInbox } from '../../services/resources/deskApi';
 import type {
   DeskOverview,
   EventTopic,

@@ -6,7 +6,7 @@ import {
   deleteSavedReply,
   fetchAllSavedReplies,
   updateSavedReply,
-} from '../../services/deskApi';
+} from '../../services/resources/deskApi';
 import type { NewSavedReplyInput, SavedReply } from '../../types/api';
 import { useSaveRecord } from '../useSaveRecord';
 import { useScreenQuery } from '../useScreenQuery';

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchBoard, fetchSuggestions } from '../../services/dispatchApi';
-import { fetchTask } from '../../services/tasksApi';
+import { fetchBoard, fetchSuggestions } from '../../services/resources/dispatchApi';
+import { fetchTask } from '../../services/resources/tasksApi';
 import type { Board, EventTopic, Suggestions, Task } from '../../types/api';
 import { POLL_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';
 

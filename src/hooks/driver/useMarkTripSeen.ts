@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApiClient } from '../../context/session';
-import { markTripSeen } from '../../services/tripsApi';
+import { markTripSeen } from '../../services/resources/tripsApi';
 import type { Trip } from '../../types/api';
 import { useIsForeground } from '../useIsForeground';
 

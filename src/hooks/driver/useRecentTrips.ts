@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
 import { RECENT_TRIPS_KEY } from '../../services/driver/tripOutbox';
-import { fetchTrips } from '../../services/tripsApi';
+import { fetchTrips } from '../../services/resources/tripsApi';
 import type { Trip } from '../../types/api';
 import { TRIP_SOURCE_TOPICS } from '../trips/useTrips';
 import { POLL_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';

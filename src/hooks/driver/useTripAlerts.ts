@@ -1,6 +1,6 @@
 import { useSession } from '../../context/session';
 import type { Trip } from '../../types/api';
-import { listTripAlerts, type TripAlert } from '../../utils/tripAlerts';
+import { listTripAlerts, type TripAlert } from '../../utils/driver/tripAlerts';
 import { useDraft } from '../useDraft';
 import { useNow } from '../useNow';
 import { useSignatureEntries } from './useSignature';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchHomeSummary } from '../../services/homeApi';
+import { fetchHomeSummary } from '../../services/resources/homeApi';
 import type { HomeSummary } from '../../types/api';
 import { POLL_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';
 

@@ -5,7 +5,7 @@ import { useApiClient } from '../../context/session';
 import {
   fetchNotificationPreferences,
   setNotificationPreference,
-} from '../../services/notificationsApi';
+} from '../../services/resources/notificationsApi';
 import type { NotificationPreferences } from '../../types/api';
 import { getErrorMessage } from '../../utils/requestError';
 import { useScreenQuery } from '../useScreenQuery';

@@ -16,7 +16,7 @@ import {
   fetchUsers,
   resetUserPassword,
   updateUser,
-} from '../../services/usersApi';
+} from '../../services/resources/usersApi';
 import type {
   CompanyUser,
   EventTopic,

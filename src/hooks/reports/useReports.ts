@@ -9,7 +9,7 @@ import {
 import { useSnackbar } from '../../components/ui';
 import { useDependencies } from '../../context/dependencies';
 import { useApiClient } from '../../context/session';
-import { fetchReport, fetchReportPeriods } from '../../services/reportsApi';
+import { fetchReport, fetchReportPeriods } from '../../services/resources/reportsApi';
 import type { Report, ReportPeriod, ReportPeriods } from '../../types/api';
 import { buildReportDocument } from '../../utils/reports/reportDocument';
 import { useScreenQuery } from '../useScreenQuery';

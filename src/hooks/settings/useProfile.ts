@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { changePassword, updateProfile } from '../../services/profileApi';
+import { changePassword, updateProfile } from '../../services/resources/profileApi';
 import type { PasswordChangeInput, ProfileChangesInput, User } from '../../types/api';
 
 export function useUpdateProfile(): (changes: ProfileChangesInput) => Promise<User> {

@@ -1,7 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { createPlant, fetchAllPlants, fetchPlant, updatePlant } from '../../services/plantsApi';
+import {
+  createPlant,
+  fetchAllPlants,
+  fetchPlant,
+  updatePlant,
+} from '../../services/resources/plantsApi';
 import type { NewPlantInput, Plant } from '../../types/api';
 import { useSaveRecord } from '../useSaveRecord';
 import { useScreenQuery } from '../useScreenQuery';

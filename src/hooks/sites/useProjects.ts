@@ -12,7 +12,7 @@ import {
   fetchProject,
   fetchProjects,
   updateProject,
-} from '../../services/projectsApi';
+} from '../../services/resources/projectsApi';
 import type { NewProjectInput, Project } from '../../types/api';
 import { useSaveRecord } from '../useSaveRecord';
 import { useScreenListQuery, useScreenQuery } from '../useScreenQuery';

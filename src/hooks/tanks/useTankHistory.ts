@@ -8,7 +8,7 @@ import {
   deleteRefill,
   fetchCalibrations,
   fetchRefills,
-} from '../../services/tanksApi';
+} from '../../services/resources/tanksApi';
 import type { NewTankRefillInput, TankCalibration, TankRefill } from '../../types/api';
 import { useScreenListQuery } from '../useScreenQuery';
 

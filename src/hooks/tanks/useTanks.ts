@@ -12,7 +12,7 @@ import {
   fetchTankChart,
   fetchTanks,
   updateTank,
-} from '../../services/tanksApi';
+} from '../../services/resources/tanksApi';
 import type { NewTankInput, Tank, TankChart, TankGroup, TankPage } from '../../types/api';
 import { useSaveRecord } from '../useSaveRecord';
 import { POLL_INTERVAL_MS, useScreenPagesQuery, useScreenQuery } from '../useScreenQuery';

@@ -18,7 +18,7 @@ import {
   fetchTaskTotals,
   updateTask,
   type TaskFilter,
-} from '../../services/tasksApi';
+} from '../../services/resources/tasksApi';
 import type {
   EventTopic,
   NewTaskInput,

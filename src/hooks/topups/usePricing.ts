@@ -7,7 +7,7 @@ import {
   fetchPricing,
   saveCompanyPrice,
   savePricing,
-} from '../../services/pricingApi';
+} from '../../services/resources/pricingApi';
 import type { CompanyPrice, Currency, Pricing } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 

@@ -19,7 +19,7 @@ import {
   rejectTopUpOrder,
   submitTopUpOrder,
   type TopUpFilter,
-} from '../../services/topUpsApi';
+} from '../../services/resources/topUpsApi';
 import type { NewTopUpOrderInput, TopUpCounts, TopUpOrder, TopUpQuote } from '../../types/api';
 import { POLL_INTERVAL_MS, useScreenListQuery, useScreenQuery } from '../useScreenQuery';
 

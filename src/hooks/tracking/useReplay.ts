@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { advanceReplay, type Timeline } from '../../utils/track';
+import { advanceReplay, type Timeline } from '../../utils/tracking/track';
 
 const FRAME_INTERVAL_MS = 100;
 /** Minutes of driving per second of replay. */

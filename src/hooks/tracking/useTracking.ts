@@ -1,11 +1,11 @@
 import { skipToken, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../../context/session';
-import { fetchLiveMap, fetchTrack } from '../../services/trackingApi';
+import { fetchLiveMap, fetchTrack } from '../../services/resources/trackingApi';
 import type { LiveMap, LiveVehicle, Track } from '../../types/api';
 import type { MapPolyline } from '../../types/map';
-import { getTrail } from '../../utils/track';
-import { vehicleStatusStyles } from '../../utils/vehicleStatus';
+import { getTrail } from '../../utils/tracking/track';
+import { vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import { POLL_INTERVAL_MS, useScreenQuery } from '../useScreenQuery';
 
 const TRAIL_HOURS = 1;

@@ -1,5 +1,5 @@
 import type { TripStage } from '../../types/api';
-import { tripStatusStyles } from '../../utils/tripStatus';
+import { tripStatusStyles } from '../../utils/trips/tripStatus';
 import { useRecordStage } from './useTrips';
 import { useConfirmedAction } from '../useConfirmedAction';
 

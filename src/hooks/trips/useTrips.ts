@@ -16,7 +16,7 @@ import {
   fetchTrips,
   recordStage,
   reviewDelivery,
-} from '../../services/tripsApi';
+} from '../../services/resources/tripsApi';
 import type {
   DeliveryReviewInput,
   EventTopic,

@@ -14,7 +14,7 @@ import {
   fetchVehicle,
   fetchVehicles,
   updateVehicle,
-} from '../../services/vehiclesApi';
+} from '../../services/resources/vehiclesApi';
 import type {
   EventTopic,
   NewVehicleInput,

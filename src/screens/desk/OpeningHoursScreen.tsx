@@ -12,7 +12,7 @@ import {
   toOpeningPeriods,
   WEEKDAY_NAMES,
   type OpeningDay,
-} from '../../utils/openingHours';
+} from '../../utils/desk/openingHours';
 
 const TITLE = 'Opening hours';
 

@@ -14,7 +14,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Trip, TripStage } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { tripStatusStyles } from '../../utils/tripStatus';
+import { tripStatusStyles } from '../../utils/trips/tripStatus';
 
 function NotSeenNotice({ phone }: { phone: string | null }): ReactElement {
   const callPhone = useCallPhone();

@@ -10,7 +10,7 @@ import { QueryBoundary, Screen, ScreenScroll } from '../../components/ui';
 import { useMarkTripSeen } from '../../hooks/driver/useMarkTripSeen';
 import { useRecentTrips } from '../../hooks/driver/useRecentTrips';
 import { useStageQueue } from '../../hooks/driver/useStageQueue';
-import { canAddSignature, getCurrentProgress } from '../../utils/tripProgress';
+import { canAddSignature, getCurrentProgress } from '../../utils/driver/tripProgress';
 
 export function CurrentTripScreen(): ReactElement {
   const query = useRecentTrips();

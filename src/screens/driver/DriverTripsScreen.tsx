@@ -9,7 +9,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { formatTripDay } from '../../utils/tripStatus';
+import { formatTripDay } from '../../utils/trips/tripStatus';
 
 export function DriverTripsScreen({ navigation }: ScreenProps<'DriverTrips'>): ReactElement {
   const { user } = useAccount();

@@ -20,8 +20,8 @@ import { useAccount } from '../../context/session';
 import { useSaveUser, useUser } from '../../hooks/people/useUsers';
 import type { CompanyRole, CompanyUser, NewUserInput } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { newAccountSchema } from '../../utils/accountSchemas';
-import { roleStyles } from '../../utils/roles';
+import { newAccountSchema } from '../../utils/people/accountSchemas';
+import { roleStyles } from '../../utils/people/roles';
 
 const EDIT_TITLE = 'Edit person';
 

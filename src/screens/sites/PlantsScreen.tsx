@@ -7,7 +7,7 @@ import { ListScaffold } from '../../components/ui';
 import { useAllPlants } from '../../hooks/sites/usePlants';
 import type { Plant } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { formatLatLng } from '../../utils/coordinateInput';
+import { formatLatLng } from '../../utils/sites/coordinateInput';
 
 export function PlantsScreen({ navigation }: ScreenProps<'Plants'>): ReactElement {
   const query = useAllPlants();

@@ -17,7 +17,7 @@ import { useHasPermission } from '../../context/session';
 import { useTank, useTankChart } from '../../hooks/tanks/useTanks';
 import type { ScreenProps } from '../../types/navigation';
 import { formatTonnes } from '../../utils/numberFormat';
-import { formatSignedTonnes } from '../../utils/tankFormat';
+import { formatSignedTonnes } from '../../utils/tanks/tankFormat';
 
 export function TankDetailScreen({ navigation, route }: ScreenProps<'TankDetail'>): ReactElement {
   const { tankId } = route.params;

@@ -9,7 +9,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Task } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime } from '../../utils/dateFormat';
-import { taskFormSchema, toTaskFormValues, toTaskInput } from '../../utils/taskForm';
+import { taskFormSchema, toTaskFormValues, toTaskInput } from '../../utils/tasks/taskForm';
 
 const EDIT_TITLE = 'Edit task';
 

@@ -11,8 +11,8 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TaskStatus, TaskTotals } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount, formatVolume } from '../../utils/numberFormat';
-import { toDateFilter, type TaskPeriod } from '../../utils/taskPeriod';
-import { taskStatusStyles } from '../../utils/taskStatus';
+import { toDateFilter, type TaskPeriod } from '../../utils/tasks/taskPeriod';
+import { taskStatusStyles } from '../../utils/tasks/taskStatus';
 import { toCalendarDate } from '../../utils/timeZone';
 
 const STATUS_OPTIONS: Option<TaskStatus | ''>[] = [

@@ -17,8 +17,13 @@ import { useMapSelection } from '../../hooks/tracking/useMapSelection';
 import { useLiveMap } from '../../hooks/tracking/useTracking';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../types/navigation';
-import { describeFleet, filterVehicles, MAP_FILTERS, type MapFilter } from '../../utils/liveMap';
-import { getCurrentStatus } from '../../utils/vehicleStatus';
+import {
+  describeFleet,
+  filterVehicles,
+  MAP_FILTERS,
+  type MapFilter,
+} from '../../utils/tracking/liveMap';
+import { getCurrentStatus } from '../../utils/vehicles/vehicleStatus';
 
 const CLOCK_INTERVAL_MS = 2_000;
 

@@ -14,7 +14,7 @@ import { createPlantMarker, createSiteMarker } from '../../components/map/mapFea
 import { useLiveMapSnapshot, useTrack } from '../../hooks/tracking/useTracking';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount, formatDistance } from '../../utils/numberFormat';
-import { buildTimeline } from '../../utils/track';
+import { buildTimeline } from '../../utils/tracking/track';
 
 const DEFAULT_HOURS = 12;
 const HOUR_OPTIONS = [1, 4, DEFAULT_HOURS, 24];

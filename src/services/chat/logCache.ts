@@ -10,7 +10,7 @@ import {
   type PageCursor,
 } from '../../utils/chat/logSegment';
 import type { ApiClient } from '../api/apiClient';
-import { fetchMessages } from '../chatApi';
+import { fetchMessages } from '../resources/chatApi';
 
 const PAGE_SIZE = 50;
 const MAX_CACHED_ENTRY_COUNT = 100;

@@ -1,5 +1,5 @@
 import type { MessagePayload } from '../../types/chat';
-import { sendMessage } from '../chatApi';
+import { sendMessage } from '../resources/chatApi';
 import type { OutboxKind } from '../outbox/outboxKind';
 import { LogCache } from './logCache';
 

@@ -2,7 +2,7 @@ import type { PhoneBatchInput } from '../../types/api';
 import type { OutboxEntry } from '../../types/outbox';
 import type { Outbox } from '../outbox/outbox';
 import type { OutboxKind } from '../outbox/outboxKind';
-import { reportPermissionRefusal, reportPositions } from '../trackingApi';
+import { reportPermissionRefusal, reportPositions } from '../resources/trackingApi';
 
 export const LOCATION_SHARING_KEY = ['locationSharing'];
 export const MAX_BATCH_FIX_COUNT = 100;

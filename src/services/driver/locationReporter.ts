@@ -8,7 +8,7 @@ import { parseRecord, serializeRecord } from '../../utils/versionedRecord';
 import type { ApiClient } from '../api/apiClient';
 import type { ServerClock } from '../api/serverClock';
 import type { Outbox } from '../outbox/outbox';
-import { fetchLocationSharing } from '../trackingApi';
+import { fetchLocationSharing } from '../resources/trackingApi';
 import { enqueueFixes, enqueuePermissionRefusal, LOCATION_SHARING_KEY } from './locationOutbox';
 
 const STORAGE_KEY = 'locationSharing';

@@ -4,7 +4,7 @@ import type { Trip } from '../../types/api';
 import type { SignaturePayload, StagePayload } from '../../types/driver';
 import { RequestError } from '../../utils/requestError';
 import type { OutboxKind } from '../outbox/outboxKind';
-import { recordStage, uploadSignature } from '../tripsApi';
+import { recordStage, uploadSignature } from '../resources/tripsApi';
 
 export const RECENT_TRIPS_KEY = ['trips', 'recent'];
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { KeyValueStorage, Unsubscribe } from '../../types/dependencies';
 import type { PushGateway, PushMessage, SystemNotifier } from '../../types/push';
-import { getSubjectKey } from '../../utils/pushSubject';
+import { getSubjectKey } from '../../utils/notifications/pushSubject';
 import { RequestError } from '../../utils/requestError';
 import { createStore } from '../../utils/store';
 import { parseRecord, serializeRecord } from '../../utils/versionedRecord';

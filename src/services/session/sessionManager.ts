@@ -2,7 +2,7 @@ import type { Credentials } from '../../types/api';
 import type { SessionEndReason } from '../../types/session';
 import { createStore } from '../../utils/store';
 import { ApiClient } from '../api/apiClient';
-import { createToken, revokeToken } from '../authApi';
+import { createToken, revokeToken } from '../resources/authApi';
 import { Session, type SessionOptions } from './session';
 import { loadSession, saveSession, type StoredSession } from './storedSession';
 

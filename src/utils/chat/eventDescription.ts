@@ -1,5 +1,5 @@
 import type { ServiceMessage } from '../../types/api';
-import { getFirstName } from '../personName';
+import { getFirstName } from '../people/personName';
 
 /** The sentence for a log entry that has no bubble. */
 export function describeEvent(

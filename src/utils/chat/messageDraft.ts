@@ -1,6 +1,6 @@
 import type { MessagePreview, SavedReply, ServiceMessage } from '../../types/api';
 import type { MessageDraft, Quote } from '../../types/chat';
-import { describeMessage } from '../messagePreview';
+import { describeMessage } from './messagePreview';
 
 export const MAX_MESSAGE_LENGTH = 4_000;
 export const MAX_PHOTO_COUNT = 6;

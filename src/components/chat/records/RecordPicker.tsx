@@ -9,10 +9,10 @@ import { useVehicles } from '../../../hooks/vehicles/useVehicles';
 import { spacing } from '../../../theme';
 import type { ReferenceType } from '../../../types/api';
 import type { RecordReference } from '../../../types/chat';
-import { getTankStatusStyles } from '../../../utils/tankFormat';
-import { taskStatusStyles } from '../../../utils/taskStatus';
-import { topUpStatusStyles } from '../../../utils/topUpStatus';
-import { vehicleStatusStyles } from '../../../utils/vehicleStatus';
+import { getTankStatusStyles } from '../../../utils/tanks/tankFormat';
+import { taskStatusStyles } from '../../../utils/tasks/taskStatus';
+import { topUpStatusStyles } from '../../../utils/topups/topUpStatus';
+import { vehicleStatusStyles } from '../../../utils/vehicles/vehicleStatus';
 import {
   Divider,
   EmptyState,

@@ -2,10 +2,10 @@ import type { StatusStyle } from '../../../theme';
 import type { RecordCard, ReferenceType } from '../../../types/api';
 import { formatAge, formatCalendarDate } from '../../../utils/dateFormat';
 import { formatMoney, formatTonnes, formatVolumeProgress } from '../../../utils/numberFormat';
-import { getTankStatusStyles } from '../../../utils/tankFormat';
-import { taskStatusStyles } from '../../../utils/taskStatus';
-import { topUpStatusStyles } from '../../../utils/topUpStatus';
-import { getCurrentStatus, vehicleStatusStyles } from '../../../utils/vehicleStatus';
+import { getTankStatusStyles } from '../../../utils/tanks/tankFormat';
+import { taskStatusStyles } from '../../../utils/tasks/taskStatus';
+import { topUpStatusStyles } from '../../../utils/topups/topUpStatus';
+import { getCurrentStatus, vehicleStatusStyles } from '../../../utils/vehicles/vehicleStatus';
 import type { IconName } from '../../ui';
 
 export const recordTypeStyles: Record<ReferenceType, { label: string; icon: IconName }> = {

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { colors, radii, spacing } from '../../../theme';
-import { getFirstName } from '../../../utils/personName';
+import { getFirstName } from '../../../utils/people/personName';
 import { AppText } from '../../ui';
 
 const DOT_DELAYS_MS = [0, 160, 320];
