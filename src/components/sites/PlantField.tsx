@@ -14,7 +14,8 @@ export function PlantField({ label = 'Plant', ...fieldProps }: RecordFieldProps)
   const selectByDefault = useEffectEvent((plantId: string) => {
     if (form.values[fieldProps.name]) return;
     // A default is not an edit, so leaving the form must not ask about discarding it.
-    if (form.dirty) void form.setFieldValue(fieldProps.name, plantId);
+    // A reset would also hide the errors of a submit that came before the plants.
+    if (form.dirty || form.submitCount > 0) void form.setFieldValue(fieldProps.name, plantId);
     else form.resetForm({ values: { ...form.values, [fieldProps.name]: plantId } });
   });
   useEffect(() => {
