@@ -14,7 +14,10 @@ function createProject(platform) {
     roots: ['<rootDir>/src'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setup.ts',
+      '<rootDir>/dev/testing/failOnConsoleOutput.ts',
+    ],
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],
@@ -26,4 +29,15 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = {
+  projects: [
+    createProject('ios'),
+    // These directories do not depend on the platform, so one run covers them.
+    { ...createProject('android'), testPathIgnorePatterns: ['/src/services/', '/src/utils/'] },
+  ],
+  // Jest's default leaves a core idle, which is half of a small machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
+  // With an empty cache, a file's first test also waits for Babel to transform what it loads.
+  testTimeout: 120_000,
+};

@@ -1,4 +1,11 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+
+// Testing Library's own cleanup yields first, which lets timers update the tree outside `act`.
+afterEach(cleanupAsync);
+
+// The default of one second is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // The query cache's garbage collection timers last days, and must not keep Jest running.
 timeoutManager.setTimeoutProvider({

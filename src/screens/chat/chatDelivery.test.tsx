@@ -1,4 +1,4 @@
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { MessageBody } from '../../../dev/fakes/api/chatRoutes';
 import { replyWithError } from '../../../dev/fakes/api/fakeApi';
@@ -24,7 +24,7 @@ async function sendPhoto(caption: string) {
 
 /** Stops the app, and keeps its storage. */
 async function stopApp({ session }: TestSession) {
-  cleanup();
+  await cleanupAsync();
   await session.end();
 }
 
