@@ -12,6 +12,11 @@ Object.assign(NativeModules, {
   RNCMaterialTimePicker: {},
 });
 
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+});
+
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

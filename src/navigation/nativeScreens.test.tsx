@@ -114,6 +114,16 @@ function findBareTexts(node): string[] {
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findBareTexts);
 }
 
+/** VoiceOver cannot reach a control inside an accessible element. */
+function findNestedControls(node, isNested = false): string[] {
+  if (typeof node === 'string') return [];
+  const { accessible, onClick, role } = node.props;
+  if (isNested && accessible && onClick) return [node.props.accessibilityLabel ?? role];
+  return (node.children ?? []).flatMap((child) =>
+    findNestedControls(child, isNested || accessible),
+  );
+}
+
 test('every stack is listed', () => {
   const stackFileNames = readdirSync(__dirname).filter((name) => name.endsWith('Stack.tsx'));
 
@@ -135,9 +145,11 @@ describe.each(STACKS)('$Stack.name on the production adapters', ({ Stack, accoun
     const matches = await screen.findAllByText(expectedText, { exact: false });
     await waitFor(() => expect(session.queryClient.isFetching()).toBe(0));
     emitMapReady();
+    const tree = screen.toJSON();
 
     expect(matches).not.toHaveLength(0);
-    expect([screen.toJSON()].flat().flatMap(findBareTexts)).toEqual([]);
+    expect(findBareTexts(tree)).toEqual([]);
+    expect(findNestedControls(tree)).toEqual([]);
     expect(failedRequests).toEqual([]);
   });
 });
