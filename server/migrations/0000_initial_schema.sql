@@ -101,6 +101,7 @@ CREATE TABLE "tasks" (
 	"load_interval_minutes" integer,
 	"status" text DEFAULT 'planned' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(code || chr(10) || grade || chr(10) || pour_part)) STORED NOT NULL,
 	CONSTRAINT "tasks_code_key" UNIQUE("company_id","code"),
 	CONSTRAINT "tasks_ordered_check" CHECK ("tasks"."ordered_m3" > 0),
 	CONSTRAINT "tasks_status_check" CHECK ("tasks"."status" in ('planned', 'active', 'completed', 'cancelled'))
@@ -419,12 +420,13 @@ CREATE INDEX "tasks_required_at_index" ON "tasks" USING btree ("company_id","req
 CREATE INDEX "tasks_status_index" ON "tasks" USING btree ("company_id","status","required_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_project_index" ON "tasks" USING btree ("project_id","required_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_grade_index" ON "tasks" USING btree ("company_id","grade");--> statement-breakpoint
+CREATE INDEX "tasks_search_index" ON "tasks" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "trips_task_index" ON "trips" USING btree ("task_id");--> statement-breakpoint
 CREATE INDEX "trips_company_index" ON "trips" USING btree ("company_id","assigned_at","id");--> statement-breakpoint
 CREATE INDEX "trips_driver_index" ON "trips" USING btree ("driver_id","assigned_at","id");--> statement-breakpoint
 CREATE INDEX "trips_refused_unloaded_index" ON "trips" USING btree ("company_id") WHERE "trips"."refused_unloaded_at" is not null;--> statement-breakpoint
 CREATE INDEX "trips_signature_photo_index" ON "trips" USING btree ("signature_photo_id") WHERE "trips"."signature_photo_id" is not null;--> statement-breakpoint
-CREATE INDEX "trips_delivered_at_index" ON "trips" USING btree ("company_id","delivered_at");--> statement-breakpoint
+CREATE INDEX "trips_delivered_at_index" ON "trips" USING btree ("company_id","delivered_at","task_id","load_m3");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_vehicle_key" ON "trips" USING btree ("vehicle_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_open_driver_key" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('assigned', 'loaded', 'departed', 'arrived', 'unloading', 'unloaded');--> statement-breakpoint
 CREATE INDEX "installations_session_index" ON "installations" USING btree ("session_id");--> statement-breakpoint
@@ -434,11 +436,14 @@ CREATE INDEX "notifications_message_index" ON "notifications" USING btree ("mess
 CREATE INDEX "pending_deliveries_notification_index" ON "pending_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "plants_company_index" ON "plants" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "projects_name_search_index" ON "projects" USING gin ("name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "projects_customer_search_index" ON "projects" USING gin ("customer" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "tank_calibrations_tank_index" ON "tank_calibrations" USING btree ("tank_id","at","id");--> statement-breakpoint
 CREATE INDEX "tank_refills_tank_index" ON "tank_refills" USING btree ("tank_id","at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_company_index" ON "top_up_orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_vehicle_index" ON "top_up_orders" USING btree ("vehicle_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "top_up_orders_status_index" ON "top_up_orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "top_up_orders_search_index" ON "top_up_orders" USING gin ("reference" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "top_up_orders_submitted_vehicle_key" ON "top_up_orders" USING btree ("vehicle_id") WHERE "top_up_orders"."status" in ('submitted');--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_index" ON "users" USING btree ("company_id",lower("name"),"id");

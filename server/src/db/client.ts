@@ -22,6 +22,8 @@ export function openDatabase(
   const pool = new pg.Pool({
     ...getConnectionOptions(config),
     max: config.DATABASE_POOL_SIZE,
+    // Compiling a query takes PostgreSQL longer than running any of these.
+    options: '-c jit=off',
     // Closes an unused connection cleanly, before its socket times out.
     idleTimeoutMillis: config.DATABASE_TIMEOUT_MS,
   });

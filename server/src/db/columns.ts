@@ -1,5 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { numeric, timestamp, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  index,
+  numeric,
+  timestamp,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+} from 'drizzle-orm/pg-core';
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers column types. */
 
@@ -15,6 +22,11 @@ export function defineDecimal(precision: number, scale: number) {
 /** Cubic metres. The name is explicit, because Drizzle's casing turns `loadM3` into `load_m_3`. */
 export function defineVolume(name: string, precision: number) {
   return numeric(name, { precision, scale: 1, mode: 'number' });
+}
+
+/** Serves LIKE and ILIKE with three or more characters. It has no pending list for a write to flush. */
+export function defineSearchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
+  return index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
 }
 
 /** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/client.ts';
 import type { Permission } from '../modules/auth/permissionRules.ts';
@@ -51,11 +51,13 @@ export function getCompanyAudience(companyId: string, permission: Permission): A
   return `company:${companyId}:${permission}`;
 }
 
+/** A SELECT that publishes the events, for a statement that also writes. */
+export function selectPublication(...envelopes: EventEnvelope[]): SQL {
+  const payloads = sql.param(envelopes.map((envelope) => JSON.stringify(envelope)));
+  return sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`;
+}
+
 /** Inside a transaction, PostgreSQL delivers the events to every server process on commit. */
 export async function publishEvents(db: Queryable, ...envelopes: EventEnvelope[]): Promise<void> {
-  if (envelopes.length === 0) return;
-  const payloads = sql.param(envelopes.map((envelope) => JSON.stringify(envelope)));
-  await db.execute(
-    sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`,
-  );
+  if (envelopes.length > 0) await db.execute(selectPublication(...envelopes));
 }

@@ -1,5 +1,6 @@
+import type { FastifySerializerCompiler } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 const WRONG_TYPE_MESSAGES: Record<string, string> = {
@@ -28,10 +29,16 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   }
 }
 
+/** Checks a response and drops its undeclared fields. The type provider's serializer cannot use `z.compile`. */
+const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  let compiledSchema: z.ZodType | undefined;
+  return (body) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(body));
+};
+
 export const validationPlugin = fastifyPlugin(async (app) => {
   z.config({ customError: describeIssue });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
 
   // Many clients send a content type with every request. Fastify would parse the empty body and fail.
   app.addHook('onRequest', async ({ raw: { headers } }) => {

@@ -14,7 +14,7 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, isOneOf } from '../columns.ts';
+import { defineInstant, defineSearchIndex, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { users } from './users.ts';
@@ -93,10 +93,7 @@ export const serviceMessages = pgTable(
   (table) => [
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
-    // Without a pending list, no single send has to pay for flushing one.
-    index('service_messages_search_index')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
-      .with({ fastupdate: false }),
+    defineSearchIndex('service_messages_search_index', table.searchText),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

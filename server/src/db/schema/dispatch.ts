@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, defineVolume, isOneOf } from '../columns.ts';
+import { defineInstant, defineSearchIndex, defineVolume, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { plants, projects } from './sites.ts';
@@ -64,6 +64,10 @@ export const tasks = pgTable(
     loadIntervalMinutes: integer(),
     status: text({ enum: TASK_STATUSES }).notNull().default('planned'),
     createdAt: defineInstant().notNull(),
+    /** Stored, because ILIKE would fold the case of three columns in every row that it scans. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(code || chr(10) || grade || chr(10) || pour_part)`),
   },
   (table) => [
     unique('tasks_code_key').on(table.companyId, table.code),
@@ -71,6 +75,7 @@ export const tasks = pgTable(
     index('tasks_status_index').on(table.companyId, table.status, table.requiredAt, table.id),
     index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
     index('tasks_grade_index').on(table.companyId, table.grade),
+    defineSearchIndex('tasks_search_index', table.searchText),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
     check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
   ],
@@ -137,7 +142,13 @@ export const trips = pgTable(
     index('trips_signature_photo_index')
       .on(table.signaturePhotoId)
       .where(sql`${table.signaturePhotoId} is not null`),
-    index('trips_delivered_at_index').on(table.companyId, table.deliveredAt),
+    // The last two columns let a report read the index alone.
+    index('trips_delivered_at_index').on(
+      table.companyId,
+      table.deliveredAt,
+      table.taskId,
+      table.loadM3,
+    ),
     uniqueIndex('trips_open_vehicle_key')
       .on(table.vehicleId)
       .where(isOneOf(table.status, OPEN_TRIP_STATUSES)),
@@ -152,5 +163,5 @@ export const trips = pgTable(
 /** Written with literals, so that the planner can match it to the partial indexes above. */
 export const IS_OPEN_TRIP = isOneOf(trips.status, OPEN_TRIP_STATUSES);
 
-export type TaskRow = typeof tasks.$inferSelect;
+export type TaskRow = Omit<typeof tasks.$inferSelect, 'searchText'>;
 export type TripRow = typeof trips.$inferSelect;

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineSearchIndex } from '../columns.ts';
 import { companies } from './companies.ts';
 
 export const plants = pgTable(
@@ -31,6 +32,8 @@ export const projects = pgTable(
   },
   (table) => [
     index('projects_company_index').on(table.companyId, sql`lower(${table.name})`, table.id),
+    defineSearchIndex('projects_name_search_index', table.name),
+    defineSearchIndex('projects_customer_search_index', table.customer),
     check('projects_site_radius_check', sql`${table.siteRadiusM} > 0`),
   ],
 );

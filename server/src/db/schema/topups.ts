@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineDecimal, defineInstant, isOneOf } from '../columns.ts';
+import { defineDecimal, defineInstant, defineSearchIndex, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { users } from './users.ts';
 import { vehicles } from './vehicles.ts';
@@ -50,6 +50,7 @@ export const topUpOrders = pgTable(
     index('top_up_orders_company_index').on(table.companyId, table.createdAt, table.id),
     index('top_up_orders_vehicle_index').on(table.vehicleId, table.createdAt, table.id),
     index('top_up_orders_status_index').on(table.status, table.createdAt, table.id),
+    defineSearchIndex('top_up_orders_search_index', table.reference),
     uniqueIndex('top_up_orders_submitted_vehicle_key')
       .on(table.vehicleId)
       .where(isOneOf(table.status, ['submitted'])),

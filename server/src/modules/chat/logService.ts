@@ -4,7 +4,7 @@ import { conversations, serviceMessages, type ConversationRow } from '../../db/s
 import {
   DESK_AUDIENCE,
   getCompanyAudience,
-  publishEvents,
+  selectPublication,
   type Audience,
 } from '../../lib/events.ts';
 import { getNextSequence, type ConversationChanges } from './conversationRules.ts';
@@ -49,17 +49,21 @@ export async function appendEntry(
 ): Promise<void> {
   const { companyId } = conversation;
   const sequence = getNextSequence(conversation);
-  await tx
+  const insertEntry = tx
     .insert(serviceMessages)
     .values({ ...entry, companyId, sequence, searchText: foldSearchText(entry.text ?? '') });
-  await tx
+  const updateConversation = tx
     .update(conversations)
     .set({ ...changes, lastSequence: sequence, lastActivityAt: entry.at })
     .where(eq(conversations.companyId, companyId));
-  await publishEvents(tx, {
+  const publication = selectPublication({
     event: { topic: 'chat', id: companyId },
     audiences: getConversationAudiences(companyId, entry.isPrivate),
   });
+  // One round trip, since other senders wait for the lock.
+  await tx.execute(
+    sql`with inserted as ${insertEntry}, updated as ${updateConversation} ${publication}`,
+  );
 }
 
 interface TopUpStep extends Pick<NewEntry, 'userId' | 'fromDesk' | 'at'> {

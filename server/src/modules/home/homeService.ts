@@ -8,25 +8,10 @@ import { vehicles } from '../../db/schema/vehicles.ts';
 import { getLocalDate } from '../../lib/calendar.ts';
 import type { CompanyActor } from '../auth/sessionService.ts';
 import { getUnreadCount } from '../chat/readCursorService.ts';
-import { findTasksNeedingVehicle, getTodayVolumes } from '../dispatch/tasks/taskListService.ts';
+import { countTasksNeedingVehicle, getTodayVolumes } from '../dispatch/tasks/taskListService.ts';
 import { countTanks } from '../tanks/tankQueries.ts';
-import type { Vehicle } from '../vehicles/schemas.ts';
-import { findVehicles } from '../vehicles/vehicleQueries.ts';
+import { countVehicles } from '../vehicles/vehicleListQueries.ts';
 import type { HomeSummary } from './schemas.ts';
-
-function countVehicles(fleet: Vehicle[]): HomeSummary['vehicleCounts'] {
-  const countMatches = (isMatch: (vehicle: Vehicle) => boolean): number =>
-    fleet.filter(isMatch).length;
-  return {
-    onTrip: countMatches((vehicle) => vehicle.openTrip !== null),
-    waiting: countMatches((vehicle) => vehicle.openTrip === null),
-    online: countMatches(
-      (vehicle) => vehicle.lastPosition !== null && vehicle.status !== 'offline',
-    ),
-    offline: countMatches((vehicle) => vehicle.status === 'offline'),
-    expiring: countMatches((vehicle) => vehicle.isServiceExpiring),
-  };
-}
 
 async function getSetupProgress(db: Queryable, companyId: string): Promise<HomeSummary['setup']> {
   const isCompanyDriver = and(eq(users.companyId, companyId), eq(users.role, 'driver'));
@@ -50,11 +35,11 @@ export async function getHomeSummary(
   { user, company }: CompanyActor,
 ): Promise<HomeSummary> {
   const now = getNow();
-  const [volumes, tasksNeedingVehicle, fleet, tankCounts, unreadReplyCount, setup] =
+  const [volumes, tasksNeedingVehicleCount, vehicleCounts, tankCounts, unreadReplyCount, setup] =
     await Promise.all([
       getTodayVolumes(db, company, now),
-      findTasksNeedingVehicle(db, company, now),
-      findVehicles(db, company, now, { where: eq(vehicles.active, true) }),
+      countTasksNeedingVehicle(db, company, now),
+      countVehicles(db, company, now),
       countTanks(db, company.id, now),
       getUnreadCount(db, { companyId: company.id, userId: user.id, isDesk: false }),
       getSetupProgress(db, company.id),
@@ -62,8 +47,14 @@ export async function getHomeSummary(
   return {
     date: getLocalDate(now, company.timeZone),
     tasks: volumes,
-    tasksNeedingVehicleCount: tasksNeedingVehicle.length,
-    vehicleCounts: countVehicles(fleet),
+    tasksNeedingVehicleCount,
+    vehicleCounts: {
+      onTrip: vehicleCounts.on_trip,
+      waiting: vehicleCounts.active - vehicleCounts.on_trip,
+      online: vehicleCounts.located - vehicleCounts.offline,
+      offline: vehicleCounts.offline,
+      expiring: vehicleCounts.expiring,
+    },
     tankAlarmCount: tankCounts.alarm,
     unreadReplyCount,
     setup,

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, desc, eq, inArray, lt, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Queryable } from '../../db/client.ts';
@@ -38,36 +38,21 @@ export async function notifyUsers(
   userConditions: [SQL, ...SQL[]],
   content: NotificationContent,
 ): Promise<void> {
-  const mutedType = tx
-    .select()
-    .from(mutedNotificationTypes)
-    .where(
-      and(
-        eq(mutedNotificationTypes.userId, users.id),
-        eq(mutedNotificationTypes.type, content.type),
-      ),
-    );
-  const recipients = await tx
-    .select({ userId: users.id })
-    .from(users)
-    .where(and(...userConditions, eq(users.active, true), notExists(mutedType)));
-  if (recipients.length === 0) return;
-
-  const inserted = tx.$with('inserted').as(
-    tx
-      .insert(notifications)
-      .values(recipients.map(({ userId }) => ({ ...content, userId })))
-      .returning({ id: notifications.id, userId: notifications.userId }),
-  );
-  await tx
-    .with(inserted)
-    .insert(pendingDeliveries)
-    .select(
-      tx
-        .select({ installationId: installations.id, notificationId: inserted.id })
-        .from(inserted)
-        .innerJoin(installations, eq(installations.userId, inserted.userId)),
-    );
+  const { type, title, body, subjectId, messageId = null, createdAt } = content;
+  const { rows: recipients } = await tx.execute<{ userId: string }>(sql`
+    with inserted as (
+      insert into ${notifications} (user_id, type, title, body, subject_id, message_id, created_at)
+      select ${users.id}, ${type}, ${title}, ${body}, ${subjectId}, ${messageId}, ${createdAt}
+      from ${users}
+      where ${and(...userConditions)} and ${users.active} and not exists (
+        select from ${mutedNotificationTypes} as muted
+        where muted.user_id = ${users.id} and muted.type = ${type})
+      returning id, user_id
+    ), pending as (
+      insert into ${pendingDeliveries} (installation_id, notification_id)
+      select ${installations.id}, inserted.id from inserted join ${installations} using (user_id)
+    )
+    select user_id as "userId" from inserted`);
   const envelopes = recipients.map(({ userId }): EventEnvelope => ({
     event: { topic: 'notifications' },
     audiences: [getUserAudience(userId)],

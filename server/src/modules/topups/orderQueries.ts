@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -11,7 +11,7 @@ import { getLocalDate } from '../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
 import { refuseUnknown, requireFound } from '../../lib/refusal.ts';
 import { idSchema, instantSchema } from '../../lib/schemas.ts';
-import { matchText } from '../../lib/search.ts';
+import { matchReferences, matchText } from '../../lib/search.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { getPricing } from './pricingService.ts';
 import type { TopUpCounts, TopUpOrder, TopUpQuery } from './schemas.ts';
@@ -32,21 +32,22 @@ function matchVisibleOrders({ company }: Actor): SQL | undefined {
   return company === null ? undefined : eq(topUpOrders.companyId, company.id);
 }
 
-/** Subqueries compare each plate and company name once, instead of once per order. */
-function matchSearch(db: Queryable, search: string | undefined): SQL | undefined {
+async function matchSearch(db: Queryable, search: string | undefined): Promise<SQL | undefined> {
   if (!search) return undefined;
-  const vehicleIds = db
-    .select({ id: vehicles.id })
-    .from(vehicles)
-    .where(matchText(search, [vehicles.plate]));
-  const companyIds = db
-    .select({ id: companies.id })
-    .from(companies)
-    .where(matchText(search, [companies.name]));
+  const [matchingVehicles, matchingCompanies] = await Promise.all([
+    db
+      .select({ id: vehicles.id })
+      .from(vehicles)
+      .where(matchText(search, [vehicles.plate])),
+    db
+      .select({ id: companies.id })
+      .from(companies)
+      .where(matchText(search, [companies.name])),
+  ]);
   return or(
     matchText(search, [topUpOrders.reference]),
-    inArray(topUpOrders.vehicleId, vehicleIds),
-    inArray(topUpOrders.companyId, companyIds),
+    matchReferences(topUpOrders.vehicleId, matchingVehicles),
+    matchReferences(topUpOrders.companyId, matchingCompanies),
   );
 }
 
@@ -138,7 +139,7 @@ export async function listOrders(
     matchVisibleOrders(actor),
     vehicleId ? eq(topUpOrders.vehicleId, vehicleId) : undefined,
     status && eq(topUpOrders.status, status),
-    matchSearch(db, search),
+    await matchSearch(db, search),
     sortKey &&
       sql`(${topUpOrders.createdAt}, ${topUpOrders.id}) ${isOldestFirst ? sql`>` : sql`<`} ${sortKey}`,
   );
@@ -154,7 +155,7 @@ export async function countOrders(
   const rows = await db
     .select({ status: topUpOrders.status, orderCount: count() })
     .from(topUpOrders)
-    .where(and(matchVisibleOrders(actor), matchSearch(db, search)))
+    .where(and(matchVisibleOrders(actor), await matchSearch(db, search)))
     .groupBy(topUpOrders.status);
   const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.orderCount]));
   return { submitted: 0, applied: 0, rejected: 0, ...countsByStatus };

@@ -2,7 +2,7 @@ import { subMilliseconds } from 'date-fns';
 import { and, count, eq, gt, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
-import { getSingleRow } from '../../db/client.ts';
+import { getSingleRow, type Queryable } from '../../db/client.ts';
 import { IS_OPEN_TRIP, trips } from '../../db/schema/dispatch.ts';
 import { users } from '../../db/schema/users.ts';
 import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
@@ -31,33 +31,46 @@ function getGroupConditions(company: Company, now: Date): Record<VehicleGroup, S
   };
 }
 
+/** `located` counts the active vehicles that have a position, however old. */
+export async function countVehicles(
+  db: Queryable,
+  company: Company,
+  now: Date,
+  where?: SQL,
+): Promise<Record<VehicleGroup | 'located', number>> {
+  const conditions = getGroupConditions(company, now);
+  const rows = await db
+    .select({
+      all: count(),
+      active: countWhere(conditions.active),
+      on_trip: countWhere(conditions.on_trip),
+      offline: countWhere(conditions.offline),
+      expiring: countWhere(conditions.expiring),
+      inactive: countWhere(conditions.inactive),
+      located: countWhere(and(conditions.active, isNotNull(livePositions.at))),
+    })
+    .from(vehicles)
+    .leftJoin(users, eq(users.id, vehicles.driverId))
+    .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
+    .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
+    .where(and(eq(vehicles.companyId, company.id), where));
+  return getSingleRow(rows);
+}
+
 export async function listVehicles(
   { db, getNow }: ServerContext,
   company: Company,
   { search, group, limit, cursor }: VehicleQuery,
 ): Promise<VehiclePage> {
   const now = getNow();
-  const conditions = getGroupConditions(company, now);
   const isMatch = matchText(search, [vehicles.plate, vehicles.trackerId, users.name]);
+  const isInGroup = getGroupConditions(company, now)[group];
   const sortKey = decodeCursor(cursor, sortKeySchema);
-  const where = and(isMatch, conditions[group], sortKey && gt(vehicles.plate, sortKey[0]));
+  const where = and(isMatch, isInGroup, sortKey && gt(vehicles.plate, sortKey[0]));
 
-  const [rows, countRows] = await Promise.all([
+  const [rows, counts] = await Promise.all([
     findVehicles(db, company, now, { where, limit: limit + 1 }),
-    db
-      .select({
-        all: count(),
-        active: countWhere(conditions.active),
-        on_trip: countWhere(conditions.on_trip),
-        offline: countWhere(conditions.offline),
-        expiring: countWhere(conditions.expiring),
-        inactive: countWhere(conditions.inactive),
-      })
-      .from(vehicles)
-      .leftJoin(users, eq(users.id, vehicles.driverId))
-      .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
-      .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
-      .where(and(eq(vehicles.companyId, company.id), isMatch)),
+    countVehicles(db, company, now, isMatch),
   ]);
-  return { ...buildPage(rows, limit, ({ plate }) => [plate]), counts: getSingleRow(countRows) };
+  return { ...buildPage(rows, limit, ({ plate }) => [plate]), counts };
 }

@@ -1,4 +1,18 @@
-import { and, asc, count, desc, eq, gte, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  like,
+  lt,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context.ts';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
@@ -12,12 +26,12 @@ import {
 } from '../../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
-import { matchText } from '../../../lib/search.ts';
+import { createContainsPattern, matchReferences, matchText } from '../../../lib/search.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import { addVolumes } from '../volumeRules.ts';
 import type { DayVolumes, Task, TaskFilter, TaskListQuery, TaskTotals } from './schemas.ts';
-import { findTasks } from './taskQueries.ts';
+import { findTasks, HAS_UNSENT_VOLUME, sumTaskVolumes, type TaskVolumes } from './taskQueries.ts';
 import { mergeGrades, OPEN_TASK_STATUSES, sortByUrgency } from './taskRules.ts';
 
 const TODAY_STATUS_ORDER: TaskStatus[] = ['active', 'planned', 'completed', 'cancelled'];
@@ -30,6 +44,23 @@ function matchToday({ timeZone }: Company, now: Date): SQL | undefined {
   return or(
     and(gte(tasks.requiredAt, start), lt(tasks.requiredAt, end)),
     eq(tasks.status, 'active'),
+  );
+}
+
+async function matchSearch(
+  db: Queryable,
+  companyId: string,
+  search: string,
+): Promise<SQL | undefined> {
+  const matchingProjects = await db
+    .select({ id: projects.id })
+    .from(projects)
+    .where(
+      and(eq(projects.companyId, companyId), matchText(search, [projects.name, projects.customer])),
+    );
+  return or(
+    like(tasks.searchText, sql`lower(${createContainsPattern(search)})`),
+    matchReferences(tasks.projectId, matchingProjects),
   );
 }
 
@@ -46,7 +77,7 @@ async function matchFilter(
     to ? lt(tasks.requiredAt, getStartOfDate(addCalendarDays(to, 1), timeZone)) : undefined,
     status && eq(tasks.status, status),
     projectId ? eq(tasks.projectId, projectId) : undefined,
-    matchText(search, [tasks.code, tasks.grade, tasks.pourPart, projects.name, projects.customer]),
+    search ? await matchSearch(db, company.id, search) : undefined,
   );
 }
 
@@ -71,10 +102,18 @@ export async function listTasks(
   query: TaskListQuery,
 ): Promise<Page<Task>> {
   const { orderBy, afterCursor } = getListOrder(query);
+  // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
+  const pageIds = context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(eq(tasks.companyId, company.id), await matchFilter(context, company, query), afterCursor),
+    )
+    .orderBy(...orderBy)
+    .limit(query.limit + 1);
   const rows = await findTasks(context.db, company.id, {
-    where: and(await matchFilter(context, company, query), afterCursor),
+    where: inArray(tasks.id, pageIds),
     orderBy,
-    limit: query.limit + 1,
   });
   return buildPage(rows, query.limit, (task) => [
     TODAY_STATUS_ORDER.indexOf(task.status) + 1,
@@ -97,8 +136,6 @@ export async function getTaskTotals(
       ),
     })
     .from(tasks)
-    // PostgreSQL drops a left join that no condition uses.
-    .leftJoin(projects, eq(projects.id, tasks.projectId))
     .where(and(eq(tasks.companyId, company.id), await matchFilter(context, company, filter)));
   return getSingleRow(rows);
 }
@@ -116,19 +153,21 @@ export async function listGrades(db: Queryable, companyId: string): Promise<stri
   return mergeGrades(rows.map((row) => row.name));
 }
 
+function countTasks(rows: TaskVolumes[]): number {
+  return rows.reduce((sum, { taskCount }) => sum + taskCount, 0);
+}
+
 export async function getTodayVolumes(
   db: Queryable,
   company: Company,
   now: Date,
 ): Promise<DayVolumes> {
-  const todayTasks = await findTasks(db, company.id, { where: matchToday(company, now) });
-  const sumVolumes = (field: keyof Task & `${string}M3`, statuses: TaskStatus[]): number =>
-    addVolumes(
-      ...todayTasks.filter((task) => statuses.includes(task.status)).map((task) => task[field]),
-    );
+  const rows = await sumTaskVolumes(db, company.id, matchToday(company, now));
+  const sumVolumes = (field: keyof TaskVolumes & `${string}M3`, statuses: TaskStatus[]): number =>
+    addVolumes(...rows.filter((row) => statuses.includes(row.status)).map((row) => row[field]));
   const countedStatuses: TaskStatus[] = [...OPEN_TASK_STATUSES, 'completed'];
   return {
-    taskCount: todayTasks.length,
+    taskCount: countTasks(rows),
     plannedM3: sumVolumes('orderedM3', ['planned']),
     activeM3: sumVolumes('orderedM3', ['active']),
     doneM3: sumVolumes('deliveredM3', ['completed']),
@@ -138,23 +177,33 @@ export async function getTodayVolumes(
   };
 }
 
-/** Tasks with volume to send that are active, or required by the end of tomorrow; most urgent first. */
+/** Tasks with volume to send that are active, or required by the end of tomorrow. */
+function matchNeedingVehicle({ timeZone }: Company, now: Date): SQL | undefined {
+  const horizon = getStartOfDate(addCalendarDays(getLocalDate(now, timeZone), 2), timeZone);
+  return and(
+    inArray(tasks.status, OPEN_TASK_STATUSES),
+    or(eq(tasks.status, 'active'), lt(tasks.requiredAt, horizon)),
+    HAS_UNSENT_VOLUME,
+  );
+}
+
+export async function countTasksNeedingVehicle(
+  db: Queryable,
+  company: Company,
+  now: Date,
+): Promise<number> {
+  return countTasks(await sumTaskVolumes(db, company.id, matchNeedingVehicle(company, now)));
+}
+
+/** Most urgent first. */
 export async function findTasksNeedingVehicle(
   db: Queryable,
   company: Company,
   now: Date,
 ): Promise<Task[]> {
-  const { timeZone } = company;
-  const horizon = getStartOfDate(addCalendarDays(getLocalDate(now, timeZone), 2), timeZone);
   const openTasks = await findTasks(db, company.id, {
-    where: and(
-      inArray(tasks.status, OPEN_TASK_STATUSES),
-      or(eq(tasks.status, 'active'), lt(tasks.requiredAt, horizon)),
-    ),
+    where: matchNeedingVehicle(company, now),
     orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
   });
-  return sortByUrgency(
-    openTasks.filter((task) => task.toSendM3 > 0),
-    now,
-  );
+  return sortByUrgency(openTasks, now);
 }

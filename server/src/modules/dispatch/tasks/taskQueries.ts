@@ -1,4 +1,4 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { isOneOf } from '../../../db/columns.ts';
@@ -46,10 +46,19 @@ const TRIP_TOTAL_COLUMNS = {
   lastLoadedAt: tripTotals.lastLoadedAt,
 };
 
+/** A condition for `findTasks` and `sumTaskVolumes`. */
+export const HAS_UNSENT_VOLUME = gt(tasks.orderedM3, tripTotals.sentM3);
+
+export interface TaskVolumes extends Pick<
+  Task,
+  'status' | 'orderedM3' | 'producedM3' | 'deliveredM3'
+> {
+  taskCount: number;
+}
+
 interface TaskSelection {
   where: SQL | undefined;
   orderBy?: SQL[];
-  limit?: number;
 }
 
 export async function getTripTotals(db: Queryable, taskId: string): Promise<TripTotals> {
@@ -62,13 +71,33 @@ export async function getTripTotals(db: Queryable, taskId: string): Promise<Trip
   );
 }
 
+/** Returns one row for each status. */
+export function sumTaskVolumes(
+  db: Queryable,
+  companyId: string,
+  where: SQL | undefined,
+): Promise<TaskVolumes[]> {
+  return db
+    .select({
+      status: tasks.status,
+      taskCount: count(),
+      orderedM3: sum(tasks.orderedM3).mapWith(Number),
+      producedM3: sum(tripTotals.producedM3).mapWith(Number),
+      deliveredM3: sum(tripTotals.deliveredM3).mapWith(Number),
+    })
+    .from(tasks)
+    .crossJoinLateral(tripTotals)
+    .where(and(eq(tasks.companyId, companyId), where))
+    .groupBy(tasks.status);
+}
+
 /** Reads a company's tasks with everything derived from them, in at most two queries. */
 export async function findTasks(
   db: Queryable,
   companyId: string,
-  { where, orderBy = [], limit }: TaskSelection,
+  { where, orderBy = [] }: TaskSelection,
 ): Promise<Task[]> {
-  const query = db
+  const rows = await db
     .select({
       task: tasks,
       names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
@@ -80,7 +109,6 @@ export async function findTasks(
     .crossJoinLateral(tripTotals)
     .where(and(eq(tasks.companyId, companyId), where))
     .orderBy(...orderBy);
-  const rows = await (limit === undefined ? query : query.limit(limit));
 
   const unstartedTasks = rows
     .filter(({ task, totals }) => isTaskOpen(task) && totals.producedM3 === 0)
