@@ -71,9 +71,13 @@ async function createServiceRecords(company, desk, author, vehicle, marker: stri
  * A company with a record of every kind, whose texts contain `marker`. If `caller` is a driver, the
  * trips are theirs; if they can chat, `message` is.
  */
-export async function createScenario(server: TestServer, callerName: CallerName = 'manager') {
+export async function createScenario(
+  server: TestServer,
+  callerName: CallerName = 'manager',
+  existingCompany?,
+) {
   const marker = generateCode('m');
-  const company = await createCompany(server, { name: marker });
+  const company = existingCompany ?? (await createCompany(server, { name: marker }));
   const { manager, dispatcher, plant, project } = company;
   const driver = await company.createDriver({
     name: marker,
