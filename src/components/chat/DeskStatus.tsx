@@ -24,7 +24,13 @@ export function DeskStatus({ availability }: { availability: DeskAvailability })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: tones.green.text },
+  row: { flexDirection: 'row', gap: 5 },
+  dot: {
+    marginTop: 5,
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: tones.green.text,
+  },
   text: { flex: 1 },
 });

@@ -21,6 +21,7 @@ export function DeliveryDetails({ trip }: { trip: Trip }): ReactElement {
         <DetailRow label="Load at" value={plant.name} />
         <DetailRow label="Deliver to" value={site.name} />
         {site.customer ? <DetailRow label="Customer" value={site.customer} /> : null}
+        <DetailRow label="Grade" value={task.grade} />
         <DetailRow label="Slump" value={`${task.slumpMm} mm`} />
       </RowGroup>
       <Card style={styles.card}>
