@@ -96,7 +96,7 @@ test('a double tap records one stage', async ({ company, openApp }) => {
 
   await page.getByRole('button', { name: 'Loaded', exact: true }).dblclick({ delay: 80 });
 
-  await expect(page.getByText('Marked Loaded')).toBeVisible();
+  await expect(page.getByText('Marked loaded')).toBeVisible();
   await expect(page.getByText(/waiting to send/)).toHaveCount(0);
   expect((await fetchTrip()).status).toBe('loaded');
 });

@@ -28,13 +28,13 @@ export async function assignTrip(company: TestCompany): Promise<AssignedTrip> {
 /** Resolves once the stage is in the outbox. */
 export async function markStage(page: Page, label: string): Promise<void> {
   await tapButton(page, label);
-  await expect(page.getByText(`Marked ${label}`)).toBeVisible();
+  await expect(page.getByText(`Marked ${label.toLowerCase()}`)).toBeVisible();
 }
 
 export async function skipToStage(page: Page, label: string): Promise<void> {
   await tapButton(page, `Skip to ${label}`);
-  await tapButton(page, `Mark ${label}`);
-  await expect(page.getByText(`Marked ${label}`)).toBeVisible();
+  await tapButton(page, `Mark ${label.toLowerCase()}`);
+  await expect(page.getByText(`Marked ${label.toLowerCase()}`)).toBeVisible();
 }
 
 export async function signOut(page: Page): Promise<void> {

@@ -27,7 +27,7 @@ export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): React
     const isConfirmed = await confirm({
       title: `Skip to ${label}?`,
       message: `No time will be recorded for ${skippedText}.`,
-      confirmLabel: `Mark ${label}`,
+      confirmLabel: `Mark ${label.toLowerCase()}`,
     });
     if (isConfirmed) onSkip(stage);
   }

@@ -20,7 +20,7 @@ interface UndoBarProps {
 
 /** Its lower edge shrinks as the time to undo runs out. */
 export function UndoBar({ stage, onUndo }: UndoBarProps): ReactElement {
-  const message = `Marked ${tripStatusStyles[stage].label}`;
+  const message = `Marked ${tripStatusStyles[stage].label.toLowerCase()}`;
   const remainingFraction = useSharedValue(1);
   const countdownStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: remainingFraction.get() }],

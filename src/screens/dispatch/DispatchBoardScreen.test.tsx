@@ -80,7 +80,7 @@ describe('a waiting vehicle', () => {
 
   it('explains how to do without a dead tracker', async () => {
     await renderBoard([buildWaitingVehicle({ unavailableReason: 'offline', trackerId: '8641' })]);
-    expect(await screen.findByText(/If the tracker is dead, remove it/)).toBeVisible();
+    expect(await screen.findByText(/If the tracker is broken, clear its ID/)).toBeVisible();
   });
 
   it('changes its driver', async () => {

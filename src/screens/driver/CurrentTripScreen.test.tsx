@@ -161,7 +161,7 @@ test('a later stage can be picked from the list', async () => {
   const { getReports } = await renderTrip();
 
   await pressButton('Skip to Arrived');
-  await markStage('Mark Arrived');
+  await markStage('Mark arrived');
 
   expect(getReports()).toMatchObject([{ status: 'arrived' }]);
 });

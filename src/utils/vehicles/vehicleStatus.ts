@@ -46,6 +46,6 @@ export function getServiceStyle({
 
 export function getOfflineAdvice(hasTracker: boolean): string {
   return hasTracker
-    ? 'If the tracker is dead, remove it and the driver’s phone reports instead.'
+    ? 'If the tracker is broken, clear its ID to use the driver’s phone.'
     : 'Ask the driver to open Drumway and share their location.';
 }
