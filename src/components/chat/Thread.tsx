@@ -85,7 +85,10 @@ export function Thread({
         style={styles.fill}
       >
         <View style={styles.fill}>
-          <QueryBoundary query={{ ...tailQuery, data: hasContent ? anchor : undefined }}>
+          <QueryBoundary
+            query={{ ...tailQuery, data: hasContent ? anchor : undefined }}
+            placeholder="thread"
+          >
             {(openAnchor) =>
               rows.length === 0 ? (
                 <EmptyThread onAttach={(source) => composer.current?.addAttachment(source)} />

@@ -81,7 +81,7 @@ export function TankForm({ tank }: { tank?: Tank }): ReactElement {
       <FormSection title="Sensor and alarm">
         <TextField
           name="sensorId"
-          label="Sensor ID"
+          label="Sensor ID (optional)"
           hint="Exactly as the sensor sends it. You can add it later."
           autoCapitalize="none"
           autoCorrect={false}

@@ -57,7 +57,7 @@ test('names each missing field', async () => {
 test('replaces a reporting sensor after a confirmation', async () => {
   const tank = buildTank({ projectId: project.id });
   await renderForm(tank);
-  await fillFields({ 'Sensor ID': 'LC-9000' });
+  await fillFields({ 'Sensor ID (optional)': 'LC-9000' });
   await pressButton('Save tank');
   expect(tank.sensorId).toBe('LC-7103');
 

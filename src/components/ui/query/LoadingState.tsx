@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '../../../theme';
 import { Card } from '../display/Card';
@@ -12,6 +12,7 @@ const placeholderHeights = {
   list: [104, 104, 104, 104, 104, 104],
   detail: [168, 104, 104, 104],
   map: [440, 168],
+  thread: [104, 104, 104, 104, 104],
 } as const;
 
 export type PlaceholderShape = keyof typeof placeholderHeights;
@@ -19,6 +20,10 @@ export type PlaceholderShape = keyof typeof placeholderHeights;
 interface LoadingStateProps {
   shape?: PlaceholderShape;
   onRetry: () => void;
+}
+
+function getBubbleStyle(index: number): ViewStyle {
+  return { width: '70%', alignSelf: index % 2 === 0 ? 'flex-start' : 'flex-end' };
 }
 
 export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): ReactElement {
@@ -51,7 +56,10 @@ export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): Re
         />
       )}
       {placeholderHeights[shape].map((height, index) => (
-        <Card key={index} style={[styles.card, { height }]}>
+        <Card
+          key={index}
+          style={[styles.card, { height }, shape === 'thread' && getBubbleStyle(index)]}
+        >
           <View style={[styles.line, styles.titleLine]} />
           <View style={[styles.line, styles.textLine]} />
           <View style={[styles.line, styles.lastLine]} />
