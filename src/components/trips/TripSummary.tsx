@@ -24,10 +24,12 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Figure value={formatNumber(trip.loadM3)} unit="m³" />
-        <AppText weight="semibold" style={styles.grade}>
-          {task.grade}
-        </AppText>
+        <View style={styles.load}>
+          <Figure value={formatNumber(trip.loadM3)} unit="m³" />
+          <AppText weight="semibold" style={styles.grade}>
+            {task.grade}
+          </AppText>
+        </View>
         <StatusPill {...tripStatusStyles[trip.status]} />
       </View>
       {trip.status !== 'cancelled' && <StageBar status={trip.status} />}
@@ -62,6 +64,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  load: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   grade: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });
