@@ -2,13 +2,7 @@ import { test as setup, type Browser } from '@playwright/test';
 
 import logins from '../../dev/logins.json';
 import type { Company, Plant } from '../../src/types/api';
-import {
-  connectAccount,
-  createAccount,
-  generateLogin,
-  type Login,
-  type TestAccount,
-} from '../support/accounts';
+import { connectAccount, generateLogin, type Login, type TestAccount } from '../support/accounts';
 import { signIn } from '../support/appActions';
 import { previewUrl } from '../support/environment';
 import type { AccountName } from './catalogue/types';
@@ -39,7 +33,10 @@ async function saveSession(browser: Browser, account: AccountName, login: Login)
 async function createNamedCompany(
   name: string,
 ): Promise<{ manager: TestAccount; driver: TestAccount }> {
-  const manager = await createAccount('manager', 'Robin Hale');
+  const desk = await connectAccount(findSampleLogin('nadia.okafor'));
+  const managerLogin = generateLogin();
+  await desk.api.post('/desk/managers', { ...managerLogin, name: 'Robin Hale' });
+  const manager = await connectAccount(managerLogin);
   const plant = { name: 'Main Plant', lat: 51.9, lng: 4.4 };
   await manager.api.post('/company', { name, timeZone: 'UTC', plant });
   const driverLogin = generateLogin();
