@@ -39,7 +39,7 @@ export function AppText({
       style={[
         font,
         // With a fixed line height, a rounding error makes iOS shrink the text to its minimum.
-        !textProps.adjustsFontSizeToFit && { lineHeight },
+        textProps.adjustsFontSizeToFit ? { includeFontPadding: false } : { lineHeight },
         { color: tone ? tones[tone].text : colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
         style,
