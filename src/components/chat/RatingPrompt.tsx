@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { string } from 'yup';
 
 import { spacing } from '../../theme';
 import { AppText, Card } from '../ui';
