@@ -4,9 +4,9 @@ import {
 } from '@react-navigation/native-stack';
 
 import { colors } from '../theme';
-import type { RouteParams } from '../types/navigation';
+import type { ParamsByRoute } from '../types/navigation';
 
-export const Stack = createNativeStackNavigator<RouteParams>();
+export const Stack = createNativeStackNavigator<ParamsByRoute>();
 
 /** Screens draw their own header with `ScreenHeader`. */
 export const screenOptions: NativeStackNavigationOptions = {

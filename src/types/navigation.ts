@@ -5,7 +5,7 @@ import type { CompanyRole, VehicleGroup, SavedReply, TankGroup } from './api';
 import type { RecordReference } from './chat';
 
 /** Every route of every stack. An edit screen without an id creates the entity. */
-export type RouteParams = {
+export type ParamsByRoute = {
   SignIn: undefined;
   CompanySetup: undefined;
   Settings: undefined;
@@ -62,12 +62,15 @@ export type RouteParams = {
   SavedReplyEdit: { reply: SavedReply } | undefined;
 };
 
-export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+export type ScreenProps<Name extends keyof ParamsByRoute> = NativeStackScreenProps<
+  ParamsByRoute,
+  Name
+>;
 
 // Types `useNavigation()` everywhere.
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends RouteParams {}
+    interface RootParamList extends ParamsByRoute {}
   }
 }

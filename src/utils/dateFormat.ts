@@ -23,7 +23,7 @@ export function formatCalendarDate(calendarDate: string, pattern = 'd MMM yyyy')
 }
 
 /** The date on which `value` falls in `timeZone`, as `formatCalendarDate` writes it. */
-export function formatDate(value: Instant, timeZone: string, pattern?: string): string {
+export function formatLocalDate(value: Instant, timeZone: string, pattern?: string): string {
   return formatCalendarDate(toCalendarDate(value, timeZone), pattern);
 }
 

@@ -5,7 +5,7 @@ import { useRevokeIngestKey } from '../../hooks/company/useIngestKeys';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { IngestKey } from '../../types/api';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { Card, IconButton, IconCircle, TitleBlock } from '../ui';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
@@ -16,7 +16,7 @@ export function IngestKeyCard({
 }): ReactElement {
   const revocation = useRevokeIngestKey();
   const runAction = useConfirmedAction();
-  const createdDate = formatDate(createdAt, useTimeZone());
+  const createdDate = formatLocalDate(createdAt, useTimeZone());
 
   const revokeKey = (): Promise<void> =>
     runAction({

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { Tank, TankChart } from '../../types/api';
-import { formatDate, formatTime } from '../../utils/dateFormat';
+import { formatLocalDate, formatTime } from '../../utils/dateFormat';
 import { formatTonnes } from '../../utils/numberFormat';
 import { AppText, Card, EmptyState } from '../ui';
 import { buildChartGeometry, findNearest, PLOT_HEIGHT } from './chartGeometry';
@@ -21,7 +21,7 @@ function describeChart({ points }: TankChart): string {
 
 /** "Wed 6, 10:30": short enough to share a line with the title on the narrowest phone. */
 function formatPointTime(timeMs: number, timeZone: string): string {
-  return `${formatDate(timeMs, timeZone, 'EEE d')}, ${formatTime(timeMs, timeZone)}`;
+  return `${formatLocalDate(timeMs, timeZone, 'EEE d')}, ${formatTime(timeMs, timeZone)}`;
 }
 
 export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): ReactElement {

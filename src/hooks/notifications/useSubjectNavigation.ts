@@ -10,12 +10,12 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { useDependencies } from '../../context/dependencies';
 import { useAccount } from '../../context/session';
 import type { Role } from '../../types/api';
-import type { RouteParams } from '../../types/navigation';
+import type { ParamsByRoute } from '../../types/navigation';
 import type { PushSubject } from '../../types/push';
 
 type SubjectRoute = {
-  [Name in keyof RouteParams]: { name: Name; params?: RouteParams[Name] };
-}[keyof RouteParams];
+  [Name in keyof ParamsByRoute]: { name: Name; params?: ParamsByRoute[Name] };
+}[keyof ParamsByRoute];
 
 function getSubjectRoute({ type, subjectId }: PushSubject, role: Role): SubjectRoute {
   switch (type) {

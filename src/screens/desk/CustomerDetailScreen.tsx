@@ -8,7 +8,7 @@ import { Button, DetailScaffold, SectionHeader } from '../../components/ui';
 import { useCustomerSummary } from '../../hooks/desk/useCustomers';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 
 export function CustomerDetailScreen({
   navigation,
@@ -21,7 +21,7 @@ export function CustomerDetailScreen({
   return (
     <DetailScaffold
       title={customer?.name ?? 'Customer'}
-      subtitle={customer && `Customer since ${formatDate(customer.createdAt, timeZone)}`}
+      subtitle={customer && `Customer since ${formatLocalDate(customer.createdAt, timeZone)}`}
       query={query}
       renderFooter={() => (
         // `pop` returns to the conversation if this screen was opened from it.

@@ -3,7 +3,7 @@ import { escapeUTF8 as escapeHtml } from 'entities/escape';
 import { colors, seriesGradients } from '../../theme';
 import type { Report } from '../../types/api';
 import type { PdfDocument } from '../../types/dependencies';
-import { formatDate, formatTime } from '../dateFormat';
+import { formatLocalDate, formatTime } from '../dateFormat';
 import { formatNumber } from '../numberFormat';
 import { type Instant } from '../timeZone';
 import { formatPeriod } from './reportPeriod';
@@ -85,7 +85,7 @@ function renderTable({ nameHeading, columnHeadings, rows, totalCells }: ReportVi
 export function buildReportDocument(report: Report, fetchedAt: Instant): PdfDocument {
   const view = buildReportView(report);
   const { companyName, timeZone, groupBy, from, to } = report;
-  const fetchedDate = formatDate(fetchedAt, timeZone);
+  const fetchedDate = formatLocalDate(fetchedAt, timeZone);
   const html = `<!DOCTYPE html>
 <html lang="en">
 <head>
