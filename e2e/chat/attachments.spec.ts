@@ -1,4 +1,5 @@
 import type { Tank } from '../../src/types/api';
+import { getButton } from '../support/appActions';
 import {
   expect,
   getComposer,
@@ -9,7 +10,6 @@ import {
   test,
 } from '../support/chatActions';
 import { addTask, addVehicle } from '../support/dispatchSetup';
-import { getButton } from '../support/appActions';
 
 test('six of seven photos are previewed, and each is sent as a message', async ({ chat }) => {
   const customer = await chat.openCustomer();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/accounts';
+import { getButton } from '../support/appActions';
 import {
   chooseMenuAction,
   expect,
@@ -10,7 +11,6 @@ import {
   test,
 } from '../support/chatActions';
 import { addVehicle } from '../support/dispatchSetup';
-import { getButton } from '../support/appActions';
 
 test('the header sums up the company, and a reply takes the conversation', async ({
   chat,

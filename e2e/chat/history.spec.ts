@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from '../support/appActions';
 import {
   chooseMenuAction,
   expect,
@@ -8,7 +9,6 @@ import {
   sendText,
   test,
 } from '../support/chatActions';
-import { getButton } from '../support/appActions';
 
 const LATEST_BUTTON = 'Go to the latest message';
 

@@ -1,3 +1,4 @@
+import { getButton } from '../support/appActions';
 import {
   chooseMessageAction,
   expect,
@@ -7,7 +8,6 @@ import {
   sendText,
   test,
 } from '../support/chatActions';
-import { getButton } from '../support/appActions';
 
 test('a first visit is welcomed, and the header says that the desk is online', async ({ chat }) => {
   await chat.openDesk();

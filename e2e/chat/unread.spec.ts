@@ -1,5 +1,5 @@
-import { expect, getMessage, openServiceChat, test } from '../support/chatActions';
 import { getButton } from '../support/appActions';
+import { expect, getMessage, openServiceChat, test } from '../support/chatActions';
 
 test('a reply raises Home’s badge and a banner, whose tap opens the thread', async ({
   chat,

@@ -2,9 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Conversation, NewMessageInput, ServiceMessage } from '../../src/types/api';
 import type { TestAccount } from './accounts';
+import { getButton } from './appActions';
 import type { TestCompany } from './company';
 import { test as baseTest } from './fixtures';
-import { getButton } from './appActions';
 
 /** One account's access to a conversation over the API. */
 class ChatClient {

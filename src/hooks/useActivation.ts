@@ -1,6 +1,6 @@
 import { OFFLINE_REASON, type SheetAction } from '../components/ui';
-import { useIsOnline } from './useIsOnline';
 import { useConfirmedAction } from './useConfirmedAction';
+import { useIsOnline } from './useIsOnline';
 
 interface ActivationOptions {
   name: string;

@@ -11,11 +11,11 @@ import { DeskSearchScreen } from '../screens/desk/DeskSearchScreen';
 import { OpeningHoursScreen } from '../screens/desk/OpeningHoursScreen';
 import { SavedRepliesScreen } from '../screens/desk/SavedRepliesScreen';
 import { SavedReplyEditScreen } from '../screens/desk/SavedReplyEditScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DeskTopUpsScreen } from '../screens/topups/DeskTopUpsScreen';
 import { PricesScreen } from '../screens/topups/PricesScreen';
 import { TopUpDetailScreen } from '../screens/topups/TopUpDetailScreen';
-import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { screenOptions, Stack } from './stack';
 
 export function DeskStack(): ReactElement {

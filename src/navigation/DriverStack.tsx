@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { TripDetailScreen } from '../screens/dispatch/TripDetailScreen';
 import { CurrentTripScreen } from '../screens/driver/CurrentTripScreen';
 import { DriverTripsScreen } from '../screens/driver/DriverTripsScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
-import { TanksScreen } from '../screens/tanks/TanksScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TankDetailScreen } from '../screens/tanks/TankDetailScreen';
+import { TanksScreen } from '../screens/tanks/TanksScreen';
 import { screenOptions, Stack } from './stack';
 
 export function DriverStack(): ReactElement {

@@ -1,6 +1,6 @@
 import { formatTime } from './dateFormat';
-import type { Instant } from './timeZone';
 import { getFirstName } from './people/personName';
+import type { Instant } from './timeZone';
 
 function getDayPeriod(time: string): string {
   if (time < '12:00') return 'morning';

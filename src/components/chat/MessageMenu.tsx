@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '../../context/session';
 import { useRemoveMessage } from '../../hooks/chat/useConversation';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -9,7 +10,6 @@ import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 import { formatDateTime } from '../../utils/dateFormat';
 import { ActionSheet, OFFLINE_REASON } from '../ui';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 interface MessageMenuProps {
   companyId: ConversationId;

@@ -10,16 +10,16 @@ import { useThreadWindow } from '../../hooks/chat/useThreadWindow';
 import type { Conversation, ServiceMessage } from '../../types/api';
 import type { ConversationId, RecordReference } from '../../types/chat';
 import { getErrorMessage } from '../../utils/requestError';
+import { PhotoViewer } from '../photos/PhotoViewer';
 import { QueryBoundary, useSnackbar } from '../ui';
 import { Composer, type ComposerHandle } from './composer/Composer';
 import { EmptyThread } from './EmptyThread';
 import { LatestButton } from './LatestButton';
 import { MessageMenu } from './MessageMenu';
-import { PhotoViewer } from '../photos/PhotoViewer';
+import { RatingSheet } from './RatingSheet';
 import { SearchSheet } from './SearchSheet';
 import { ThreadContext, type InitialRating, type ThreadActions } from './threadContext';
 import { ThreadList } from './ThreadList';
-import { RatingSheet } from './RatingSheet';
 
 interface ThreadProps {
   /** Must not change while mounted. */

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useThreadScroll, type Viewport } from '../../hooks/chat/useThreadScroll';
+import { useExpiringState } from '../../hooks/useExpiringState';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors, spacing } from '../../theme';
 import type { Conversation } from '../../types/api';
@@ -14,7 +15,6 @@ import { MessageRow } from './rows/MessageRow';
 import { DaySeparator, UnreadSeparator } from './rows/Separators';
 import { TypingRow } from './rows/TypingRow';
 import { UnsentRow } from './rows/UnsentRow';
-import { useExpiringState } from '../../hooks/useExpiringState';
 
 const HIGHLIGHT_DURATION_MS = 3_000;
 const POSITIONING = { startRenderingFromBottom: true };

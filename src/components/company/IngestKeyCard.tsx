@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRevokeIngestKey } from '../../hooks/company/useIngestKeys';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { IngestKey } from '../../types/api';
 import { formatLocalDate } from '../../utils/dateFormat';
 import { Card, IconButton, IconCircle, TitleBlock } from '../ui';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 export function IngestKeyCard({
   ingestKey: { id, name, createdAt },

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useDependencies } from '../../context/dependencies';
 import type { CreatedIngestKey } from '../../types/api';
-import { Button, Notice, RowGroup, Sheet } from '../ui';
 import { CopyableRow } from '../clipboard/CopyableRow';
+import { Button, Notice, RowGroup, Sheet } from '../ui';
 
 interface IngestKeySecretSheetProps {
   createdKey: CreatedIngestKey | null;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/session';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { InboxItem } from '../../types/api';
-import { getFirstName } from '../../utils/people/personName';
-import { describeAuthor, describeWait, formatActivityTime } from '../../utils/desk/inboxFormat';
 import { describeMessage } from '../../utils/chat/messagePreview';
+import { describeAuthor, describeWait, formatActivityTime } from '../../utils/desk/inboxFormat';
 import { formatCount } from '../../utils/numberFormat';
+import { getFirstName } from '../../utils/people/personName';
 import { AppText, CountBadge, StatusPill } from '../ui';
 import { DeskListCard } from './DeskListCard';
 

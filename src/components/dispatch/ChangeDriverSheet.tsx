@@ -3,8 +3,8 @@ import { object, string } from 'yup';
 
 import { useUpdateVehicle } from '../../hooks/vehicles/useVehicles';
 import type { BoardVehicle } from '../../types/api';
-import { FormSheet } from '../ui';
 import { DriverField } from '../people/DriverField';
+import { FormSheet } from '../ui';
 
 const driverSchema = object({ driverId: string().default('') });
 

@@ -10,11 +10,11 @@ import {
   formatShortDuration,
   getElapsedMinutes,
 } from '../../utils/dateFormat';
+import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
 import { formatGreeting } from '../../utils/greeting';
 import { formatVolume } from '../../utils/numberFormat';
-import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
-import { DashboardHeader, IconButton, type HeaderStat } from '../ui';
 import { SettingsButton } from '../settings/SettingsButton';
+import { DashboardHeader, IconButton, type HeaderStat } from '../ui';
 
 const CLOCK_INTERVAL_MS = 10_000;
 /** In a shorter window, the tiles would leave too little room between header and button. */

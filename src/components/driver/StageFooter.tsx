@@ -1,12 +1,12 @@
 import { type ReactElement } from 'react';
 
 import type { StageQueue } from '../../hooks/driver/useStageQueue';
+import { useExpiringState } from '../../hooks/useExpiringState';
 import type { TripStage } from '../../types/api';
 import type { TripProgress } from '../../utils/driver/tripProgress';
 import { tripStatusStyles } from '../../utils/trips/tripStatus';
 import { Button, ScreenFooter, type IconName } from '../ui';
 import { UndoBar } from './UndoBar';
-import { useExpiringState } from '../../hooks/useExpiringState';
 
 const DOUBLE_PRESS_INTERVAL_MS = 1_000;
 

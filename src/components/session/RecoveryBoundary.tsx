@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSessionState } from '../../hooks/session/useSessionState';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmptyState, Screen } from '../ui';
 
 function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useHasPermission } from '../../context/session';
 import { useCalibrations, useDeleteRefill, useRefills } from '../../hooks/tanks/useTankHistory';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
@@ -21,7 +22,6 @@ import {
   SectionPlaceholder,
   TitleBlock,
 } from '../ui';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 interface HistorySectionProps<Entry> {
   title: string;

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { object, string } from 'yup';
 
 import { useConfirmPayment, useRejectTopUp } from '../../hooks/topups/useTopUps';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TopUpOrder } from '../../types/api';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
 import { Button, ButtonRow, FormSheet, OFFLINE_REASON, TextField } from '../ui';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 const rejectionSchema = object({
   reason: string().trim().required('Say why the order is rejected'),

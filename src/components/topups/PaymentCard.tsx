@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { TopUpOrder } from '../../types/api';
-import { AppText, RowGroup } from '../ui';
 import { CopyableRow } from '../clipboard/CopyableRow';
+import { AppText, RowGroup } from '../ui';
 
 export function PaymentCard({ order }: { order: TopUpOrder }): ReactElement {
   return (

@@ -7,8 +7,8 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, spacing } from '../../theme';
 import type { LiveTrip, LiveVehicle } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
-import { describeLastFix } from '../../utils/tracking/liveMap';
 import { formatVolume } from '../../utils/numberFormat';
+import { describeLastFix } from '../../utils/tracking/liveMap';
 import { getOfflineAdvice, vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import {
   AppText,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useReviewDelivery } from '../../hooks/trips/useTrips';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
@@ -9,7 +10,6 @@ import type { Trip } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { formatVolume } from '../../utils/numberFormat';
 import { Button, Card, Notice } from '../ui';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 /** For a cancelled trip whose driver reported Unloaded at `unloadedAt`. */
 export function DeliveryReviewCard({

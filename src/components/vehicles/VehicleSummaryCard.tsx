@@ -10,8 +10,8 @@ import {
   getServiceStyle,
   vehicleStatusStyles,
 } from '../../utils/vehicles/vehicleStatus';
-import { MapPreview } from '../map/MapPreview';
 import { createVehicleMarker } from '../map/mapFeatures';
+import { MapPreview } from '../map/MapPreview';
 import { Card, Figure, IconCircle, TitleBlock } from '../ui';
 
 export function VehicleSummaryCard({

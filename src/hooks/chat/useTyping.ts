@@ -4,8 +4,8 @@ import { useApiClient } from '../../context/session';
 import { publishTyping } from '../../services/resources/chatApi';
 import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
-import { useServerEvent } from '../useServerEvent';
 import { useExpiringState } from '../useExpiringState';
+import { useServerEvent } from '../useServerEvent';
 
 const PUBLISH_INTERVAL_MS = 3_000;
 const INDICATOR_DURATION_MS = 5_000;

@@ -6,8 +6,8 @@ import { useSession } from '../../context/session';
 import { stageOutboxKind } from '../../services/driver/tripOutbox';
 import type { TripStage } from '../../types/api';
 import type { StageEntry } from '../../types/driver';
-import { useOutboxEntries } from '../useOutboxEntries';
 import { useExpiringState } from '../useExpiringState';
+import { useOutboxEntries } from '../useOutboxEntries';
 
 export const UNDO_DELAY_MS = 5_000;
 

@@ -1,7 +1,7 @@
 import type { TripStage } from '../../types/api';
 import { tripStatusStyles } from '../../utils/trips/tripStatus';
-import { useRecordStage } from './useTrips';
 import { useConfirmedAction } from '../useConfirmedAction';
+import { useRecordStage } from './useTrips';
 
 interface TripAdvance {
   /** Asks first, because a stage cannot be taken back. */

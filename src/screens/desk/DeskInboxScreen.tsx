@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConversationCard } from '../../components/desk/ConversationCard';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 import {
   DashboardHeader,
   FilterChip,
@@ -15,7 +16,6 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { InboxFilter, InboxItem } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatGreeting } from '../../utils/greeting';
-import { SettingsButton } from '../../components/settings/SettingsButton';
 
 const TITLE = 'Service desk';
 const UNKNOWN_COUNT = '–';

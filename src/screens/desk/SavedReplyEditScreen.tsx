@@ -5,10 +5,10 @@ import { object, string } from 'yup';
 
 import { Button, FormScaffold, FormSection, OFFLINE_REASON, TextField } from '../../components/ui';
 import { useDeleteSavedReply, useSaveSavedReply } from '../../hooks/desk/useSavedReplies';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SavedReply } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 const validationSchema = object({
   shortcut: string().trim().required('Enter a shortcut'),

@@ -6,6 +6,7 @@ import { ManageGrid } from '../../components/home/ManageGrid';
 import { OperationCards } from '../../components/home/OperationCards';
 import { SetupChecklist } from '../../components/home/SetupChecklist';
 import { TodayCard } from '../../components/home/TodayCard';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 import {
   DashboardHeader,
   IconButton,
@@ -20,7 +21,6 @@ import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ScreenProps } from '../../types/navigation';
 import { formatGreeting } from '../../utils/greeting';
-import { SettingsButton } from '../../components/settings/SettingsButton';
 
 const CARD_OVERLAP_HEIGHT = 44;
 

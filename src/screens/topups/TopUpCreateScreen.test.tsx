@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCollectionRoutes } from '../../../dev/fakes/api/collectionRoutes';
 import { FakeApi, replyWithError } from '../../../dev/fakes/api/fakeApi';
-import { buildVehicle } from '../../../dev/testing/factories/vehicles';
 import { buildTopUpOrder, buildTopUpQuote } from '../../../dev/testing/factories/topUps';
+import { buildVehicle } from '../../../dev/testing/factories/vehicles';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
 import { pressButton, pressByRole, selectOption } from '../../../dev/testing/userActions';
 import { TopUpCreateScreen } from './TopUpCreateScreen';

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { createPlantMarker, createSiteMarker } from '../../components/map/mapFeatures';
 import { TrackReplay } from '../../components/tracking/TrackReplay';
 import {
   ChipRow,
@@ -10,7 +11,6 @@ import {
   ScreenHeader,
   ScreenScroll,
 } from '../../components/ui';
-import { createPlantMarker, createSiteMarker } from '../../components/map/mapFeatures';
 import { useLiveMapSnapshot, useTrack } from '../../hooks/tracking/useTracking';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount, formatDistance } from '../../utils/numberFormat';

@@ -1,6 +1,6 @@
 import type { MessagePayload } from '../../types/chat';
-import { sendMessage } from '../resources/chatApi';
 import type { OutboxKind } from '../outbox/outboxKind';
+import { sendMessage } from '../resources/chatApi';
 import { LogCache } from './logCache';
 
 export const messageOutboxKind: OutboxKind<MessagePayload> = {

@@ -7,8 +7,8 @@ import {
   getElapsedMinutes,
   isSameDate,
 } from '../dateFormat';
-import { getFirstName } from '../people/personName';
 import { formatCount } from '../numberFormat';
+import { getFirstName } from '../people/personName';
 import { type Instant } from '../timeZone';
 
 const WARNING_WAIT_MINUTES = 5;

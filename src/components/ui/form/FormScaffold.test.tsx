@@ -3,12 +3,12 @@ import { object, string } from 'yup';
 
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { setOnline } from '../../../../dev/testing/testServices';
+import { pressButton } from '../../../../dev/testing/userActions';
 import { createNumberSchema } from '../../../utils/numberInput';
 import { RequestError } from '../../../utils/requestError';
 import { FormScaffold } from './FormScaffold';
 import { OFFLINE_REASON } from './SubmitButton';
 import { NumberField, TextField } from './TextField';
-import { pressButton } from '../../../../dev/testing/userActions';
 
 const validationSchema = object({
   plate: string().trim().required('Enter the plate'),

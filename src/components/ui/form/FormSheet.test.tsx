@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { object, string } from 'yup';
 
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { pressButton } from '../../../../dev/testing/userActions';
 import { durationsMs } from '../../../theme';
 import { ActionMenu } from '../overlay/ActionSheet';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
-import { pressButton } from '../../../../dev/testing/userActions';
 
 function TripActions() {
   const [isOpen, setIsOpen] = useState(false);
