@@ -16,7 +16,7 @@ import { AppText, Icon } from '../ui';
 
 export const PIN_SIZE = sizes.touchTarget + 4;
 /** The distance on screen within which markers merge into a cluster. */
-export const CLUSTER_RADIUS = 36;
+export const CLUSTER_RADIUS = PIN_SIZE;
 const LABEL_HEIGHT = 20;
 const MAX_LABEL_WIDTH = 132;
 
