@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRevokeIngestKey } from '../../hooks/company/useIngestKeys';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { IngestKey } from '../../types/api';
@@ -17,6 +18,8 @@ export function IngestKeyCard({
   const revocation = useRevokeIngestKey();
   const runAction = useConfirmedAction();
   const createdDate = formatLocalDate(createdAt, useTimeZone());
+  const isOnline = useIsOnline();
+  const createdDate = formatDate(createdAt, useTimeZone());
 
   const revokeKey = (): Promise<void> =>
     runAction({
@@ -38,7 +41,7 @@ export function IngestKeyCard({
       <IconButton
         icon="trash-outline"
         label={`Revoke ${name}`}
-        isDisabled={revocation.isPending}
+        isDisabled={!isOnline || revocation.isPending}
         onPress={() => void revokeKey()}
       />
     </Card>
