@@ -19,7 +19,6 @@ export function IngestKeyCard({
   const runAction = useConfirmedAction();
   const createdDate = formatLocalDate(createdAt, useTimeZone());
   const isOnline = useIsOnline();
-  const createdDate = formatDate(createdAt, useTimeZone());
 
   const revokeKey = (): Promise<void> =>
     runAction({
