@@ -18,6 +18,7 @@ function ColleagueCard({ user }: { user: User }): ReactElement {
   });
   return (
     <AccountCard
+      key={user.id}
       user={user}
       pills={!user.active && <StatusPill label="Deactivated" />}
       extraAction={activation}
