@@ -1,4 +1,3 @@
-import { getUnixTime } from 'date-fns';
 import type { TripRow } from '../../db/schema/dispatch.ts';
 import { getDistanceM, PLANT_RADIUS_M, type Coordinates } from '../../lib/geometry.ts';
 import { getLaterStageTime, type StageState } from './trips/stageRules.ts';
@@ -33,7 +32,7 @@ function isInside(fix: Fix, center: Coordinates, radiusM: number): boolean {
 
 /** Trackers report whole seconds, so a fix in the same second as a stage counts as after it. */
 function isAtOrAfter(later: Date, earlier: Date): boolean {
-  return getUnixTime(later) >= getUnixTime(earlier);
+  return Math.floor(later.getTime() / 1_000) >= Math.floor(earlier.getTime() / 1_000);
 }
 
 /** Returns the nearest plant whose radius contains the fix. */

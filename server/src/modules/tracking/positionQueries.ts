@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql, type Param, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { positions, type PositionRow } from '../../db/schema/positions.ts';
 import { livePositions, vehicles, type VehicleRow } from '../../db/schema/vehicles.ts';
@@ -51,18 +51,19 @@ export async function findLatestFixes(
   return new Map(rows.map(({ vehicleId, ...fix }) => [vehicleId, fix]));
 }
 
-/** One JSON parameter: building a statement with a parameter per value costs more than running it. */
+/** One array per column: building a statement with a parameter per value costs more than running it. */
 function selectRows(rows: PositionRow[]): SQL {
-  const values = rows.map((row) => ({ ...row, at: row.at.getTime() }));
+  const toArray = (field: keyof PositionRow): Param => sql.param(rows.map((row) => row[field]));
   return sql`
-    select "vehicleId" as vehicle_id, timestamptz 'epoch' + at * interval '1 millisecond' as at,
-      lat, lng, "accuracyM", "speedKmh", "headingDeg", ignition, source, "trackerId", ordinality
-    from rows from (
-      json_to_recordset(${JSON.stringify(values)}::json) as (
-        "vehicleId" uuid, at bigint, lat float8, lng float8, "accuracyM" real, "speedKmh" smallint,
-        "headingDeg" smallint, ignition boolean, source text, "trackerId" text
-      )
-    ) with ordinality`;
+    select *, timestamptz 'epoch' + epoch_ms * interval '1 millisecond' as at
+    from unnest(
+      ${toArray('vehicleId')}::uuid[], ${sql.param(rows.map((row) => row.at.getTime()))}::bigint[],
+      ${toArray('lat')}::float8[], ${toArray('lng')}::float8[], ${toArray('accuracyM')}::real[],
+      ${toArray('speedKmh')}::smallint[], ${toArray('headingDeg')}::smallint[],
+      ${toArray('ignition')}::boolean[], ${toArray('source')}::text[], ${toArray('trackerId')}::text[]
+    ) with ordinality as fix (
+      vehicle_id, epoch_ms, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id
+    )`;
 }
 
 /**
@@ -75,28 +76,39 @@ export async function insertPositions(tx: Transaction, rows: PositionRow[]): Pro
     inserted as (
       insert into positions
         (vehicle_id, at, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id)
-      select vehicle_id, at, lat, lng, "accuracyM", "speedKmh", "headingDeg", ignition, source, "trackerId"
+      select vehicle_id, at, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id
       from input
       on conflict do nothing
       returning *
     ),
+    newest as (
+      select distinct on (vehicle_id) * from inserted order by vehicle_id, at desc
+    ),
+    -- Cheaper than an upsert, and safe under the vehicles' locks.
     moved as (
-      insert into live_positions as live
-        (vehicle_id, at, lat, lng, speed_kmh, heading_deg, ignition, source)
+      update live_positions as live
+      set (at, lat, lng, speed_kmh, heading_deg, ignition, source) = (
+        newest.at, newest.lat, newest.lng, newest.speed_kmh, newest.heading_deg, newest.ignition,
+        newest.source
+      )
+      from newest
+      where live.vehicle_id = newest.vehicle_id and newest.at > live.at
+    ),
+    located as (
+      insert into live_positions (vehicle_id, at, lat, lng, speed_kmh, heading_deg, ignition, source)
       select vehicle_id, at, lat, lng, speed_kmh, heading_deg, ignition, source
-      from (select distinct on (vehicle_id) * from inserted order by vehicle_id, at desc) as newest
+      from newest
       join vehicles on vehicles.id = vehicle_id
       where at >= coalesce(live_position_cleared_at, '-infinity')
-      on conflict (vehicle_id) do update
-      set (at, lat, lng, speed_kmh, heading_deg, ignition, source) = (
-        excluded.at, excluded.lat, excluded.lng, excluded.speed_kmh, excluded.heading_deg,
-        excluded.ignition, excluded.source
-      )
-      where excluded.at > live.at
+        and not exists (select from live_positions as live where live.vehicle_id = newest.vehicle_id)
     )
-    select (ordinality - 1)::integer as index from input
-    except
-    select min(ordinality - 1)::integer from input join inserted using (vehicle_id, at)
-    group by vehicle_id, at`);
+    select (ordinality - 1)::integer as index
+    from (
+      select ordinality from input
+      except
+      select min(ordinality) from input join inserted using (vehicle_id, at) group by vehicle_id, at
+    ) as repeated
+    -- Skips the comparison when nothing repeats.
+    where (select count(*) from inserted) < ${rows.length}`);
   return result.rows.map((row) => row.index);
 }
