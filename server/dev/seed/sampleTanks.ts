@@ -131,17 +131,15 @@ async function seedTank(context: ServerContext, sample: SampleTank, userId: stri
   await db.insert(tankRefills).values(refills.map((refill) => ({ ...refill, tankId, userId })));
   if (offsetT !== 0) {
     const actualT = Math.round(levels.at(-1)?.levelT ?? 0);
-    await db
-      .insert(tankCalibrations)
-      .values({
-        tankId,
-        userId,
-        at: start,
-        sensorRevision: 0,
-        rawT: actualT - offsetT,
-        actualT,
-        newOffsetT: offsetT,
-      });
+    await db.insert(tankCalibrations).values({
+      tankId,
+      userId,
+      at: start,
+      sensorRevision: 0,
+      rawT: actualT - offsetT,
+      actualT,
+      newOffsetT: offsetT,
+    });
   }
   await ingestReadings(
     context,
