@@ -2,6 +2,7 @@ import { subHours } from 'date-fns';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { positions } from '../../db/schema/positions.ts';
+import { selectRows } from '../../db/selectRows.ts';
 import type { Company } from '../auth/schemas.ts';
 import { requireVehicle } from '../vehicles/vehicleQueries.ts';
 import { OFFLINE_AFTER_MS } from '../vehicles/vehicleRules.ts';
@@ -42,10 +43,24 @@ export async function getTrack(
     .as('fixes');
 
   const { at, lat, lng, speedKmh, headingDeg, ignition, source, trackerId, isAfterGap } = fixes;
-  const items = await db
-    .select({ at, lat, lng, speedKmh, headingDeg, ignition, source, trackerId, isAfterGap })
-    .from(fixes)
-    .where(sql`${fixes.index} % ${stride} = 0 or ${isAfterGap} or ${fixes.endsSegment}`)
-    .orderBy(at);
-  return { plate, items: items.map((item) => ({ ...item, vehicleId })) };
+  const fields = {
+    vehicleId: fixes.vehicleId,
+    at,
+    lat,
+    lng,
+    speedKmh,
+    headingDeg,
+    ignition,
+    source,
+    trackerId,
+    isAfterGap,
+  };
+  const items = await selectRows(db, fields, (selection) =>
+    db
+      .select(selection)
+      .from(fixes)
+      .where(sql`${fixes.index} % ${stride} = 0 or ${isAfterGap} or ${fixes.endsSegment}`)
+      .orderBy(at),
+  );
+  return { plate, items };
 }

@@ -4,6 +4,7 @@ import { IS_OPEN_TRIP, trips } from '../../db/schema/dispatch.ts';
 import { plants } from '../../db/schema/sites.ts';
 import { users } from '../../db/schema/users.ts';
 import { livePositions, vehicles } from '../../db/schema/vehicles.ts';
+import { selectRows } from '../../db/selectRows.ts';
 import { getLocalDate } from '../../lib/calendar.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import type { Company } from '../auth/schemas.ts';
@@ -29,23 +30,26 @@ export async function findVehicles(
   now: Date,
   filter: VehicleFilter = {},
 ): Promise<Vehicle[]> {
-  const query = db
-    .select({
-      vehicle: vehicles,
-      plantName: plants.name,
-      serviceDaysLeft: sql<number>`${vehicles.serviceExpiry} - ${getLocalDate(now, company.timeZone)}::date`,
-      driver: { id: users.id, name: users.name, phone: users.phone, active: users.active },
-      lastPosition: livePositions,
-      openTrip: { id: trips.id, taskId: trips.taskId, status: trips.status },
-    })
-    .from(vehicles)
-    .innerJoin(plants, eq(plants.id, vehicles.plantId))
-    .leftJoin(users, eq(users.id, vehicles.driverId))
-    .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
-    .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
-    .where(and(eq(vehicles.companyId, company.id), filter.where))
-    .orderBy(vehicles.plate);
-  const rows = await (filter.limit === undefined ? query : query.limit(filter.limit));
+  const fields = {
+    vehicle: vehicles,
+    plantName: plants.name,
+    serviceDaysLeft: sql<number>`${vehicles.serviceExpiry} - ${getLocalDate(now, company.timeZone)}::date`,
+    driver: { id: users.id, name: users.name, phone: users.phone, active: users.active },
+    lastPosition: livePositions,
+    openTrip: { id: trips.id, taskId: trips.taskId, status: trips.status },
+  };
+  const rows = await selectRows(db, fields, (selection) => {
+    const query = db
+      .select(selection)
+      .from(vehicles)
+      .innerJoin(plants, eq(plants.id, vehicles.plantId))
+      .leftJoin(users, eq(users.id, vehicles.driverId))
+      .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
+      .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
+      .where(and(eq(vehicles.companyId, company.id), filter.where))
+      .orderBy(vehicles.plate);
+    return filter.limit === undefined ? query : query.limit(filter.limit);
+  });
 
   return rows.map((joined) => {
     const { vehicle } = joined;

@@ -4,6 +4,7 @@ import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
 import { plants, projects } from '../../../db/schema/sites.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
+import { selectRows } from '../../../db/selectRows.ts';
 import type { Company } from '../../auth/schemas.ts';
 import type { CompanyActor } from '../../auth/sessionService.ts';
 import type { Vehicle } from '../../vehicles/schemas.ts';
@@ -47,21 +48,24 @@ async function findOpenTrips(
   db: Queryable,
   companyId: string,
 ): Promise<{ tripById: Map<string, OpenTrip>; getTravelMs: TravelTimeLookup }> {
-  const rows = await db
-    .select({
-      ...STAGE_COLUMNS,
-      id: trips.id,
-      loadM3: trips.loadM3,
-      seenAt: trips.seenAt,
-      plantId: tasks.plantId,
-      projectId: tasks.projectId,
-      projectName: projects.name,
-      site: SITE_COLUMNS,
-    })
-    .from(trips)
-    .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
-    .where(and(eq(trips.companyId, companyId), IS_OPEN_TRIP));
+  const fields = {
+    ...STAGE_COLUMNS,
+    id: trips.id,
+    loadM3: trips.loadM3,
+    seenAt: trips.seenAt,
+    plantId: tasks.plantId,
+    projectId: tasks.projectId,
+    projectName: projects.name,
+    site: SITE_COLUMNS,
+  };
+  const rows = await selectRows(db, fields, (selection) =>
+    db
+      .select(selection)
+      .from(trips)
+      .innerJoin(tasks, eq(tasks.id, trips.taskId))
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .where(and(eq(trips.companyId, companyId), IS_OPEN_TRIP)),
+  );
   const departedTrips = rows.filter((trip) => trip.status === 'departed');
   return {
     tripById: new Map(rows.map((trip) => [trip.id, trip])),

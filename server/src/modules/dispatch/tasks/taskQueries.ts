@@ -4,6 +4,7 @@ import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { isOneOf } from '../../../db/columns.ts';
 import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
 import { plants, projects } from '../../../db/schema/sites.ts';
+import { selectRows } from '../../../db/selectRows.ts';
 import { countWhere } from '../../../db/statements.ts';
 import { requireFound } from '../../../lib/refusal.ts';
 import { findTravelTimes } from '../travelTimeQueries.ts';
@@ -97,18 +98,21 @@ export async function findTasks(
   companyId: string,
   { where, orderBy = [] }: TaskSelection,
 ): Promise<Task[]> {
-  const rows = await db
-    .select({
-      task: tasks,
-      names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
-      totals: TRIP_TOTAL_COLUMNS,
-    })
-    .from(tasks)
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
-    .innerJoin(plants, eq(plants.id, tasks.plantId))
-    .crossJoinLateral(tripTotals)
-    .where(and(eq(tasks.companyId, companyId), where))
-    .orderBy(...orderBy);
+  const fields = {
+    task: tasks,
+    names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
+    totals: TRIP_TOTAL_COLUMNS,
+  };
+  const rows = await selectRows(db, fields, (selection) =>
+    db
+      .select(selection)
+      .from(tasks)
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .innerJoin(plants, eq(plants.id, tasks.plantId))
+      .crossJoinLateral(tripTotals)
+      .where(and(eq(tasks.companyId, companyId), where))
+      .orderBy(...orderBy),
+  );
 
   const unstartedTasks = rows
     .filter(({ task, totals }) => isTaskOpen(task) && totals.producedM3 === 0)
