@@ -2,6 +2,7 @@ import { and, count, desc, eq, gte, lt, sum, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { tasks, trips } from '../../db/schema/dispatch.ts';
 import { projects } from '../../db/schema/sites.ts';
+import { selectRows } from '../../db/selectRows.ts';
 import type { GradeReport, ProjectReport } from './schemas.ts';
 
 interface Interval {
@@ -26,14 +27,34 @@ export function findProjectTotals(
   companyId: string,
   interval: Interval,
 ): Promise<ProjectReport['items']> {
-  return db
-    .select({ projectId: projects.id, name: projects.name, customer: projects.customer, ...TOTALS })
+  // Grouped before the join, so that a project is looked up once and not for each of its trips.
+  const totals = db
+    .select({
+      projectId: tasks.projectId,
+      deliveredM3: TOTALS.deliveredM3.as('delivered_m3'),
+      tripCount: TOTALS.tripCount.as('trip_count'),
+    })
     .from(trips)
     .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
     .where(matchDeliveries(companyId, interval))
-    .groupBy(projects.id)
-    .orderBy(desc(TOTALS.deliveredM3), projects.name);
+    .groupBy(tasks.projectId)
+    .as('totals');
+
+  const { projectId, deliveredM3, tripCount } = totals;
+  const fields = {
+    projectId,
+    name: projects.name,
+    customer: projects.customer,
+    deliveredM3,
+    tripCount,
+  };
+  return selectRows(db, fields, (selection) =>
+    db
+      .select(selection)
+      .from(totals)
+      .innerJoin(projects, eq(projects.id, projectId))
+      .orderBy(desc(deliveredM3), projects.name),
+  );
 }
 
 export function findGradeTotals(
