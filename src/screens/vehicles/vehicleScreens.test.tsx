@@ -56,7 +56,7 @@ describe('the list', () => {
 describe('the detail', () => {
   test('explains that removing a dead tracker lets the phone report', async () => {
     await renderWithVehicle(VehicleDetailScreen, { status: 'offline', trackerId: '8641' });
-    expect(await screen.findByText(/remove it and the driver’s phone reports/)).toBeOnTheScreen();
+    expect(await screen.findByText(/clear its ID to use the driver’s phone/)).toBeOnTheScreen();
   });
 
   test('sends a dispatcher to a manager for an expired service', async () => {
