@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
-import type { Task } from '../../types/api';
+import type { BoardTask } from '../../types/api';
 import { describeLoadDue } from '../../utils/dispatch/loadDue';
 import { formatCount, formatVolume } from '../../utils/numberFormat';
 import { AppText, Button, Card, IconButton, OFFLINE_REASON, StatusPill } from '../ui';
@@ -15,11 +15,11 @@ import { AppText, Button, Card, IconButton, OFFLINE_REASON, StatusPill } from '.
 const LIST_HEIGHT_FRACTIONS = { collapsed: 0.18, expanded: 0.5 };
 
 interface TaskTrayProps {
-  tasks: Task[];
+  tasks: BoardTask[];
   now: Date;
   /** The plate of the vehicle that a pressed task receives. */
   selectedPlate: string | undefined;
-  onTaskPress: (task: Task) => void;
+  onTaskPress: (task: BoardTask) => void;
   /** Undefined while no vehicle is selected. */
   onClearSelection: (() => void) | undefined;
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { IS_OPEN_TRIP, trips } from '../../db/schema/dispatch.ts';
 import { plants } from '../../db/schema/sites.ts';
@@ -18,6 +18,10 @@ import {
   type VehicleFacts,
 } from './vehicleRules.ts';
 
+const { companyId, driverId, livePositionClearedAt, ...VEHICLE_COLUMNS } =
+  getTableColumns(vehicles);
+const { vehicleId: positionVehicleId, ...POSITION_COLUMNS } = getTableColumns(livePositions);
+
 interface VehicleFilter {
   where?: SQL;
   limit?: number;
@@ -31,11 +35,11 @@ export async function findVehicles(
   filter: VehicleFilter = {},
 ): Promise<Vehicle[]> {
   const fields = {
-    vehicle: vehicles,
+    vehicle: VEHICLE_COLUMNS,
     plantName: plants.name,
     serviceDaysLeft: sql<number>`${vehicles.serviceExpiry} - ${getLocalDate(now, company.timeZone)}::date`,
     driver: { id: users.id, name: users.name, phone: users.phone, active: users.active },
-    lastPosition: livePositions,
+    lastPosition: POSITION_COLUMNS,
     openTrip: { id: trips.id, taskId: trips.taskId, status: trips.status },
   };
   const rows = await selectRows(db, fields, (selection) => {
@@ -43,10 +47,10 @@ export async function findVehicles(
       .select(selection)
       .from(vehicles)
       .innerJoin(plants, eq(plants.id, vehicles.plantId))
-      .leftJoin(users, eq(users.id, vehicles.driverId))
-      .leftJoin(livePositions, eq(livePositions.vehicleId, vehicles.id))
+      .leftJoin(users, eq(users.id, driverId))
+      .leftJoin(livePositions, eq(positionVehicleId, vehicles.id))
       .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
-      .where(and(eq(vehicles.companyId, company.id), filter.where))
+      .where(and(eq(companyId, company.id), filter.where))
       .orderBy(vehicles.plate);
     return filter.limit === undefined ? query : query.limit(filter.limit);
   });
@@ -64,14 +68,14 @@ export async function findVehicles(
     // Listed field by field: spreading two rows into one object is several times slower.
     return {
       id: vehicle.id,
-      companyId: vehicle.companyId,
+      companyId: company.id,
       plate: vehicle.plate,
       trackerId: vehicle.trackerId,
       capacityM3: vehicle.capacityM3,
       active: vehicle.active,
       plantId: vehicle.plantId,
       plantName: joined.plantName,
-      driverId: vehicle.driverId,
+      driverId: joined.driver?.id ?? null,
       driver: joined.driver,
       serviceExpiry: vehicle.serviceExpiry,
       serviceDaysLeft: joined.serviceDaysLeft,

@@ -32,13 +32,30 @@ const boardVehicleSchema = vehicleSchema
   })
   .meta({ id: 'BoardVehicle' });
 
+const boardTaskSchema = taskSchema
+  .omit({
+    customer: true,
+    plantName: true,
+    sentM3: true,
+    progressPct: true,
+    loadIntervalMinutes: true,
+    notLoadedTripCount: true,
+    openTripCount: true,
+    canAddTrip: true,
+    canComplete: true,
+    canCancel: true,
+    canEdit: true,
+    canEditMix: true,
+  })
+  .meta({ id: 'BoardTask' });
+
 export const boardSchema = z
   .object({
     plants: z.array(tripSchema.shape.plant),
     vehicles: z
       .array(boardVehicleSchema)
       .describe('Active vehicles, longest in their status first'),
-    tasks: z.array(taskSchema).describe('Tasks that need a vehicle, most urgent first'),
+    tasks: z.array(boardTaskSchema).describe('Tasks that need a vehicle, most urgent first'),
     tripsToReview: z.array(tripSchema).describe('Cancelled trips with a refused Unloaded'),
   })
   .meta({ id: 'Board' });

@@ -1,4 +1,4 @@
-import { and, count, eq, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { isOneOf } from '../../../db/columns.ts';
@@ -11,6 +11,8 @@ import { findTravelTimes } from '../travelTimeQueries.ts';
 import { listStagesFrom } from '../trips/stageRules.ts';
 import type { Task } from './schemas.ts';
 import { deriveTaskFields, isTaskOpen, type TripTotals } from './taskRules.ts';
+
+const { searchText, ...TASK_COLUMNS } = getTableColumns(tasks);
 
 const IS_PRODUCED = isOneOf(trips.status, listStagesFrom('loaded'));
 const HAS_ARRIVED = isOneOf(trips.status, listStagesFrom('arrived'));
@@ -99,7 +101,7 @@ export async function findTasks(
   { where, orderBy = [] }: TaskSelection,
 ): Promise<Task[]> {
   const fields = {
-    task: tasks,
+    task: TASK_COLUMNS,
     names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
     totals: TRIP_TOTAL_COLUMNS,
   };
