@@ -52,7 +52,7 @@ export async function findLatestFixes(
 }
 
 /** One array per column: building a statement with a parameter per value costs more than running it. */
-function selectRows(rows: PositionRow[]): SQL {
+function unnestPositions(rows: PositionRow[]): SQL {
   const toArray = (field: keyof PositionRow): Param => sql.param(rows.map((row) => row[field]));
   return sql`
     select *, timestamptz 'epoch' + epoch_ms * interval '1 millisecond' as at
@@ -72,7 +72,7 @@ function selectRows(rows: PositionRow[]): SQL {
  */
 export async function insertPositions(tx: Transaction, rows: PositionRow[]): Promise<number[]> {
   const result = await tx.execute<{ index: number }>(sql`
-    with input as (${selectRows(rows)}),
+    with input as (${unnestPositions(rows)}),
     inserted as (
       insert into positions
         (vehicle_id, at, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id)
