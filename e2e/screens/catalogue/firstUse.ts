@@ -20,16 +20,11 @@ export const firstUseEntries: ScreenEntry[] = [
     { name: 'tanks', steps: ['Tanks'] },
     { name: 'reports', steps: ['Reports'] },
     { name: 'top-ups', steps: ['Top-up'] },
-    { name: 'chat', steps: ['Service chat'] },
     { name: 'ingest-keys', steps: ['Settings', 'Ingest keys'] },
   ]),
   ...assignAccount('newDriver', [
     { name: 'trip', steps: [] },
     { name: 'trips', steps: ['My trips'] },
-  ]),
-  ...assignAccount('answeredManager', [
-    { name: 'chat', steps: ['Service chat'] },
-    { name: 'chat-rating', steps: ['Service chat', '4 stars'] },
   ]),
   { name: 'trip', account: 'waitingDriver', steps: [] },
 ];

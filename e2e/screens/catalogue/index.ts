@@ -1,3 +1,4 @@
+import { chatEntries } from './chat';
 import { deskEntries } from './desk';
 import { dispatchEntries } from './dispatch';
 import { driverEntries } from './driver';
@@ -8,6 +9,7 @@ import type { ScreenEntry } from './types';
 export const catalogue: ScreenEntry[] = [
   ...dispatchEntries,
   ...managerEntries,
+  ...chatEntries,
   ...deskEntries,
   ...driverEntries,
   ...firstUseEntries,

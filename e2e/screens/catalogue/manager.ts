@@ -1,8 +1,7 @@
-import { assignAccount, fillField, fillSearch, goOffline, longPressText } from './steps';
+import { assignAccount } from './steps';
 
 const VEHICLE = ['Vehicles', 'HR-1184'];
 const TANK = ['Tanks', /MT-03/];
-const CHAT = 'Service chat';
 
 export const managerEntries = assignAccount('manager', [
   { name: 'home', steps: [] },
@@ -69,15 +68,6 @@ export const managerEntries = assignAccount('manager', [
   { name: 'top-ups', steps: ['Top-up'], hasQuery: true },
   { name: 'top-up-new', steps: ['Top-up', 'Top up HR-4471'] },
   { name: 'top-up', steps: ['Top-up', /HR-7720.*12 months/], hasQuery: true },
-
-  { name: 'chat', steps: [CHAT], hasQuery: true },
-  { name: 'chat-attachments', steps: [CHAT, 'Attach'] },
-  { name: 'chat-record-choice', steps: [CHAT, 'Attach', 'Task'] },
-  { name: 'chat-message-actions', steps: [CHAT, longPressText('Could the driver check')] },
-  { name: 'chat-search', steps: [CHAT, 'Search', fillSearch('fuse')] },
-  { name: 'chat-queued', steps: [CHAT, goOffline, fillField('Write', 'It works again.'), 'Send'] },
-  { name: 'chat-photo', steps: [CHAT, /photo/] },
-  { name: 'chat-camera-denied', steps: [CHAT, 'Take a photo'], deniedPermission: 'camera' },
 
   { name: 'settings', steps: ['Settings'] },
   { name: 'settings-profile', steps: ['Settings', 'Maria Santos'] },
