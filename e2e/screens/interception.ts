@@ -3,25 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { apiUrl } from '../support/environment';
 import type { ScreenDriver } from './screenDriver';
 
-const LONG_NAME_SUFFIX = '-Featherstonehaugh de la Cruz International';
-const LONG_SUFFIXES: Record<string, string> = {
-  name: LONG_NAME_SUFFIX,
-  companyName: LONG_NAME_SUFFIX,
-  userName: LONG_NAME_SUFFIX,
-  driverName: LONG_NAME_SUFFIX,
-  plantName: LONG_NAME_SUFFIX,
-  projectName: LONG_NAME_SUFFIX,
-  customer: ' and Partners Civil Engineering Joint Venture',
-  pourPart: ', north wing transfer beams, grid lines A to F',
-  material: ' with retarder for winter work',
-  grade: '/37 XC4 XF1 S4',
-  plate: '-TRAILER 42',
-};
-
-type JsonReviver = (key: string, value: unknown) => unknown;
-
-export const lengthenNames: JsonReviver = (key, value) =>
-  typeof value === 'string' && value ? value + (LONG_SUFFIXES[key] ?? '') : value;
+export type JsonReviver = (key: string, value: unknown) => unknown;
 
 export const removeItems: JsonReviver = (key, value) => {
   if (key === 'items') return [];

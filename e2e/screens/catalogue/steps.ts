@@ -15,6 +15,8 @@ export function longPressText(text: string): Step {
 }
 
 export const goOffline: Step = async (page) => {
+  // A page's routes take precedence over the context's, and would still fetch responses.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   // The browser's offline mode ends before the page closes, which would flush the outbox.
   await page.context().route(`${apiUrl}/**`, (route) => route.abort());
   await setOffline(page, true);
