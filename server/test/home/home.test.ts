@@ -62,7 +62,26 @@ it('counts a vehicle without a position as neither online nor offline', async ()
   await company.createLivePosition(await company.createVehicle(), {
     at: subMinutes(server.now, 6),
   });
-  expect((await getHome(company)).vehicleCounts).toMatchObject({ online: 1, offline: 1 });
+  expect((await getHome(company)).vehicleCounts).toMatchObject({
+    online: 1,
+    offline: 1,
+    unlocated: 1,
+  });
+});
+
+it('counts an offline vehicle where the board shows it', async () => {
+  const company = await createCompany(server);
+  const vehicles = [await company.createVehicle(), await company.createVehicle()];
+  await company.createTrip(await company.createTask(), vehicles[0]);
+  for (const vehicle of vehicles) {
+    await company.createLivePosition(vehicle, { at: subMinutes(server.now, 6) });
+  }
+  expect((await getHome(company)).vehicleCounts).toMatchObject({
+    onTrip: 1,
+    waiting: 1,
+    waitingOffline: 1,
+    offline: 2,
+  });
 });
 
 it('counts vehicles whose service ends within 14 days', async () => {

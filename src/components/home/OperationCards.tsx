@@ -3,25 +3,27 @@ import type { ReactElement } from 'react';
 
 import type { HomeSummary } from '../../types/api';
 import { formatCount } from '../../utils/numberFormat';
+import { describeSignals } from '../../utils/tracking/liveMap';
 import { ActionCard, Notice } from '../ui';
 
 export function OperationCards({ summary }: { summary: HomeSummary }): ReactElement {
   const navigation = useNavigation();
-  const { waiting, online, offline, expiring } = summary.vehicleCounts;
+  const { waiting, waitingOffline, expiring } = summary.vehicleCounts;
+  const supply = `${waiting} waiting${waitingOffline > 0 ? ` (${waitingOffline} offline)` : ''}`;
   const demand = formatCount(summary.tasksNeedingVehicleCount, 'task needs', 'tasks need');
   return (
     <>
       <ActionCard
         icon="git-compare"
         title="Dispatch board"
-        subtitle={`${waiting} waiting · ${demand} a truck`}
+        subtitle={`${supply} · ${demand} a truck`}
         onPress={() => navigation.navigate('DispatchBoard')}
       />
       <ActionCard
         icon="map"
         tone="teal"
         title="Live map"
-        subtitle={`${online} online · ${offline} offline`}
+        subtitle={describeSignals(summary.vehicleCounts)}
         onPress={() => navigation.navigate('LiveMap')}
       />
       {expiring > 0 && (

@@ -78,6 +78,15 @@ describe('a waiting vehicle', () => {
     expect(await screen.findByRole('radio', { name: /HR-2207/ })).toHaveTextContent(/First in/);
   });
 
+  it('counts as waiting while offline, which the header says', async () => {
+    await renderBoard([
+      buildWaitingVehicle({ status: 'offline', unavailableReason: 'offline' }),
+      buildWaitingVehicle(),
+    ]);
+    expect(await screen.findByRole('button', { name: 'Waiting 2' })).toBeVisible();
+    expect(screen.getByText('Live · 2 trucks · 1 offline')).toBeVisible();
+  });
+
   it('explains how to do without a dead tracker', async () => {
     await renderBoard([buildWaitingVehicle({ unavailableReason: 'offline', trackerId: '8641' })]);
     expect(await screen.findByText(/If the tracker is broken, clear its ID/)).toBeVisible();

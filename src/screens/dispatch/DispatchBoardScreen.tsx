@@ -12,11 +12,24 @@ import {
 } from '../../components/ui';
 import { useBoard } from '../../hooks/dispatch/useBoard';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { BoardVehicle } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/numberFormat';
 
 /** A shorter window hides the map by default, since it would leave no room for the columns. */
 const MIN_HEIGHT_WITH_MAP = 700;
+
+/** "Live · 12 trucks · 1 offline". */
+function describeFleet(vehicles: BoardVehicle[], isLive: boolean): string {
+  const offlineCount = vehicles.filter(({ status }) => status === 'offline').length;
+  return [
+    isLive && 'Live',
+    formatCount(vehicles.length, 'truck'),
+    offlineCount > 0 && `${offlineCount} offline`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>): ReactElement {
   const query = useBoard();
@@ -24,14 +37,14 @@ export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>
   const { height } = useWindowDimensions();
   const [isMapRequested, setIsMapRequested] = useState<boolean>();
   const isMapVisible = isMapRequested ?? height >= MIN_HEIGHT_WITH_MAP;
-  const vehicleCount = query.data?.vehicles.length ?? 0;
-  const hasVehicles = vehicleCount > 0;
+  const vehicles = query.data?.vehicles ?? [];
+  const hasVehicles = vehicles.length > 0;
 
   return (
     <Screen>
       <ScreenHeader
         title="Dispatch board"
-        subtitle={hasVehicles && `${isLive ? 'Live · ' : ''}${formatCount(vehicleCount, 'truck')}`}
+        subtitle={hasVehicles && describeFleet(vehicles, isLive)}
         actions={
           hasVehicles && (
             <IconButton

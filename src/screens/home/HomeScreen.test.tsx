@@ -28,6 +28,16 @@ it.each([
   expect(navigations).toMatchObject([expectedRoute]);
 });
 
+it('says how many of the waiting trucks are offline', async () => {
+  await renderHome();
+  expect(await screen.findByText('5 waiting (1 offline) · 2 tasks need a truck')).toBeVisible();
+});
+
+it('accounts for every truck on the live map’s card', async () => {
+  await renderHome();
+  expect(await screen.findByText('10 online · 1 offline · 1 no location')).toBeVisible();
+});
+
 it('updates the unread count on a chat event', async () => {
   const { dependencies } = await renderHome();
   await screen.findByRole('button', { name: 'New replies: 2' });

@@ -74,6 +74,18 @@ it('filters the markers by status', async () => {
   expect(screen.queryByRole('button', { name: /HR-2207/ })).not.toBeOnTheScreen();
 });
 
+it('counts an offline truck as waiting or on a trip too', async () => {
+  const lastPosition = buildTrackPoint({ at: new Date(Date.now() - 6 * 60_000).toISOString() });
+  await renderLiveMap([
+    buildLiveVehicle({ status: 'offline', lastPosition }),
+    buildLiveVehicle({ status: 'offline', lastPosition, trip: TRIP }),
+  ]);
+
+  for (const name of ['All 2', 'On trip 1', 'Waiting 1', 'Offline 2']) {
+    expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+  }
+});
+
 it('offers to show all trucks when none matches the filter', async () => {
   await renderLiveMap(buildFleet());
   await press('Offline 0', 'radio');

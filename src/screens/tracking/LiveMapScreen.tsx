@@ -18,7 +18,8 @@ import { useLiveMap } from '../../hooks/tracking/useTracking';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../types/navigation';
 import {
-  describeFleet,
+  countSignals,
+  describeSignals,
   filterVehicles,
   MAP_FILTERS,
   type MapFilter,
@@ -73,7 +74,7 @@ export function LiveMapScreen({ navigation, route }: ScreenProps<'LiveMap'>): Re
     <Screen>
       <ScreenHeader
         title="Live map"
-        subtitle={hasVehicles ? describeFleet(vehicles) : undefined}
+        subtitle={hasVehicles ? describeSignals(countSignals(vehicles)) : undefined}
         actions={
           hasVehicles && (
             <IconButton icon="search" label="Find a truck" onPress={() => setIsFinderOpen(true)} />

@@ -1,4 +1,4 @@
-import type { LiveVehicle, VehicleStatus } from '../../types/api';
+import type { LiveVehicle } from '../../types/api';
 import { formatAge } from '../dateFormat';
 
 export const MAP_FILTERS = [
@@ -10,22 +10,36 @@ export const MAP_FILTERS = [
 
 export type MapFilter = (typeof MAP_FILTERS)[number]['value'];
 
-function getFilterOf(status: VehicleStatus): MapFilter {
-  return status === 'idle' || status === 'offline' ? status : 'on_trip';
-}
+/** An offline vehicle still counts as waiting or on a trip, as on Home and the board. */
+const filterPredicates: Record<MapFilter, (vehicle: LiveVehicle) => boolean> = {
+  all: () => true,
+  on_trip: ({ trip }) => trip !== null,
+  idle: ({ trip }) => trip === null,
+  offline: ({ status }) => status === 'offline',
+};
 
 export function filterVehicles(vehicles: LiveVehicle[], filter: MapFilter): LiveVehicle[] {
-  return vehicles.filter(({ status }) => filter === 'all' || getFilterOf(status) === filter);
+  return vehicles.filter(filterPredicates[filter]);
+}
+
+interface SignalCounts {
+  online: number;
+  offline: number;
+  unlocated: number;
+}
+
+export function countSignals(vehicles: LiveVehicle[]): SignalCounts {
+  const offline = filterVehicles(vehicles, 'offline').length;
+  const unlocated = vehicles.filter((vehicle) => !vehicle.lastPosition).length;
+  return { online: vehicles.length - offline - unlocated, offline, unlocated };
 }
 
 /** "9 online · 1 offline · 2 no location". */
-export function describeFleet(vehicles: LiveVehicle[]): string {
-  const offlineCount = filterVehicles(vehicles, 'offline').length;
-  const unlocatedCount = vehicles.filter((vehicle) => !vehicle.lastPosition).length;
+export function describeSignals({ online, offline, unlocated }: SignalCounts): string {
   return [
-    `${vehicles.length - offlineCount - unlocatedCount} online`,
-    offlineCount > 0 && `${offlineCount} offline`,
-    unlocatedCount > 0 && `${unlocatedCount} no location`,
+    `${online} online`,
+    offline > 0 && `${offline} offline`,
+    unlocated > 0 && `${unlocated} no location`,
   ]
     .filter(Boolean)
     .join(' · ');

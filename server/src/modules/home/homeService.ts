@@ -1,11 +1,12 @@
-import { and, eq, exists } from 'drizzle-orm';
+import { and, eq, exists, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { getSingleRow, type Queryable } from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
-import { tasks } from '../../db/schema/dispatch.ts';
+import { tasks, trips } from '../../db/schema/dispatch.ts';
 import { users } from '../../db/schema/users.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { getLocalDate } from '../../lib/calendar.ts';
+import type { Company } from '../auth/schemas.ts';
 import type { CompanyActor } from '../auth/sessionService.ts';
 import { getUnreadCount } from '../chat/readCursorService.ts';
 import { countTasksNeedingVehicle, getTodayVolumes } from '../dispatch/tasks/taskListService.ts';
@@ -30,6 +31,26 @@ async function getSetupProgress(db: Queryable, companyId: string): Promise<HomeS
   return getSingleRow(rows);
 }
 
+async function getVehicleCounts(
+  db: Queryable,
+  company: Company,
+  now: Date,
+): Promise<HomeSummary['vehicleCounts']> {
+  const [fleet, waiting] = await Promise.all([
+    countVehicles(db, company, now),
+    countVehicles(db, company, now, isNull(trips.id)),
+  ]);
+  return {
+    onTrip: fleet.on_trip,
+    waiting: waiting.active,
+    waitingOffline: waiting.offline,
+    online: fleet.located - fleet.offline,
+    offline: fleet.offline,
+    unlocated: fleet.active - fleet.located,
+    expiring: fleet.expiring,
+  };
+}
+
 export async function getHomeSummary(
   { db, getNow }: ServerContext,
   { user, company }: CompanyActor,
@@ -39,7 +60,7 @@ export async function getHomeSummary(
     await Promise.all([
       getTodayVolumes(db, company, now),
       countTasksNeedingVehicle(db, company, now),
-      countVehicles(db, company, now),
+      getVehicleCounts(db, company, now),
       countTanks(db, company.id, now),
       getUnreadCount(db, { companyId: company.id, userId: user.id, isDesk: false }),
       getSetupProgress(db, company.id),
@@ -48,13 +69,7 @@ export async function getHomeSummary(
     date: getLocalDate(now, company.timeZone),
     tasks: volumes,
     tasksNeedingVehicleCount,
-    vehicleCounts: {
-      onTrip: vehicleCounts.on_trip,
-      waiting: vehicleCounts.active - vehicleCounts.on_trip,
-      online: vehicleCounts.located - vehicleCounts.offline,
-      offline: vehicleCounts.offline,
-      expiring: vehicleCounts.expiring,
-    },
+    vehicleCounts,
     tankAlarmCount: tankCounts.alarm,
     unreadReplyCount,
     setup,

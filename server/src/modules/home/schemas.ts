@@ -9,12 +9,14 @@ export const homeSummarySchema = z
     vehicleCounts: z
       .object({
         onTrip: z.number(),
-        waiting: z.number(),
+        waiting: z.number().describe('Without an open trip, offline ones included'),
+        waitingOffline: z.number(),
         online: z.number(),
         offline: z.number(),
+        unlocated: z.number().describe('Without a position, so neither online nor offline'),
         expiring: z.number(),
       })
-      .describe('Active vehicles. One without a position is neither online nor offline'),
+      .describe('Active vehicles'),
     tankAlarmCount: z.number(),
     unreadReplyCount: z.number(),
     setup: z
