@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/client.ts';
-import { getCompanyAudience, publishEvents } from '../../src/lib/events.ts';
+import { getCompanyAudience, getUserAudience, publishEvents } from '../../src/lib/events.ts';
 import { openSocket, subscribeToEvents } from '../support/eventSocket.ts';
 import { createCompany } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -66,4 +66,39 @@ it('tells clients to refetch after the listener reconnects', async () => {
     sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'`,
   );
   await socket.waitForEvent({ topic: 'resync' });
+});
+
+describe('the socket of an unused token', () => {
+  function sendEvent(user, topic: string) {
+    return publishEvents(server.db, { event: { topic }, audiences: [getUserAudience(user.id)] });
+  }
+
+  it('closes instead of delivering an event once the token has expired', async () => {
+    const { manager } = await createCompany(server);
+    const socket = await openSocket(server, JSON.stringify({ token: manager.token }));
+    await socket.waitForEvent({ topic: 'resync' });
+    server.advanceClock({ days: 30 });
+    await sendEvent(manager, 'heartbeat');
+    expect([await socket.closeCode, socket.events]).toEqual([4401, [{ topic: 'resync' }]]);
+  });
+
+  it('stays open when a request has renewed the token', async () => {
+    const { manager } = await createCompany(server);
+    const socket = await subscribeToEvents(server, manager);
+    server.advanceClock({ days: 29 });
+    await manager.get('/auth/account');
+    server.advanceClock({ days: 29 });
+    await sendEvent(manager, 'tasks');
+    expect(await socket.drainEvents()).toEqual([{ topic: 'tasks' }]);
+  });
+
+  it('does not renew the token by a resync', async () => {
+    const { manager } = await createCompany(server);
+    const socket = await subscribeToEvents(server, manager);
+    server.advanceClock({ days: 29 });
+    await sendEvent(manager, 'resync');
+    await socket.drainEvents();
+    server.advanceClock({ days: 2 });
+    expect((await manager.get('/auth/account')).status).toBe(401);
+  });
 });

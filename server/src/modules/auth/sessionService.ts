@@ -1,4 +1,4 @@
-import { subDays, subSeconds } from 'date-fns';
+import { addDays, subDays, subSeconds } from 'date-fns';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { cachePreparedQuery, runTransaction, type Queryable } from '../../db/client.ts';
@@ -20,6 +20,11 @@ export interface Actor extends Account {
 
 export interface CompanyActor extends Actor {
   company: Company;
+}
+
+interface Session {
+  actor: Actor;
+  lastUsedAt: Date;
 }
 
 export async function createSession(db: Queryable, userId: string, now: Date): Promise<string> {
@@ -49,22 +54,41 @@ const getSessionQuery = cachePreparedQuery((db) =>
     .prepare('find_session'),
 );
 
-export async function authenticateToken(
+/** Looks a token up without counting that as its use. */
+export async function findSession(
   { db, getNow }: ServerContext,
   token: string,
-): Promise<Actor | undefined> {
-  const now = getNow();
+): Promise<Session | undefined> {
   const [row] = await getSessionQuery(db).execute({
     tokenHash: hashSecret(token),
-    idleCutoff: subDays(now, SESSION_IDLE_DAYS),
+    idleCutoff: subDays(getNow(), SESSION_IDLE_DAYS),
   });
   if (row === undefined) return undefined;
-
   const { lastUsedAt, ...actor } = row;
+  return { lastUsedAt, actor: { ...actor, permissions: getPermissions(actor.user) } };
+}
+
+export function getSessionExpiry({ lastUsedAt }: Session): Date {
+  return addDays(lastUsedAt, SESSION_IDLE_DAYS);
+}
+
+/** Restarts the token's idle period. */
+export async function authenticateToken(
+  context: ServerContext,
+  token: string,
+): Promise<Actor | undefined> {
+  const session = await findSession(context, token);
+  if (session === undefined) return undefined;
+
+  const { actor, lastUsedAt } = session;
+  const now = context.getNow();
   if (lastUsedAt < subSeconds(now, ACTIVITY_RESOLUTION_SECONDS)) {
-    await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, actor.sessionId));
+    await context.db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, actor.sessionId));
   }
-  return { ...actor, permissions: getPermissions(actor.user) };
+  return actor;
 }
 
 /** Makes the user's sockets authenticate again, and their apps refetch the account. */

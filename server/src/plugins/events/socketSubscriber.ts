@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { ServerEvent } from '../../lib/events.ts';
-import { authenticateToken } from '../../modules/auth/sessionService.ts';
+import { findSession, getSessionExpiry } from '../../modules/auth/sessionService.ts';
 import type { Subscriber, Subscriptions } from './subscriptions.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
@@ -18,9 +18,10 @@ function parseToken(frame: string): string | undefined {
   }
 }
 
-/** One `/events` connection. Its first frame carries the token. */
+/** One `/events` connection. Its first frame carries the token, which only requests keep from expiring. */
 export class SocketSubscriber implements Subscriber {
   private token: string | undefined;
+  private expiresAt: Date | undefined;
   /** Chains authentications, so that an older result cannot overwrite a newer one. */
   private authentication = Promise.resolve();
 
@@ -49,7 +50,9 @@ export class SocketSubscriber implements Subscriber {
   }
 
   receiveEvent(event: ServerEvent): void {
-    if (event.topic === 'account' || event.topic === 'resync') {
+    // The heartbeat is an event too, so a socket without other traffic also notices the expiry.
+    const isExpiryDue = this.expiresAt !== undefined && this.expiresAt <= this.context.getNow();
+    if (isExpiryDue || event.topic === 'account' || event.topic === 'resync') {
       this.authentication = this.authentication.then(() => this.authenticate());
     }
     void this.authentication.then(() => {
@@ -60,9 +63,10 @@ export class SocketSubscriber implements Subscriber {
   private async authenticate(): Promise<void> {
     if (!this.isOpen()) return;
     try {
-      const actor = this.token && (await authenticateToken(this.context, this.token));
-      if (!actor) this.close(CLOSE_CODE.unauthorized);
-      else if (this.isOpen()) this.subscriptions.subscribe(this, actor);
+      const session = this.token && (await findSession(this.context, this.token));
+      if (!session) return this.close(CLOSE_CODE.unauthorized);
+      this.expiresAt = getSessionExpiry(session);
+      if (this.isOpen()) this.subscriptions.subscribe(this, session.actor);
     } catch {
       // The database is unavailable. This code makes the app reconnect instead of signing out.
       this.close(CLOSE_CODE.tryAgainLater);
