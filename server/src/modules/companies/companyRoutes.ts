@@ -3,7 +3,7 @@ import { getActor, getCompanyActor } from '../../plugins/authentication.ts';
 import { companySchema } from '../auth/schemas.ts';
 import { setUpCompany, updateCompany } from './companyService.ts';
 import { companyChangesSchema, newCompanySchema, timeZoneListSchema } from './schemas.ts';
-import { listTimeZones } from './timeZoneRules.ts';
+import { listTimeZones } from './timeZoneService.ts';
 
 export const companyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
@@ -54,6 +54,6 @@ export const companyRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: 'signed_in' },
       schema: { operationId: 'listTimeZones', response: { 200: timeZoneListSchema } },
     },
-    () => ({ items: listTimeZones(), nextCursor: null }),
+    async () => ({ items: await listTimeZones(), nextCursor: null }),
   );
 };

@@ -22,36 +22,8 @@ const CURRENT_NAMES: Record<string, string> = {
   'Pacific/Truk': 'Pacific/Chuuk',
 };
 
-function getCurrentName(timeZone: string): string {
+export function getCurrentName(timeZone: string): string {
   return CURRENT_NAMES[timeZone] ?? timeZone;
-}
-
-interface TimeZone {
-  id: string;
-  name: string;
-}
-
-let timeZones: TimeZone[] | undefined;
-
-/** "China Standard Time" for Asia/Shanghai, so that a zone can be found without knowing its city. */
-function getGenericName(timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en', {
-    timeZone,
-    timeZoneName: 'longGeneric',
-  }).formatToParts();
-  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
-}
-
-/** Computed on first use, since it builds a formatter for each of about 400 zones. */
-export function listTimeZones(): TimeZone[] {
-  timeZones ??= [
-    ...Intl.supportedValuesOf('timeZone').map((id) => ({
-      id: getCurrentName(id),
-      name: getGenericName(id),
-    })),
-    { id: 'UTC', name: 'Coordinated Universal Time' },
-  ];
-  return timeZones;
 }
 
 /**
