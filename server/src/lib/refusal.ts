@@ -1,7 +1,7 @@
 export type FieldErrors = Record<string, string>;
 
 interface RefusalDetails {
-  statusCode: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
+  statusCode: 400 | 401 | 403 | 404 | 408 | 409 | 413 | 429 | 503;
   code: string;
   /** Shown in the app, so it is written in the user's words. */
   userMessage: string;
