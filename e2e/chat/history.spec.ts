@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createAccount } from '../support/accounts';
 import { getButton } from '../support/appActions';
 import {
   chooseMenuAction,
@@ -34,6 +35,20 @@ test('the thread opens at the unread divider, and only what is on screen is read
   await getButton(customer, /^\d+ new messages$/).click();
   await expect(getMessage(customer, 'Message 70')).toBeInViewport({ ratio: 1 });
   await expect.poll(() => chat.customer.getUnreadCount()).toBe(0);
+});
+
+test('a desk account that is new to a long thread opens it at the unanswered messages', async ({
+  chat,
+}) => {
+  await chat.customer.sendNumbered(55);
+  await chat.desk.send('All fixed');
+  await chat.customer.send('It happened again');
+  await chat.customer.sendNumbered(20);
+
+  const colleague = await chat.openDesk(await createAccount('desk', 'Theo Brandt'));
+
+  await expect(colleague.getByText('21 unread messages', { exact: true })).toBeInViewport();
+  await expect(getMessage(colleague, 'It happened again')).toBeInViewport();
 });
 
 test('a reply does not move a thread that is scrolled up, and offers a button', async ({

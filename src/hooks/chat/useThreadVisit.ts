@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useHasPermission } from '../../context/session';
 import type { Conversation } from '../../types/api';
+import { getUnreadDivider } from '../../utils/chat/unreadDivider';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOnline } from '../useIsOnline';
 import type { OpenThread } from './useThreadWindow';
@@ -25,6 +27,7 @@ export function useThreadVisit({
   initialSequence,
   isAtEnd,
 }: VisitOptions): boolean {
+  const isDesk = useHasPermission('desk');
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
@@ -40,9 +43,7 @@ export function useThreadVisit({
     ]);
     if (signal.aborted) return;
 
-    // A first-time reader of a long conversation starts at its end, not years back.
-    const isNewReader = !anchor && conversation?.readSequence === 0 && tail?.after !== 0;
-    const divider = conversation?.unreadCount && !isNewReader ? conversation : undefined;
+    const divider = conversation && getUnreadDivider(conversation, tail, isDesk);
     if (divider) threadWindow.setDivider(divider);
 
     const isUnmoved = isAtEnd && threadWindow.state.get().jumpCount === jumpCount;

@@ -1,6 +1,7 @@
 import type { ServiceMessage } from '../../types/api';
 import type { LogSegment, ThreadAnchor, UnreadDivider, UnsentMessage } from '../../types/chat';
 import { toCalendarDate } from '../timeZone';
+import { isIncoming } from './unreadDivider';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 /** Every time zone's midnight falls on a quarter of an hour. */
@@ -50,11 +51,7 @@ function findFirstUnread(
 ): ServiceMessage | undefined {
   if (!divider || divider.readSequence < after) return undefined;
   return entries.find(
-    (entry) =>
-      entry.sequence > divider.readSequence &&
-      entry.fromDesk !== isDesk &&
-      hasBubble(entry) &&
-      !entry.isRemoved,
+    (entry) => entry.sequence > divider.readSequence && isIncoming(entry, isDesk),
   );
 }
 
