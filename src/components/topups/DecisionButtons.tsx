@@ -1,29 +1,24 @@
-import { useState, type ReactElement } from 'react';
-import { object, string } from 'yup';
+import type { ReactElement } from 'react';
 
-import { useConfirmPayment, useRejectTopUp } from '../../hooks/topups/useTopUps';
+import { useConfirmPayment } from '../../hooks/topups/useTopUps';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TopUpOrder } from '../../types/api';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
-import { Button, ButtonRow, FormSheet, OFFLINE_REASON, TextField } from '../ui';
-
-const rejectionSchema = object({
-  reason: string().trim().required('Say why the order is rejected'),
-});
+import { Button, ButtonRow, OFFLINE_REASON } from '../ui';
 
 interface DecisionButtonsProps {
   order: TopUpOrder;
   size?: 'small' | 'medium';
+  /** Opens the screen's `RejectionSheet`. */
+  onReject: (order: TopUpOrder) => void;
 }
 
 /** The desk's actions on a submitted order. */
-export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({ order, size, onReject }: DecisionButtonsProps): ReactElement {
   const isOnline = useIsOnline();
   const runAction = useConfirmedAction();
   const confirmPayment = useConfirmPayment();
-  const rejectOrder = useRejectTopUp(order.id);
-  const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false);
   const amount = formatMoney(order.amount, order.currency);
 
   const markPaid = (): Promise<void> =>
@@ -43,46 +38,24 @@ export function DecisionButtons({ order, size }: DecisionButtonsProps): ReactEle
     });
 
   return (
-    <>
-      <ButtonRow disabledReason={isOnline ? null : OFFLINE_REASON}>
-        <Button
-          label="Reject"
-          aria-label={`Reject ${order.reference}`}
-          variant="secondary"
-          tone="red"
-          size={size}
-          isDisabled={!isOnline || confirmPayment.isPending}
-          onPress={() => setIsRejectSheetOpen(true)}
-        />
-        <Button
-          label="Mark paid"
-          aria-label={`Mark paid ${order.reference}`}
-          size={size}
-          isDisabled={!isOnline}
-          isLoading={confirmPayment.isPending}
-          onPress={() => void markPaid()}
-        />
-      </ButtonRow>
-      <FormSheet
-        isVisible={isRejectSheetOpen}
-        title="Reject order"
-        subtitle={`${order.companyName} · ${order.plate} · ${amount}`}
-        initialValues={{ reason: '' }}
-        validationSchema={rejectionSchema}
-        submitLabel="Reject order"
-        isDestructive
-        successMessage="Order rejected"
-        onSubmit={({ reason }) => rejectOrder.mutateAsync(reason)}
-        onClose={() => setIsRejectSheetOpen(false)}
-      >
-        <TextField
-          name="reason"
-          label="Reason"
-          hint="The customer reads this in the order and in the chat."
-          multiline
-          autoFocus
-        />
-      </FormSheet>
-    </>
+    <ButtonRow disabledReason={isOnline ? null : OFFLINE_REASON}>
+      <Button
+        label="Reject"
+        aria-label={`Reject ${order.reference}`}
+        variant="secondary"
+        tone="red"
+        size={size}
+        isDisabled={!isOnline || confirmPayment.isPending}
+        onPress={() => onReject(order)}
+      />
+      <Button
+        label="Mark paid"
+        aria-label={`Mark paid ${order.reference}`}
+        size={size}
+        isDisabled={!isOnline}
+        isLoading={confirmPayment.isPending}
+        onPress={() => void markPaid()}
+      />
+    </ButtonRow>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AccountCard } from '../../components/desk/AccountCard';
+import { AccountSheets, type AccountSelection } from '../../components/desk/AccountSheets';
 import { CustomerSummaryCard } from '../../components/desk/CustomerSummaryCard';
 import { RatingList } from '../../components/desk/RatingList';
 import { CompanyPriceCard } from '../../components/topups/CompanyPriceCard';
@@ -17,6 +18,7 @@ export function CustomerDetailScreen({
   const { companyId } = route.params;
   const query = useCustomerSummary(companyId);
   const timeZone = useTimeZone();
+  const [selection, setSelection] = useState<AccountSelection>();
   const customer = query.data;
   return (
     <DetailScaffold
@@ -38,10 +40,13 @@ export function CustomerDetailScreen({
           <CompanyPriceCard companyId={companyId} />
           <SectionHeader title="Managers" />
           {summary.managers.map((manager) => (
-            <AccountCard key={manager.id} user={manager} />
+            <AccountCard key={manager.id} user={manager} onSelect={setSelection} />
           ))}
           <SectionHeader title="Recent ratings" />
           <RatingList ratings={summary.recentRatings} />
+          {selection && (
+            <AccountSheets key={selection.user.id} {...selection} onChange={setSelection} />
+          )}
         </>
       )}
     </DetailScaffold>

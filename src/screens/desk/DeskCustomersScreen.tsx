@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AccountCard } from '../../components/desk/AccountCard';
+import { AccountSheets, type AccountSelection } from '../../components/desk/AccountSheets';
 import { CustomerCard } from '../../components/desk/CustomerCard';
 import { ListScaffold, StatusPill } from '../../components/ui';
 import { useCustomers } from '../../hooks/desk/useCustomers';
@@ -10,6 +11,7 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function DeskCustomersScreen({ navigation }: ScreenProps<'DeskCustomers'>): ReactElement {
   const { search, term } = useSearch('Search customers');
+  const [selection, setSelection] = useState<AccountSelection>();
   return (
     <ListScaffold<User | Customer>
       title="Customers"
@@ -19,9 +21,9 @@ export function DeskCustomersScreen({ navigation }: ScreenProps<'DeskCustomers'>
       renderItem={(customer) =>
         'role' in customer ? (
           <AccountCard
-            key={customer.id}
             user={customer}
             pills={<StatusPill label="Company not set up yet" tone="amber" />}
+            onSelect={setSelection}
           />
         ) : (
           <CustomerCard
@@ -36,6 +38,10 @@ export function DeskCustomersScreen({ navigation }: ScreenProps<'DeskCustomers'>
         hint: 'Create a company’s first manager, who then sets it up.',
       }}
       addAction={{ label: 'New customer', onPress: () => navigation.navigate('CustomerCreate') }}
-    />
+    >
+      {selection && (
+        <AccountSheets key={selection.user.id} {...selection} onChange={setSelection} />
+      )}
+    </ListScaffold>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createDeskApi } from '../../../dev/fakes/api/deskRoutes';
 import { replyWithError } from '../../../dev/fakes/api/fakeApi';
@@ -42,6 +42,21 @@ describe('the customer list', () => {
     });
 
     expect(await screen.findByText('Company not set up yet')).toBeOnTheScreen();
+  });
+
+  test('keeps a typed password when a refetch removes the manager’s row', async () => {
+    const pendingManagers = [buildUser({ name: 'Alex Moreau' })];
+    const api = createDeskApi({ pendingManagers });
+    await renderScreen(DeskCustomersScreen, { api, account });
+    await pressButton(/Alex Moreau/);
+    await pressButton('Reset password');
+    await fillFields({ 'New password': 'eight chars' });
+
+    pendingManagers.pop();
+    await act(async () => api.emit({ topic: 'desk' }));
+    await screen.findByText('No customers yet', { includeHiddenElements: true });
+
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('eight chars');
   });
 });
 

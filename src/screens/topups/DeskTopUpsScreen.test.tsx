@@ -22,7 +22,7 @@ async function renderQueue() {
   api.on('POST', REJECTION_PATH, () => queue.pop());
   const rendered = await renderScreen(DeskTopUpsScreen, { api, account: buildAccount('desk') });
   await screen.findByText('$240.00');
-  return rendered;
+  return { ...rendered, queue };
 }
 
 test('names the amount, company and plate before a payment is sent', async () => {
@@ -72,6 +72,18 @@ test('sends the reason of a rejection', async () => {
 
   await screen.findByText('No payments to confirm');
   expect(api.getRequests('POST', REJECTION_PATH)[0]?.body).toEqual({ reason: 'Ordered twice' });
+});
+
+test('keeps the reason when a refetch removes the order’s row', async () => {
+  const { api, queue } = await renderQueue();
+  await pressButton('Reject TU-7K3M9X');
+  await fillFields({ Reason: 'Ordered twice' });
+
+  queue.pop();
+  await act(async () => api.emit({ topic: 'topups' }));
+  await screen.findByText('No payments to confirm', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Ordered twice');
 });
 
 test('disables the decisions while offline', async () => {

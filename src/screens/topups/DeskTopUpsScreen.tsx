@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { DecisionButtons } from '../../components/topups/DecisionButtons';
 import { OrderCard } from '../../components/topups/OrderCard';
 import { OrderStatusChips, type ListedStatus } from '../../components/topups/OrderStatusChips';
+import { RejectionSheet } from '../../components/topups/RejectionSheet';
 import { IconButton, ListScaffold } from '../../components/ui';
 import { useTopUpCounts, useTopUpOrders } from '../../hooks/topups/useTopUps';
 import { useSearch } from '../../hooks/useSearch';
+import type { TopUpOrder } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 
 const emptyStates = {
@@ -28,6 +30,7 @@ const emptyStates = {
 
 export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): ReactElement {
   const [status, setStatus] = useState<ListedStatus>('submitted');
+  const [orderToReject, setOrderToReject] = useState<TopUpOrder>();
   const { search, term } = useSearch('Reference, customer or plate');
   const query = useTopUpOrders({ status, search: term });
   const counts = useTopUpCounts(term).data;
@@ -52,14 +55,21 @@ export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): Rea
           order={order}
           titleField="companyName"
           actions={
-            // The key stops a recycled row from handing its open sheet to another order.
+            // The key stops a recycled row from showing another order's payment progress.
             order.status === 'submitted' && (
-              <DecisionButtons key={order.id} order={order} size="small" />
+              <DecisionButtons
+                key={order.id}
+                order={order}
+                size="small"
+                onReject={setOrderToReject}
+              />
             )
           }
         />
       )}
       empty={emptyStates[status]}
-    />
+    >
+      <RejectionSheet order={orderToReject} onClose={() => setOrderToReject(undefined)} />
+    </ListScaffold>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DecisionButtons } from '../../components/topups/DecisionButtons';
 import { OrderOverview } from '../../components/topups/OrderOverview';
 import { OrderTimeline } from '../../components/topups/OrderTimeline';
 import { PaymentCard } from '../../components/topups/PaymentCard';
+import { RejectionSheet } from '../../components/topups/RejectionSheet';
 import { Button, DetailScaffold, IconButton, Notice, SectionHeader } from '../../components/ui';
 import { useHasPermission } from '../../context/session';
 import { useTopUpOrder } from '../../hooks/topups/useTopUps';
@@ -14,10 +15,14 @@ export function TopUpDetailScreen({ navigation, route }: ScreenProps<'TopUpDetai
   const { orderId } = route.params;
   const isDesk = useHasPermission('desk');
   const query = useTopUpOrder(orderId);
+  const [orderToReject, setOrderToReject] = useState<TopUpOrder>();
   const companyId = query.data?.companyId;
 
   const renderFooter = (order: TopUpOrder): ReactElement | null => {
-    if (isDesk) return order.status === 'submitted' ? <DecisionButtons order={order} /> : null;
+    if (isDesk)
+      return order.status === 'submitted' ? (
+        <DecisionButtons order={order} onReject={setOrderToReject} />
+      ) : null;
     return (
       <Button
         label="Ask the service desk"
@@ -60,6 +65,7 @@ export function TopUpDetailScreen({ navigation, route }: ScreenProps<'TopUpDetai
           )}
           <SectionHeader title="Progress" />
           <OrderTimeline order={order} />
+          <RejectionSheet order={orderToReject} onClose={() => setOrderToReject(undefined)} />
         </>
       )}
     </DetailScaffold>
