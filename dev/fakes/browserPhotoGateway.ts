@@ -1,4 +1,4 @@
-import { pickPhotos } from '../../src/adapters/pickPhotos';
+import { pickPhotos, recoverPhotos } from '../../src/adapters/pickPhotos';
 import type { PhotoGateway } from '../../src/types/dependencies';
 import { downloadBlob } from './downloadBlob';
 
@@ -25,6 +25,7 @@ async function fetchBlob(uri: string, headers?: Record<string, string>): Promise
 /** Picks with the browser's file chooser, for the camera too, and shares by downloading. */
 export const browserPhotoGateway: PhotoGateway = {
   pick: pickPhotos,
+  recoverPhotos,
 
   saveCopy: async (name, uri) => {
     const blob = await fetchBlob(uri);

@@ -1,4 +1,5 @@
 import type {
+  LocalPhoto,
   PhotoGateway,
   PhotoOrigin,
   PhotoPickResult,
@@ -20,6 +21,10 @@ export class FakePhotoGateway implements PhotoGateway {
     return result.status === 'picked'
       ? { ...result, photos: result.photos.slice(0, maxCount) }
       : result;
+  }
+
+  async recoverPhotos(): Promise<LocalPhoto[]> {
+    return [];
   }
 
   async saveCopy(name: string): Promise<string> {

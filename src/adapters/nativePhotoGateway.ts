@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { PhotoGateway } from '../types/dependencies';
 import { resetExportDirectory } from './fileCache';
-import { pickPhotos } from './pickPhotos';
+import { pickPhotos, recoverPhotos } from './pickPhotos';
 
 const EXTENSION = '.jpg';
 const FILE_NAME = `photo${EXTENSION}`;
@@ -18,6 +18,7 @@ function getCopyDirectory(): Directory {
 
 export const nativePhotoGateway: PhotoGateway = {
   pick: pickPhotos,
+  recoverPhotos,
 
   saveCopy: async (name, uri) => {
     const copy = new File(getCopyDirectory(), name + EXTENSION);

@@ -1,11 +1,12 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { pickPhotos } from './pickPhotos';
+import { pickPhotos, recoverPhotos } from './pickPhotos';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -67,3 +68,22 @@ test('reports a refused camera permission', async () => {
 
   expect(await pickPhotos('camera', 1)).toEqual({ status: 'permission_denied' });
 });
+
+test('converts the pending result of an activity that Android destroyed', async () => {
+  const assets = [{ uri: 'file:///camera.jpg' }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(createContext(800, 600));
+
+  expect(await recoverPhotos(1)).toEqual([
+    { uri: 'file:///converted.jpeg', width: 800, height: 600 },
+  ]);
+});
+
+test.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(
+  'recovers no photo from the pending result %j',
+  async (result) => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await recoverPhotos(1)).toEqual([]);
+  },
+);

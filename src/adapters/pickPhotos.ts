@@ -21,6 +21,16 @@ async function convertToJpeg(uri: string): Promise<LocalPhoto> {
   return { uri: file.uri, width: file.width, height: file.height };
 }
 
+/** One at a time: a decoded 48-megapixel photo takes about 200 MB. */
+async function convertAssets(
+  assets: ImagePicker.ImagePickerAsset[],
+  maxCount: number,
+): Promise<LocalPhoto[]> {
+  const photos: LocalPhoto[] = [];
+  for (const asset of assets.slice(0, maxCount)) photos.push(await convertToJpeg(asset.uri));
+  return photos;
+}
+
 /** The system's library picker runs in another process, and needs no permission. */
 export async function pickPhotos(origin: PhotoOrigin, maxCount: number): Promise<PhotoPickResult> {
   if (origin === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
@@ -36,9 +46,10 @@ export async function pickPhotos(origin: PhotoOrigin, maxCount: number): Promise
           orderedSelection: true,
         });
   if (result.canceled) return { status: 'cancelled' };
+  return { status: 'picked', photos: await convertAssets(result.assets, maxCount) };
+}
 
-  // One at a time: a decoded 48-megapixel photo takes about 200 MB.
-  const photos: LocalPhoto[] = [];
-  for (const asset of result.assets.slice(0, maxCount)) photos.push(await convertToJpeg(asset.uri));
-  return { status: 'picked', photos };
+export async function recoverPhotos(maxCount: number): Promise<LocalPhoto[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? convertAssets(result.assets ?? [], maxCount) : [];
 }

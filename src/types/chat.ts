@@ -1,4 +1,5 @@
 import type { ReferenceType, ServiceMessage } from './api';
+import type { LocalPhoto } from './dependencies';
 import type { OutboxEntry } from './outbox';
 
 /** Names a conversation for the desk. A customer has only one, and passes undefined. */
@@ -46,6 +47,13 @@ export interface MessageDraft {
   isPrivate: boolean;
   quote?: Quote;
   reference?: RecordReference;
+}
+
+/** A photo that is picked but not sent yet. */
+export interface DraftPhoto extends LocalPhoto {
+  /** Becomes its message's id, so a restart during Send cannot send it twice. */
+  id: string;
+  draftKey: string;
 }
 
 export interface MessagePayload extends MessageDraft {

@@ -71,6 +71,8 @@ export type PhotoPickResult =
 export interface PhotoGateway {
   /** Picks up to `maxCount` photos and converts them to JPEG of at most 2,048 px. */
   pick(origin: PhotoOrigin, maxCount: number): Promise<PhotoPickResult>;
+  /** Returns, once, the photos of a pick during which Android ended the app. */
+  recoverPhotos(maxCount: number): Promise<LocalPhoto[]>;
   /** Stores a copy of the file at `uri` that survives a restart, and returns the copy's URI. */
   saveCopy(name: string, uri: string): Promise<string>;
   /** Maps each copy's name to its URI, which can differ between launches. */

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDraftPhotos } from '../../hooks/chat/useDraftPhotos';
 import { useThreadRows } from '../../hooks/chat/useThreadRows';
 import { useThreadViewport } from '../../hooks/chat/useThreadViewport';
 import { useThreadWindow } from '../../hooks/chat/useThreadWindow';
-import type { Conversation, ServiceMessage } from '../../types/api';
+import type { Conversation, RecordCard, ServiceMessage } from '../../types/api';
 import type { ConversationId, RecordReference } from '../../types/chat';
 import { getErrorMessage } from '../../utils/requestError';
 import { PhotoViewer } from '../photos/PhotoViewer';
@@ -17,6 +18,7 @@ import { EmptyThread } from './EmptyThread';
 import { LatestButton } from './LatestButton';
 import { MessageMenu } from './MessageMenu';
 import { RatingSheet } from './RatingSheet';
+import { RecordSheet } from './records/RecordSheet';
 import { SearchSheet } from './SearchSheet';
 import { ThreadContext, type InitialRating, type ThreadActions } from './threadContext';
 import { ThreadList } from './ThreadList';
@@ -47,17 +49,19 @@ export function Thread({
   const composer = useRef<ComposerHandle>(null);
   const [menuMessage, setMenuMessage] = useState<ServiceMessage>();
   const [photoMessage, setPhotoMessage] = useState<ServiceMessage>();
+  const [recordCard, setRecordCard] = useState<RecordCard>();
   const [initialRating, setInitialRating] = useState<InitialRating>();
 
   const thread = useThreadWindow(companyId, initialSequence === undefined);
   const { threadWindow, segment, anchor, tailQuery } = thread;
   const rows = useThreadRows(companyId, thread);
+  const isPreviewOpen = useDraftPhotos(companyId).length > 0;
   const { isAtEnd, onMeasure } = useThreadViewport({
     companyId,
     thread,
     conversationQuery,
     initialSequence,
-    isCovered: isSearchOpen || photoMessage !== undefined,
+    isCovered: isSearchOpen || isPreviewOpen || photoMessage !== undefined,
   });
 
   const actions = useMemo<ThreadActions>(
@@ -65,6 +69,7 @@ export function Thread({
       companyId,
       showMenu: setMenuMessage,
       showPhoto: setPhotoMessage,
+      showRecord: setRecordCard,
       showRating: setInitialRating,
       showMessage: (sequence) => {
         threadWindow
@@ -130,6 +135,11 @@ export function Thread({
         onClose={() => setMenuMessage(undefined)}
       />
       <PhotoViewer photo={photoMessage} onClose={() => setPhotoMessage(undefined)} />
+      <RecordSheet
+        companyId={companyId}
+        card={recordCard}
+        onClose={() => setRecordCard(undefined)}
+      />
       <RatingSheet initialRating={initialRating} onClose={() => setInitialRating(undefined)} />
       <SearchSheet
         companyId={companyId}

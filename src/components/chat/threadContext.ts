@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../../context/useRequiredContext';
-import type { ServiceMessage } from '../../types/api';
+import type { RecordCard, ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
 
 export interface InitialRating {
@@ -15,6 +15,7 @@ export interface ThreadActions {
   showMessage: (sequence: number) => void;
   showMenu: (message: ServiceMessage) => void;
   showPhoto: (message: ServiceMessage) => void;
+  showRecord: (card: RecordCard) => void;
   showRating: (initialRating: InitialRating) => void;
 }
 

@@ -1,16 +1,11 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { useSnackbar } from '../../components/ui';
-import { useDependencies } from '../../context/dependencies';
-import type { ConversationId, MessageDraft } from '../../types/chat';
-import type { LocalPhoto, PhotoOrigin } from '../../types/dependencies';
-import {
-  isBlankDraft,
-  MAX_MESSAGE_LENGTH,
-  MAX_PHOTO_COUNT,
-  removeSentContent,
-} from '../../utils/chat/messageDraft';
+import { useSession } from '../../context/session';
+import type { ConversationId, DraftPhoto, MessageDraft } from '../../types/chat';
+import { isBlankDraft, MAX_MESSAGE_LENGTH, removeSentContent } from '../../utils/chat/messageDraft';
 import { useDraft } from '../useDraft';
+import { useDraftPhotoPicker, useDraftPhotos, type DraftPhotoPicker } from './useDraftPhotos';
 import { usePublishTyping } from './useTyping';
 import { getConversationStorageKey, useQueueMessage } from './useUnsentMessages';
 
@@ -20,17 +15,15 @@ export interface ComposerState {
   draft: MessageDraft;
   setDraft: (draft: MessageDraft) => void;
   changeText: (text: string) => void;
-  photos: LocalPhoto[];
-  setPhotos: (photos: LocalPhoto[]) => void;
-  addPhotos: (origin: PhotoOrigin) => Promise<void>;
-  isPicking: boolean;
-  isCameraRefused: boolean;
+  photos: DraftPhoto[];
+  removePhotos: (photos: DraftPhoto[]) => void;
+  photoPicker: DraftPhotoPicker;
   canSend: boolean;
   sendDraft: () => Promise<void>;
 }
 
 export function useComposer(companyId: ConversationId, onSend: () => void): ComposerState {
-  const { photos: photoGateway } = useDependencies();
+  const { draftPhotos } = useSession();
   const snackbar = useSnackbar();
   const queueMessage = useQueueMessage(companyId);
   const publishTyping = usePublishTyping(companyId);
@@ -38,9 +31,8 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
     getConversationStorageKey(companyId),
     EMPTY_DRAFT,
   );
-  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
-  const [isPicking, setIsPicking] = useState(false);
-  const [isCameraRefused, setIsCameraRefused] = useState(false);
+  const photos = useDraftPhotos(companyId);
+  const photoPicker = useDraftPhotoPicker(companyId);
   const isSending = useRef(false);
 
   const textLength = draft.text.trim().length;
@@ -49,22 +41,12 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
 
   const changeText = (text: string): void => {
     setDraft({ ...draft, text });
-    setIsCameraRefused(false);
+    photoPicker.dismissCameraRefusal();
     if (text !== '' && !draft.isPrivate) publishTyping();
   };
 
-  const addPhotos = async (origin: PhotoOrigin): Promise<void> => {
-    setIsPicking(true);
-    try {
-      const result = await photoGateway.pick(origin, MAX_PHOTO_COUNT - photos.length);
-      setIsCameraRefused(result.status === 'permission_denied');
-      if (result.status === 'picked') setPhotos((current) => [...current, ...result.photos]);
-    } catch {
-      snackbar.showError('That file couldn’t be opened as a photo. Choose another.');
-    } finally {
-      setIsPicking(false);
-    }
-  };
+  const removePhotos = (removedPhotos: DraftPhoto[]): void =>
+    void draftPhotos.removePhotos(removedPhotos);
 
   // Each photo is a message, and the first carries the draft. Only what is stored leaves the composer.
   const sendDraft = async (): Promise<void> => {
@@ -84,24 +66,12 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
     }
     isSending.current = false;
     if (queuedCount === 0) return;
-    const queuedPhotos = photos.slice(0, queuedCount);
-    setPhotos((current) => current.filter((photo) => !queuedPhotos.includes(photo)));
+    if (photos.length > 0) removePhotos(photos.slice(0, queuedCount));
     const remainder = removeSentContent(getDraft(), draft);
     if (isBlankDraft(remainder)) clearDraft();
     else setDraft(remainder);
     onSend();
   };
 
-  return {
-    draft,
-    setDraft,
-    changeText,
-    photos,
-    setPhotos,
-    addPhotos,
-    isPicking,
-    isCameraRefused,
-    canSend,
-    sendDraft,
-  };
+  return { draft, setDraft, changeText, photos, removePhotos, photoPicker, canSend, sendDraft };
 }

@@ -1,7 +1,6 @@
 import { useSession } from '../../context/session';
 import { messageOutboxKind } from '../../services/chat/messageOutboxKind';
-import type { ConversationId, MessageDraft, UnsentMessage } from '../../types/chat';
-import type { LocalPhoto } from '../../types/dependencies';
+import type { ConversationId, DraftPhoto, MessageDraft, UnsentMessage } from '../../types/chat';
 import { useOutboxEntries } from '../useOutboxEntries';
 
 /** Stored with drafts and outbox entries. */
@@ -16,10 +15,11 @@ export function useUnsentMessages(companyId: ConversationId): UnsentMessage[] {
 /** Returns a function that resolves once the message is stored for sending. */
 export function useQueueMessage(
   companyId: ConversationId,
-): (draft: MessageDraft, photo?: LocalPhoto) => Promise<unknown> {
+): (draft: MessageDraft, photo?: DraftPhoto) => Promise<unknown> {
   const { outbox } = useSession();
   return (draft, photo) =>
     outbox.enqueue(messageOutboxKind, {
+      id: photo?.id,
       queueKey: getConversationStorageKey(companyId),
       payload: { ...draft, text: draft.text.trim(), companyId },
       photo,

@@ -160,6 +160,17 @@ it('explains a refused camera permission', async () => {
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
+it('explains a refused camera permission in the photo preview', async () => {
+  const { dependencies } = await renderChat();
+  await pressButton('Attach');
+  await pressButton('Photos');
+  dependencies.photos.pickResult = { status: 'permission_denied' };
+
+  await pressButton('Take another photo');
+
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+});
+
 it('shares the full photo from the viewer', async () => {
   const { dependencies } = await renderChat({
     photoUrl: '/photo',

@@ -28,6 +28,12 @@ async function stopApp({ session }: TestSession) {
   await session.end();
 }
 
+async function restartApp(app: Awaited<ReturnType<typeof renderChat>>) {
+  await stopApp(app);
+  const { api, account, dependencies } = app;
+  await renderScreen(ServiceChatScreen, { api, account, dependencies });
+}
+
 it('shows a message as sending until the server has stored it', async () => {
   const { api, chat } = await renderChat();
   let respond = () => {};
@@ -62,6 +68,48 @@ it('sends text A and then photo B, queued offline, after a restart', async () =>
       { text: 'B', photo: expect.stringContaining('/documents/') },
     ]),
   );
+});
+
+it('reopens the preview of a photo, with its caption, after a restart', async () => {
+  const app = await renderChat();
+  await pressButton('Take a photo');
+  await fillFields({ 'Add a caption': 'The display' });
+
+  await restartApp(app);
+  await screen.findByLabelText('Add a caption');
+  await pressButton('Send');
+
+  await waitFor(() =>
+    expect(getSentBodies(app.api)).toMatchObject([
+      { text: 'The display', photo: expect.stringContaining('/documents/') },
+    ]),
+  );
+});
+
+it('previews the photo that was taken after Android ended the app', async () => {
+  const app = await renderChat();
+  const { photos } = app.dependencies;
+  jest.spyOn(photos, 'pick').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Take a photo');
+  let deliverPhoto = () => {};
+  const photo = { uri: 'file:///cache/camera.jpg', width: 800, height: 600 };
+  jest
+    .spyOn(photos, 'recoverPhotos')
+    .mockReturnValueOnce(new Promise((resolve) => (deliverPhoto = () => resolve([photo]))));
+
+  await restartApp(app);
+  await act(async () => deliverPhoto());
+
+  expect(await screen.findByRole('heading', { name: '1 photo' })).toBeOnTheScreen();
+});
+
+it('says so when a picked photo cannot be stored', async () => {
+  const { dependencies } = await renderChat();
+  jest.spyOn(dependencies.photos, 'saveCopy').mockRejectedValueOnce(new Error('The disk is full'));
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText(/Couldn’t save the photo/)).toBeOnTheScreen();
 });
 
 it('shows why a photo was refused, and sends the message behind it', async () => {

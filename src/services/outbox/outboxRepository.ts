@@ -1,6 +1,7 @@
 import type { KeyValueStorage, LocalPhoto, PhotoGateway } from '../../types/dependencies';
 import type { OutboxEntry } from '../../types/outbox';
 import { parseRecord, serializeRecord } from '../../utils/versionedRecord';
+import { PhotoCopies } from '../session/photoCopies';
 
 const KEY_PREFIX = 'outbox/';
 const FORMAT_VERSION = 1;
@@ -20,21 +21,21 @@ interface StoredEntry extends Pick<
  * deleted last, so an interruption can leave only an orphaned photo, which `loadEntries` deletes.
  */
 export class OutboxRepository {
-  private readonly photoPrefix: string;
+  private readonly copies: PhotoCopies;
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly photos: PhotoGateway,
+    photos: PhotoGateway,
     userId: string,
   ) {
-    this.photoPrefix = `${userId}_`;
+    this.copies = new PhotoCopies(photos, `${userId}_`);
   }
 
   /** Returns the entries in order. A record of an unknown version is skipped, and kept. */
   async loadEntries(): Promise<OutboxEntry[]> {
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const texts = await Promise.all(keys.map((key) => this.storage.getItem(key)));
-    const photoUris = await this.deletePhotosExcept(
+    const photoUris = await this.copies.deleteCopiesExcept(
       keys.map((key) => key.slice(KEY_PREFIX.length)),
     );
 
@@ -57,7 +58,7 @@ export class OutboxRepository {
   async insertEntry<Entry extends OutboxEntry>(entry: Entry): Promise<Entry> {
     const photo = entry.photo && {
       ...entry.photo,
-      uri: await this.photos.saveCopy(this.photoPrefix + entry.id, entry.photo.uri),
+      uri: await this.copies.saveCopy(entry.id, entry.photo.uri),
     };
     await this.saveEntry(entry);
     return { ...entry, photo };
@@ -80,18 +81,10 @@ export class OutboxRepository {
 
   async deleteEntry({ id, photo }: OutboxEntry): Promise<void> {
     await this.storage.removeItem(KEY_PREFIX + id);
-    if (photo) await this.photos.deleteCopy(this.photoPrefix + id);
+    if (photo) await this.copies.deleteCopy(id);
   }
 
-  /** Deletes this user's other photos, and returns the URIs of those kept, by entry id. */
-  async deletePhotosExcept(entryIds: string[]): Promise<Map<string, string>> {
-    const keptUris = new Map<string, string>();
-    for (const [name, uri] of await this.photos.listCopies()) {
-      if (!name.startsWith(this.photoPrefix)) continue;
-      const entryId = name.slice(this.photoPrefix.length);
-      if (entryIds.includes(entryId)) keptUris.set(entryId, uri);
-      else await this.photos.deleteCopy(name);
-    }
-    return keptUris;
+  async deleteAllCopies(): Promise<void> {
+    await this.copies.deleteCopiesExcept([]);
   }
 }

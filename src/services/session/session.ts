@@ -12,6 +12,7 @@ import { ApiClient } from '../api/apiClient';
 import type { Connectivity } from '../api/connectivity';
 import { EventStream } from '../api/eventStream';
 import type { ServerClock } from '../api/serverClock';
+import { DraftPhotoStore } from '../chat/draftPhotoStore';
 import { LocationReporter } from '../driver/locationReporter';
 import { Outbox } from '../outbox/outbox';
 import { outboxKinds } from '../outbox/outboxKinds';
@@ -48,6 +49,7 @@ export class Session {
   /** Erased on sign-out, and kept when the token is refused. */
   readonly storage: AccountStorage;
   readonly drafts: DraftStore;
+  readonly draftPhotos: DraftPhotoStore;
   readonly outbox: Outbox;
   readonly push: PushReceiver;
   readonly location: LocationReporter;
@@ -65,6 +67,7 @@ export class Session {
     this.invalidator = new QueryInvalidator(this.queryClient);
     this.storage = new AccountStorage(dependencies.storage, this.userId);
     this.drafts = new DraftStore(this.storage);
+    this.draftPhotos = new DraftPhotoStore(this.storage, dependencies.photos, this.userId);
     this.persister = new QueryPersister(this.queryClient, this.storage, dependencies.appVersion);
     this.outboxRepository = new OutboxRepository(this.storage, dependencies.photos, this.userId);
     this.outbox = new Outbox({
@@ -97,6 +100,7 @@ export class Session {
     await Promise.all([
       this.persister.restore(),
       this.drafts.restore(),
+      this.draftPhotos.restore(),
       this.outbox.restore(),
       this.location.restore(),
     ]);
@@ -142,7 +146,8 @@ export class Session {
 
   async eraseData(): Promise<void> {
     await this.storage.erase();
-    await this.outboxRepository.deletePhotosExcept([]);
+    await this.outboxRepository.deleteAllCopies();
+    await this.draftPhotos.deleteAllCopies();
   }
 
   private observeAccount(): Unsubscribe {

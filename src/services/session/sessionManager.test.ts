@@ -31,6 +31,7 @@ async function startSessionWithData() {
   setOnline(dependencies, false);
   session.queryClient.setQueryData(['tasks'], ['T-1']);
   session.drafts.set('chat', 'Half a sentence');
+  await session.draftPhotos.addPhotos('chat', [photo]);
   await session.outbox.enqueue(noteKind, { queueKey: 'notes', payload: 'hello', photo });
   dependencies.device.isForeground.set(false);
   dependencies.device.isForeground.set(true);

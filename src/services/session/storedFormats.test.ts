@@ -50,6 +50,14 @@ test('restores a draft with its quote and record', async () => {
   expect(session.drafts.get('chat/own')).toEqual(items['account/user-1/draft/chat/own'].value);
 });
 
+test('restores a draft’s photo', async () => {
+  const { session } = await launchOnFixture();
+
+  expect(session.draftPhotos.photos.get()).toEqual([
+    { ...items['account/user-1/draftPhotos'].value[0], uri: photos['draft_user-1_photo-1'] },
+  ]);
+});
+
 test('restores the driver’s choice to share the location', async () => {
   const { session } = await launchOnFixture();
 

@@ -18,11 +18,12 @@ import type { ReferenceType, ServiceMessage } from '../../../types/api';
 import type { ConversationId, LogSegment, RecordReference } from '../../../types/chat';
 import { findRemovedIds } from '../../../utils/chat/logSegment';
 import { quoteMessage } from '../../../utils/chat/messageDraft';
-import { IconButton, PermissionNotice, useConfirm } from '../../ui';
+import { IconButton } from '../../ui';
 import { QuoteBlock } from '../QuoteBlock';
 import { RecordPicker } from '../records/RecordPicker';
 import { RecordSummary } from '../records/RecordSummary';
 import { AttachmentTray, type AttachmentSource } from './AttachmentTray';
+import { CameraRefusalNotice } from './CameraRefusalNotice';
 import { DeskTools } from './DeskTools';
 import { MessageInput } from './MessageInput';
 import { PhotoPreviewSheet } from './PhotoPreviewSheet';
@@ -67,28 +68,18 @@ export function Composer({
   ref,
 }: ComposerProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const confirm = useConfirm();
   const input = useRef<TextInput>(null);
   const [isTrayOpen, setIsTrayOpen] = useState(false);
   const [pickerType, setPickerType] = useState<ReferenceType>();
   const composer = useComposer(companyId, onSend);
-  const { draft, setDraft } = composer;
+  const { draft, setDraft, photoPicker } = composer;
   const isDesk = companyId !== undefined;
 
   const focusInput = (): void => input.current?.focus();
   const addAttachment = (source: AttachmentSource): void => {
     setIsTrayOpen(false);
-    if (source === 'camera' || source === 'library') void composer.addPhotos(source);
+    if (source === 'camera' || source === 'library') void photoPicker.addPhotos(source);
     else setPickerType(source);
-  };
-  const discardPhotos = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: 'Discard the photos?',
-      message: 'They won’t be sent. Your text is kept.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) composer.setPhotos([]);
   };
 
   useImperativeHandle(ref, () => ({
@@ -115,12 +106,7 @@ export function Composer({
 
   return (
     <View style={[styles.composer, { paddingBottom: insets.bottom + spacing.sm }]}>
-      {composer.isCameraRefused && (
-        <PermissionNotice
-          title="Camera access is off"
-          message="You can’t take a photo here, but you can still send one from your library."
-        />
-      )}
+      {photoPicker.isCameraRefused && composer.photos.length === 0 && <CameraRefusalNotice />}
       {isDesk && <DeskTools composer={composer} focusInput={focusInput} />}
       {draft.quote && (
         <DraftAttachment
@@ -147,12 +133,12 @@ export function Composer({
           <IconButton
             icon={isTrayOpen ? 'close' : 'add'}
             label={isTrayOpen ? 'Hide attachments' : 'Attach'}
-            isDisabled={composer.isPicking}
+            isDisabled={photoPicker.isPicking}
             onPress={() => setIsTrayOpen(!isTrayOpen)}
           />
         }
         trailing={
-          composer.isPicking ? (
+          photoPicker.isPicking ? (
             <ActivityIndicator
               accessibilityLabel="Preparing photos"
               color={colors.primary}
@@ -168,7 +154,7 @@ export function Composer({
           )
         }
       />
-      <PhotoPreviewSheet composer={composer} onDiscard={() => void discardPhotos()} />
+      <PhotoPreviewSheet composer={composer} />
       <RecordPicker
         type={pickerType}
         onSelect={(record) => {

@@ -6,13 +6,15 @@ import type { ComposerState } from '../../../hooks/chat/useComposer';
 import { colors, radii, spacing } from '../../../theme';
 import { MAX_PHOTO_COUNT } from '../../../utils/chat/messageDraft';
 import { formatCount } from '../../../utils/numberFormat';
-import { IconButton, Sheet, Touchable } from '../../ui';
+import { IconButton, Sheet, Touchable, useConfirm } from '../../ui';
+import { CameraRefusalNotice } from './CameraRefusalNotice';
 import { MessageInput } from './MessageInput';
 
 const THUMBNAIL_SIZE = 52;
 
 function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement {
-  const { photos, setPhotos, addPhotos, isPicking } = composer;
+  const { photos, removePhotos } = composer;
+  const { addPhotos, isPicking } = composer.photoPicker;
   const [selectedUri, setSelectedUri] = useState<string>();
   const selectedPhoto = photos.find(({ uri }) => uri === selectedUri) ?? photos[0];
   return (
@@ -28,7 +30,7 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
           icon="trash-outline"
           label="Remove this photo"
           variant="raised"
-          onPress={() => setPhotos(photos.filter((photo) => photo !== selectedPhoto))}
+          onPress={() => selectedPhoto && removePhotos([selectedPhoto])}
           style={styles.remove}
         />
       </View>
@@ -73,14 +75,19 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
 }
 
 /** Opens while photos are picked. Its caption is the draft's text, so closing it loses no words. */
-export function PhotoPreviewSheet({
-  composer,
-  onDiscard,
-}: {
-  composer: ComposerState;
-  onDiscard: () => void;
-}): ReactElement {
-  const { photos, draft } = composer;
+export function PhotoPreviewSheet({ composer }: { composer: ComposerState }): ReactElement {
+  const confirm = useConfirm();
+  const { photos, draft, photoPicker } = composer;
+  const discardPhotos = async (): Promise<void> => {
+    const isSingle = photos.length === 1;
+    const isConfirmed = await confirm({
+      title: isSingle ? 'Discard this photo?' : `Discard these ${photos.length} photos?`,
+      message: `${isSingle ? 'It' : 'They'} won’t be sent.${draft.text ? ' Your text is kept.' : ''}`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) composer.removePhotos(photos);
+  };
   return (
     <Sheet
       isVisible={photos.length > 0}
@@ -90,7 +97,8 @@ export function PhotoPreviewSheet({
       }
       isFullHeight
       isScrollable={false}
-      onClose={onDiscard}
+      onClose={() => void discardPhotos()}
+      header={photoPicker.isCameraRefused && <CameraRefusalNotice />}
       footer={<MessageInput composer={composer} placeholder="Add a caption" />}
     >
       <PhotoSelection composer={composer} />
