@@ -5,8 +5,12 @@ import type { Company, Plant } from '../../src/types/api';
 import { connectAccount, generateLogin, type Login, type TestAccount } from '../support/accounts';
 import { signIn } from '../support/appActions';
 import { previewUrl } from '../support/environment';
+import { addIncidents } from '../support/incidentSetup';
+import { createTank } from '../support/tankSetup';
 import type { AccountName } from './catalogue/types';
 import { FIXED_TIME, getStorageStatePath } from './settings';
+
+const STALE_READING_AGE_MS = 3 * 3_600_000;
 
 function findSampleLogin(username: string): Login {
   const login = logins.find((candidate) => candidate.username === username);
@@ -68,6 +72,16 @@ setup('sign in to the desk, and to a company that it has answered', async ({ bro
     driverId: driver.user.id,
   });
 
+  const operatorLogin = generateLogin();
+  await manager.api.post('/users', {
+    ...operatorLogin,
+    role: 'driver',
+    name: 'Tom Berg',
+    tankPermission: true,
+  });
+  const { reportLevel } = await createTank({ manager });
+  await reportLevel(14, new Date(Date.parse(FIXED_TIME) - STALE_READING_AGE_MS));
+
   const desk = await connectAccount(findSampleLogin('nadia.okafor'));
   const query = `?companyId=${company.id}`;
   await manager.api.post('/service/messages', { text: 'Does a truck need a tracker?' });
@@ -78,4 +92,12 @@ setup('sign in to the desk, and to a company that it has answered', async ({ bro
   await saveSession(browser, 'desk', desk);
   await saveSession(browser, 'answeredManager', manager);
   await saveSession(browser, 'waitingDriver', driver);
+  await saveSession(browser, 'tankOperator', operatorLogin);
+});
+
+setup('sign in to a company with dispatch incidents', async ({ browser }) => {
+  const { manager, driver } = await createNamedCompany('Millbrook Concrete');
+  await addIncidents(manager, driver, new Date(FIXED_TIME));
+  await saveSession(browser, 'incidentManager', manager);
+  await saveSession(browser, 'incidentDriver', driver);
 });

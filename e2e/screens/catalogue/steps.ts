@@ -22,6 +22,26 @@ export const goOffline: Step = async (page) => {
   await setOffline(page, true);
 };
 
+/** Answers later writes with `json`, so that they never reach the server. */
+export function mockWrites(json: object): Step {
+  return (page) =>
+    page.route(`${apiUrl}/**`, (route) =>
+      route.request().method() === 'GET'
+        ? route.fallback()
+        : route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } }),
+    );
+}
+
+/** Keeps snackbars and banners on screen, by dropping later timeouts of 3 seconds or more. */
+export const dropLongTimeouts: Step = (page) =>
+  page.evaluate(() => {
+    const scheduleTimeout = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0) =>
+        delayMs < 3_000 ? scheduleTimeout(handler, delayMs) : 0,
+    });
+  });
+
 export function assignAccount(
   account: AccountName,
   entries: Omit<ScreenEntry, 'account'>[],

@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 /**
  * `newManager` and `newDriver` belong to a company without trucks, tasks or tanks. `answeredManager`
- * and `waitingDriver` belong to one with a single truck and a resolved conversation.
+ * and `waitingDriver` belong to one with a single truck and a resolved conversation, as does
+ * `tankOperator`, a driver with the tank permission whose tank last reported hours ago.
+ * `incidentManager` and `incidentDriver` have a cancelled trip to review and no free truck.
  */
 export type AccountName =
   | 'manager'
@@ -13,7 +15,10 @@ export type AccountName =
   | 'newManager'
   | 'newDriver'
   | 'answeredManager'
-  | 'waitingDriver';
+  | 'waitingDriver'
+  | 'tankOperator'
+  | 'incidentManager'
+  | 'incidentDriver';
 
 /** A string taps the first control whose name starts with it; a RegExp, the first that matches. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
