@@ -157,6 +157,15 @@ describe('reading orders', () => {
     expect(response.body.items).toEqual(expect.arrayContaining(orders));
   });
 
+  it('lists and counts one company’s orders for the desk', async () => {
+    const { company, desk, submitOrder } = await createPricedCompany(server);
+    const order = (await submitOrder()).body;
+    await (await createPricedCompany(server)).submitOrder();
+
+    expect((await desk.get(`/topups?companyId=${company.id}`)).body.items).toEqual([order]);
+    expect((await desk.get(`/topups/counts?companyId=${company.id}`)).body.submitted).toBe(1);
+  });
+
   it('returns 404 for another company’s order', async () => {
     const order = (await (await createPricedCompany(server)).submitOrder()).body;
     const other = await createCompany(server);

@@ -14,14 +14,14 @@ import { idSchema, instantSchema } from '../../lib/schemas.ts';
 import { matchReferences, matchText } from '../../lib/search.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { getPricing } from './pricingService.ts';
-import type { TopUpCounts, TopUpOrder, TopUpQuery } from './schemas.ts';
+import type { TopUpCounts, TopUpFilter, TopUpOrder, TopUpQuery } from './schemas.ts';
 import { getExtendedExpiry, getOrderHistory } from './topUpRules.ts';
 
 const creators = alias(users, 'creators');
 const deciders = alias(users, 'deciders');
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-interface OrderFilter {
+interface OrderSelection {
   where: SQL | undefined;
   limit?: number;
   isOldestFirst?: boolean;
@@ -51,10 +51,23 @@ async function matchSearch(db: Queryable, search: string | undefined): Promise<S
   );
 }
 
+async function matchFilter(
+  db: Queryable,
+  actor: Actor,
+  { companyId, search }: TopUpFilter,
+): Promise<SQL | undefined> {
+  if (companyId && actor.company && companyId !== actor.company.id) throw refuseUnknown('customer');
+  return and(
+    matchVisibleOrders(actor),
+    companyId ? eq(topUpOrders.companyId, companyId) : undefined,
+    await matchSearch(db, search),
+  );
+}
+
 async function findOrders(
   db: Queryable,
   now: Date,
-  { where, limit = 1, isOldestFirst = false }: OrderFilter,
+  { where, limit = 1, isOldestFirst = false }: OrderSelection,
 ): Promise<TopUpOrder[]> {
   const sortBy = isOldestFirst ? asc : desc;
   const rows = await db
@@ -127,7 +140,7 @@ export async function getServiceExpiry(
 export async function listOrders(
   { db, getNow }: ServerContext,
   actor: Actor,
-  { vehicleId, status, search, limit, cursor }: TopUpQuery,
+  { vehicleId, status, limit, cursor, ...filter }: TopUpQuery,
 ): Promise<Page<TopUpOrder>> {
   if (vehicleId && actor.company) {
     // Refuses another company's vehicle instead of listing nothing.
@@ -136,10 +149,9 @@ export async function listOrders(
   const isOldestFirst = status === 'submitted';
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const where = and(
-    matchVisibleOrders(actor),
+    await matchFilter(db, actor, filter),
     vehicleId ? eq(topUpOrders.vehicleId, vehicleId) : undefined,
     status && eq(topUpOrders.status, status),
-    await matchSearch(db, search),
     sortKey &&
       sql`(${topUpOrders.createdAt}, ${topUpOrders.id}) ${isOldestFirst ? sql`>` : sql`<`} ${sortKey}`,
   );
@@ -150,12 +162,12 @@ export async function listOrders(
 export async function countOrders(
   db: Queryable,
   actor: Actor,
-  search?: string,
+  filter: TopUpFilter,
 ): Promise<TopUpCounts> {
   const rows = await db
     .select({ status: topUpOrders.status, orderCount: count() })
     .from(topUpOrders)
-    .where(and(matchVisibleOrders(actor), await matchSearch(db, search)))
+    .where(await matchFilter(db, actor, filter))
     .groupBy(topUpOrders.status);
   const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.orderCount]));
   return { submitted: 0, applied: 0, rejected: 0, ...countsByStatus };

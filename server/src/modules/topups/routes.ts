@@ -8,6 +8,7 @@ import { countOrders, getOrder, listOrders } from './orderQueries.ts';
 import {
   newTopUpOrderSchema,
   topUpCountsSchema,
+  topUpFilterSchema,
   topUpOrderSchema,
   topUpQuerySchema,
   topUpQuoteSchema,
@@ -37,11 +38,11 @@ export const topUpRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: 'view_topups' },
       schema: {
         operationId: 'countTopUpOrders',
-        querystring: topUpQuerySchema.pick({ search: true }),
+        querystring: topUpFilterSchema,
         response: { 200: topUpCountsSchema },
       },
     },
-    (request) => countOrders(context.db, getActor(request), request.query.search),
+    (request) => countOrders(context.db, getActor(request), request.query),
   );
 
   app.get(

@@ -40,10 +40,15 @@ export const topUpOrderSchema = z
   })
   .meta({ id: 'TopUpOrder' });
 
+export const topUpFilterSchema = z.object({
+  search: searchSchema,
+  companyId: idSchema.optional().describe('The desk selects one customer with it'),
+});
+
 export const topUpQuerySchema = pageQuerySchema.extend({
   vehicleId: idSchema.optional(),
   status: topUpStatusSchema.optional(),
-  search: searchSchema,
+  ...topUpFilterSchema.shape,
 });
 
 export const topUpCountsSchema = z
@@ -122,6 +127,7 @@ export const companyPriceChangeSchema = z
   .meta({ id: 'CompanyPriceChange' });
 
 export type TopUpOrder = z.infer<typeof topUpOrderSchema>;
+export type TopUpFilter = z.infer<typeof topUpFilterSchema>;
 export type TopUpQuery = z.infer<typeof topUpQuerySchema>;
 export type TopUpCounts = z.infer<typeof topUpCountsSchema>;
 export type TopUpQuote = z.infer<typeof topUpQuoteSchema>;

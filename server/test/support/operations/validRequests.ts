@@ -164,7 +164,10 @@ const REQUEST_BUILDERS: Record<string, (scenario: Scenario) => OperationRequest>
   resolveConversation: addressChat,
   reopenConversation: addressChat,
 
-  listTopUpOrders: ({ vehicle }) => ({ query: { vehicleId: vehicle.id } }),
+  listTopUpOrders: ({ company, vehicle }) => ({
+    query: { companyId: company.id, vehicleId: vehicle.id },
+  }),
+  countTopUpOrders: ({ company }) => ({ query: { companyId: company.id } }),
   getTopUpQuote: ({ vehicle }) => ({ query: { vehicleId: vehicle.id } }),
   submitTopUpOrder: ({ idleVehicle }) => createRecord({ vehicleId: idleVehicle.id, months: 12 }),
   getTopUpOrder: ({ order }) => addressRecord(order),
