@@ -11,6 +11,15 @@ it('names a missing setting', () => {
   expect(() => loadConfig({})).toThrow('DATABASE_URL: must be a PostgreSQL URL');
 });
 
-it('names an invalid setting', () => {
-  expect(() => loadConfig({ DATABASE_URL, PORT: 'eighty' })).toThrow('PORT');
+it.each([
+  ['PORT', 'eighty'],
+  ['PORT', ''],
+  ['TRUSTED_PROXIES', 'proxy.internal'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8, 10.0.0.300'],
+])('names the invalid setting %s=%j', (name, value) => {
+  expect(() => loadConfig({ DATABASE_URL, [name]: value })).toThrow(name);
+});
+
+it.each(['', 'loopback, 10.0.0.0/8,2001:db8::1'])('accepts TRUSTED_PROXIES=%j', (value) => {
+  expect(loadConfig({ DATABASE_URL, TRUSTED_PROXIES: value }).TRUSTED_PROXIES).toBe(value);
 });
