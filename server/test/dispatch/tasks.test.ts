@@ -126,6 +126,37 @@ describe('editing a task', () => {
     expect(body).toMatchObject({ grade: 'C40', pump: true, orderedM3: 20 });
   });
 
+  describe('with a trip that its driver has seen', () => {
+    async function editTask(changes) {
+      const { dispatcher, driver, task, startTrip, getTrip } = await createDispatchFixture(server);
+      const trip = await startTrip();
+      await driver.post(`/trips/${trip.id}/seen`);
+      await dispatcher.patch(`/tasks/${task.id}`, changes);
+      return {
+        trip: await getTrip(trip),
+        notifications: (await driver.get('/notifications')).body.items,
+      };
+    }
+
+    it('tells the driver of a new grade', async () => {
+      expect((await editTask({ grade: 'C40' })).notifications[0]).toMatchObject({
+        title: 'Trip changed',
+        body: 'Load 12 m³ of C40 at Main Plant for Main Project.',
+      });
+    });
+
+    it('marks the trip as not seen with a new grade', async () => {
+      expect((await editTask({ grade: 'C40' })).trip.seenAt).toBeNull();
+    });
+
+    it('does not disturb the driver when grade, project and plant stay', async () => {
+      expect(await editTask({ grade: 'C30', orderedM3: 30 })).toMatchObject({
+        trip: { seenAt: expect.any(String) },
+        notifications: [{ title: 'New trip' }],
+      });
+    });
+  });
+
   it('fixes the grade once a trip is loaded', async () => {
     const { dispatcher, task, startTrip } = await createDispatchFixture(server);
     await startTrip({}, 'loaded');

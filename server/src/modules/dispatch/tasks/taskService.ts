@@ -11,7 +11,7 @@ import { requirePlant } from '../../sites/plantService.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import { publishTaskEvent, publishTripEvents } from '../events.ts';
 import { lockOpenTrips, lockTask } from '../locks.ts';
-import { saveCancellation } from '../trips/tripWrites.ts';
+import { notifyOfAssignment, saveCancellation, saveTrip } from '../trips/tripWrites.ts';
 import type { NewTask, Task, TaskChanges, TaskCompletion } from './schemas.ts';
 import { findTasks, getTask, getTripTotals } from './taskQueries.ts';
 import {
@@ -111,8 +111,16 @@ export function updateTask(
     }
     const status = getStatusAfterOrderChange(task, changes.orderedM3 ?? task.orderedM3, totals);
     await saveTask(tx, task, { ...changes, status });
+
+    const openTrips = await lockOpenTrips(tx, task);
+    if (changedMixField !== undefined) {
+      for (const trip of openTrips) {
+        await saveTrip(tx, trip, { seenAt: null });
+        await notifyOfAssignment(tx, trip.id, { actor, now: context.getNow() }, 'Trip changed');
+      }
+    }
     // Drivers receive trip events only, and their screen shows the task's fields.
-    await publishTripEvents(tx, await lockOpenTrips(tx, task));
+    await publishTripEvents(tx, openTrips);
   });
 }
 

@@ -43,7 +43,12 @@ export const tripSchema = z
     nextStage: stageSchema.nullable(),
     concreteAge: concreteAgeSchema.nullable(),
     estimatedArrivalAt: z.date().nullable(),
-    seenAt: z.date().nullable().describe('Null until the driver’s app has shown the current load'),
+    seenAt: z
+      .date()
+      .nullable()
+      .describe(
+        'Null until the driver’s app has shown the trip’s current load, grade, site and plant',
+      ),
     cancelReason: z.string().nullable(),
     refusedUnloadedAt: z.date().nullable().describe('An Unloaded that came after the cancellation'),
     signaturePhotoUrl: z.string().nullable(),

@@ -21,11 +21,7 @@ import {
 import type { LoadChange, NewTrip, Trip, TripCancellation } from './schemas.ts';
 import { isTripCancellable } from './stageRules.ts';
 import { findTrips, getTrip } from './tripQueries.ts';
-import { getStageAuthor, notifyDriver, saveCancellation, saveTrip } from './tripWrites.ts';
-
-function describeAssignment({ loadM3, task, plant, site }: Trip): string {
-  return `Load ${loadM3} m³ of ${task.grade} at ${plant.name} for ${site.name}.`;
-}
+import { getStageAuthor, notifyOfAssignment, saveCancellation, saveTrip } from './tripWrites.ts';
 
 /** Runs `applyChange` under the trip's locks, publishes the change and returns the changed trip. */
 export function changeTrip(
@@ -79,16 +75,7 @@ export function assignTrip(
           stageAuthors: { assigned: getStageAuthor(actor) },
         })
         .returning();
-      await notifyDriver(
-        tx,
-        id,
-        { actor, now },
-        {
-          type: 'trip_assigned',
-          title: 'New trip',
-          describeTrip: describeAssignment,
-        },
-      );
+      await notifyOfAssignment(tx, id, { actor, now }, 'New trip');
       await publishTripEvents(tx, [getSingleRow(insertedTrips)]);
     },
   });
@@ -111,16 +98,7 @@ export function changeLoad(
       requireOverrunAllowance(task, addVolumes(sentM3, -trip.loadM3, loadM3));
     }
     await saveTrip(tx, trip, { loadM3, seenAt: null });
-    await notifyDriver(
-      tx,
-      tripId,
-      { actor, now },
-      {
-        type: 'trip_assigned',
-        title: 'Load changed',
-        describeTrip: describeAssignment,
-      },
-    );
+    await notifyOfAssignment(tx, tripId, { actor, now }, 'Load changed');
   });
 }
 

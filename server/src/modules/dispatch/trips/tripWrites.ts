@@ -56,7 +56,7 @@ export async function releaseVehicle(
   await tx.update(vehicles).set({ waitingSince, plantId }).where(eq(vehicles.id, trip.vehicleId));
 }
 
-export async function notifyDriver(
+async function notifyDriver(
   tx: Transaction,
   tripId: string,
   { actor, now }: ActorAtTime,
@@ -69,6 +69,20 @@ export async function notifyDriver(
     body: describeTrip(trip),
     subjectId: tripId,
     createdAt: now,
+  });
+}
+
+export function notifyOfAssignment(
+  tx: Transaction,
+  tripId: string,
+  assignment: ActorAtTime,
+  title: 'New trip' | 'Load changed' | 'Trip changed',
+): Promise<void> {
+  return notifyDriver(tx, tripId, assignment, {
+    type: 'trip_assigned',
+    title,
+    describeTrip: ({ loadM3, task, plant, site }) =>
+      `Load ${loadM3} m³ of ${task.grade} at ${plant.name} for ${site.name}.`,
   });
 }
 
