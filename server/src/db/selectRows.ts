@@ -4,13 +4,13 @@ import pg from 'pg';
 import type { Queryable } from './client.ts';
 
 type Values = Record<string, unknown>;
-type Decoder = (text: string) => unknown;
-type Reader = (driverRow: Values) => unknown;
+/** Rebuilds a field or a group of fields from a row's cells, which are in select order. */
+type Reader = (cells: unknown[]) => unknown;
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
 /** The types that the driver returns as text. */
-const DECODER_BY_TYPE_ID: Partial<Record<number, Decoder>> = {
+const DECODER_BY_TYPE_ID: Partial<Record<number, (text: string) => unknown>> = {
   [INT8]: Number,
   [NUMERIC]: Number,
   [TIMESTAMPTZ]: (text) => new Date(text),
@@ -28,22 +28,20 @@ function flattenGroup(group: object, aliasedFields: SelectedFields): Reader {
   }));
   const template = Object.fromEntries(members.map(({ name }) => [name, null]));
 
-  return (driverRow) => {
-    const values: Values = { ...template };
-    let hasValue = false;
+  return (cells) => {
+    let values: Values | null = null;
     for (const { name, readValue } of members) {
-      const value = readValue(driverRow);
-      values[name] = value;
-      hasValue ||= value !== null;
+      const value = readValue(cells);
+      if (value !== null) (values ??= { ...template })[name] = value;
     }
-    return hasValue ? values : null;
+    return values;
   };
 }
 
 function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
-  const alias = `column_${Object.keys(aliasedFields).length}`;
-  aliasedFields[alias] = sql`${field}`.as(alias);
-  return (driverRow) => driverRow[alias];
+  const index = Object.keys(aliasedFields).length;
+  aliasedFields[`column_${index}`] = sql`${field}`.as(`column_${index}`);
+  return (cells) => cells[index];
 }
 
 /**
@@ -60,13 +58,10 @@ export async function selectRows<Fields extends SelectedFields, Row>(
   const readRow = flattenGroup(fields, aliasedFields);
   const result = await db.execute<Values>(buildQuery(aliasedFields as Fields));
 
-  for (const { name, dataTypeID } of result.fields) {
-    const decodeText = DECODER_BY_TYPE_ID[dataTypeID];
-    if (decodeText === undefined) continue;
-    for (const driverRow of result.rows) {
-      const text = driverRow[name];
-      if (typeof text === 'string') driverRow[name] = decodeText(text);
-    }
-  }
-  return result.rows.map(readRow) as Row[];
+  const decoders = result.fields.map(({ dataTypeID }) => DECODER_BY_TYPE_ID[dataTypeID]);
+  const decodeCell = (cell: unknown, index: number): unknown => {
+    const decodeText = decoders[index];
+    return decodeText !== undefined && typeof cell === 'string' ? decodeText(cell) : cell;
+  };
+  return result.rows.map((driverRow) => readRow(Object.values(driverRow).map(decodeCell))) as Row[];
 }

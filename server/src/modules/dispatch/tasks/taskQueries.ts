@@ -7,10 +7,10 @@ import { plants, projects } from '../../../db/schema/sites.ts';
 import { selectRows } from '../../../db/selectRows.ts';
 import { countWhere } from '../../../db/statements.ts';
 import { requireFound } from '../../../lib/refusal.ts';
-import { findTravelTimes } from '../travelTimeQueries.ts';
+import { selectTravelMs } from '../travelTimeQueries.ts';
 import { listStagesFrom } from '../trips/stageRules.ts';
 import type { Task } from './schemas.ts';
-import { deriveTaskFields, isTaskOpen, type TripTotals } from './taskRules.ts';
+import { deriveTaskFields, OPEN_TASK_STATUSES, type TripTotals } from './taskRules.ts';
 
 const { searchText, ...TASK_COLUMNS } = getTableColumns(tasks);
 
@@ -48,6 +48,8 @@ const TRIP_TOTAL_COLUMNS = {
   arrivedTripCount: tripTotals.arrivedTripCount,
   lastLoadedAt: tripTotals.lastLoadedAt,
 };
+
+const IS_UNSTARTED = and(isOneOf(tasks.status, OPEN_TASK_STATUSES), eq(tripTotals.producedM3, 0));
 
 /** A condition for `findTasks` and `sumTaskVolumes`. */
 export const HAS_UNSENT_VOLUME = gt(tasks.orderedM3, tripTotals.sentM3);
@@ -94,7 +96,7 @@ export function sumTaskVolumes(
     .groupBy(tasks.status);
 }
 
-/** Reads a company's tasks with everything derived from them, in at most two queries. */
+/** Reads a company's tasks with everything derived from them, in one query. */
 export async function findTasks(
   db: Queryable,
   companyId: string,
@@ -104,6 +106,7 @@ export async function findTasks(
     task: TASK_COLUMNS,
     names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
     totals: TRIP_TOTAL_COLUMNS,
+    travelMs: selectTravelMs(IS_UNSTARTED),
   };
   const rows = await selectRows(db, fields, (selection) =>
     db
@@ -115,13 +118,8 @@ export async function findTasks(
       .where(and(eq(tasks.companyId, companyId), where))
       .orderBy(...orderBy),
   );
-
-  const unstartedTasks = rows
-    .filter(({ task, totals }) => isTaskOpen(task) && totals.producedM3 === 0)
-    .map(({ task }) => task);
-  const getTravelMs = await findTravelTimes(db, unstartedTasks);
-  return rows.map(({ task, names, totals }) =>
-    Object.assign(task, names, totals, deriveTaskFields(task, totals, getTravelMs(task))),
+  return rows.map(({ task, names, totals, travelMs }) =>
+    Object.assign(task, names, totals, deriveTaskFields(task, totals, travelMs)),
   );
 }
 

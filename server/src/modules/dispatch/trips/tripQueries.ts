@@ -16,7 +16,7 @@ import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { refuseUnknown, requireFound } from '../../../lib/refusal.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
 import type { CompanyActor } from '../../auth/sessionService.ts';
-import { findTravelTimes } from '../travelTimeQueries.ts';
+import { selectTravelMs } from '../travelTimeQueries.ts';
 import type { Trip, TripListQuery } from './schemas.ts';
 import {
   getConcreteAge,
@@ -41,6 +41,8 @@ export const STAGE_COLUMNS = {
   unloadedAt: trips.unloadedAt,
   returnedAt: trips.returnedAt,
 };
+
+export const EN_ROUTE_TRAVEL_MS = selectTravelMs(eq(trips.status, 'departed'));
 
 const CONDITION_BY_STATE = { open: IS_OPEN_TRIP, finished: not(IS_OPEN_TRIP) };
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -78,6 +80,7 @@ export async function findTrips(
       plant: plants,
       vehicle: { plate: vehicles.plate, capacityM3: vehicles.capacityM3 },
       driver: { name: users.name, phone: users.phone },
+      travelMs: EN_ROUTE_TRAVEL_MS,
     })
     .from(trips)
     .innerJoin(tasks, eq(tasks.id, trips.taskId))
@@ -89,17 +92,13 @@ export async function findTrips(
     .orderBy(desc(trips.assignedAt), desc(trips.id))
     .limit(limit);
 
-  const travelledRoutes = rows
-    .filter(({ trip }) => trip.status === 'departed')
-    .map(({ task }) => task);
-  const getTravelMs = await findTravelTimes(db, travelledRoutes);
-  return rows.map(({ trip, ...joined }) => ({
+  return rows.map(({ trip, travelMs, ...joined }) => ({
     ...trip,
     ...joined,
     stageTimes: collectStageTimes(trip),
     nextStage: getNextStage(trip.status),
     concreteAge: getConcreteAge(trip, actor.company.concreteAgeLimitMinutes, now),
-    estimatedArrivalAt: getEstimatedArrival(trip, getTravelMs(joined.task)),
+    estimatedArrivalAt: getEstimatedArrival(trip, travelMs),
     signaturePhotoUrl: getSignaturePhotoUrl(trip),
     canChangeLoad: trip.status === 'assigned',
     canCancel: isTripCancellable(trip.status),

@@ -1,0 +1,46 @@
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../../db/client.ts';
+import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
+import { projects } from '../../../db/schema/sites.ts';
+import { selectRows } from '../../../db/selectRows.ts';
+import type { Site } from '../geofenceRules.ts';
+import type { StageState } from './stageRules.ts';
+import { EN_ROUTE_TRAVEL_MS, SITE_COLUMNS, STAGE_COLUMNS } from './tripQueries.ts';
+
+export interface OpenTrip extends StageState {
+  id: string;
+  loadM3: number;
+  seenAt: Date | null;
+  grade: string;
+  projectId: string;
+  projectName: string;
+  site: Site;
+  travelMs: number | null;
+}
+
+/** Reads the trips that the board and the live map show on a company's vehicles, by trip id. */
+export async function findOpenTrips(
+  db: Queryable,
+  companyId: string,
+): Promise<Map<string | undefined, OpenTrip>> {
+  const fields = {
+    ...STAGE_COLUMNS,
+    id: trips.id,
+    loadM3: trips.loadM3,
+    seenAt: trips.seenAt,
+    grade: tasks.grade,
+    projectId: tasks.projectId,
+    projectName: projects.name,
+    site: SITE_COLUMNS,
+    travelMs: EN_ROUTE_TRAVEL_MS,
+  };
+  const rows = await selectRows(db, fields, (selection) =>
+    db
+      .select(selection)
+      .from(trips)
+      .innerJoin(tasks, eq(tasks.id, trips.taskId))
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .where(and(eq(trips.companyId, companyId), IS_OPEN_TRIP)),
+  );
+  return new Map(rows.map((trip) => [trip.id, trip]));
+}
