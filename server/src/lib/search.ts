@@ -1,7 +1,9 @@
-import { ilike, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, ilike, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+
+const TRIGRAM_LENGTH = 3;
 
 /** A LIKE pattern in which the wildcards of `text` are literal. */
-export function createContainsPattern(text: string): string {
+function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
@@ -10,6 +12,17 @@ export function matchText(text: string | undefined, columns: Column[]): SQL | un
   if (!text) return undefined;
   const pattern = createContainsPattern(text);
   return or(...columns.map((column) => ilike(column, pattern)));
+}
+
+/** Like `matchText`, for a lower-case column that has both kinds of search index. */
+export function matchSearchText(text: string, column: Column): SQL | undefined {
+  const hasTrigram = [...text].length >= TRIGRAM_LENGTH;
+  return and(
+    like(column, sql`lower(${createContainsPattern(text)})`),
+    hasTrigram
+      ? undefined
+      : sql`list_short_substrings(${column}) @> list_short_substrings(lower(${text}))`,
+  );
 }
 
 /**

@@ -16,6 +16,8 @@ describe('message search', () => {
     ['ΟΔΟΣ', 'οδοστρωτήρας', 'οδηγός'],
     ['istanbul', 'İstanbul plant', 'Ankara plant'],
     ['ｃ３０', 'Grade C30', 'Grade C40'],
+    ['PU', 'The pump', 'Top up'],
+    ['ж', 'Уже', 'Уехал'],
     ['👍', 'Thanks 👍', 'Thanks'],
   ])('finds %s in "%s" and not in "%s"', async (query, matchingText, otherText) => {
     const { manager } = await createChat(server);

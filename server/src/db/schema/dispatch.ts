@@ -12,7 +12,13 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, defineSearchIndex, defineVolume, isOneOf } from '../columns.ts';
+import {
+  defineInstant,
+  defineSearchIndex,
+  defineShortSearchIndex,
+  defineVolume,
+  isOneOf,
+} from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { plants, projects } from './sites.ts';
@@ -76,6 +82,7 @@ export const tasks = pgTable(
     index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
     index('tasks_grade_index').on(table.companyId, table.grade),
     defineSearchIndex('tasks_search_index', table.searchText),
+    defineShortSearchIndex('tasks_short_search_index', table.searchText),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
     check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
   ],

@@ -1,10 +1,10 @@
-import { and, desc, eq, like, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { createContainsPattern } from '../../lib/search.ts';
+import { matchSearchText } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
@@ -28,7 +28,7 @@ export async function searchMessages(
     .where(
       and(
         ...getVisibilityConditions(scope),
-        like(serviceMessages.searchText, createContainsPattern(foldSearchText(query))),
+        matchSearchText(foldSearchText(query), serviceMessages.searchText),
         lastSortValue === undefined ? undefined : lt(sortColumn, sql`${lastSortValue}::bigint`),
       ),
     )

@@ -9,6 +9,7 @@ import {
   type TankReadingRow,
   type TankRow,
 } from '../../db/schema/tanks.ts';
+import { selectRows } from '../../db/selectRows.ts';
 import { groupBy } from '../../lib/groupBy.ts';
 import { accumulateConsumption, SENSOR_ERROR_WINDOW_MS } from './consumptionRules.ts';
 import { getRemainingT } from './levelRules.ts';
@@ -31,7 +32,7 @@ function getLastUnaffectedTime({ readings }: TankBatch): Date {
 }
 
 /** Reads the affected readings, the window before them, and the one reading before that window. */
-async function findStoredReadings(tx: Queryable, batches: TankBatch[]): Promise<TankReadingRow[]> {
+function findStoredReadings(tx: Queryable, batches: TankBatch[]): Promise<TankReadingRow[]> {
   const tankIds = sql.param(batches.map(({ tank }) => tank.id));
   const windowStarts = sql.param(
     batches.map((batch) => subMilliseconds(getLastUnaffectedTime(batch), SENSOR_ERROR_WINDOW_MS)),
@@ -47,13 +48,25 @@ async function findStoredReadings(tx: Queryable, batches: TankBatch[]): Promise<
     )
     .orderBy(tankReadings.at)
     .as('stored');
-  const rows = await tx
-    .select()
-    .from(
-      sql`unnest(${tankIds}::uuid[], ${windowStarts}::timestamptz[]) as batch(tank_id, window_start)`,
-    )
-    .crossJoinLateral(storedReadings);
-  return rows.map(({ stored }) => stored);
+  const { tankId, at, sensorRevision, rawT, remainingT, referenceT, cumulativeConsumptionT } =
+    storedReadings;
+  const fields = {
+    tankId,
+    at,
+    sensorRevision,
+    rawT,
+    remainingT,
+    referenceT,
+    cumulativeConsumptionT,
+  };
+  return selectRows(tx, fields, (selection) =>
+    tx
+      .select(selection)
+      .from(
+        sql`unnest(${tankIds}::uuid[], ${windowStarts}::timestamptz[]) as batch(tank_id, window_start)`,
+      )
+      .crossJoinLateral(storedReadings),
+  );
 }
 
 /** The calibrations of each tank's current sensor, newest first. */

@@ -1,18 +1,4 @@
-import {
-  and,
-  asc,
-  count,
-  desc,
-  eq,
-  gte,
-  inArray,
-  like,
-  lt,
-  ne,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, count, desc, eq, gte, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context.ts';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
@@ -26,7 +12,7 @@ import {
 } from '../../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
-import { createContainsPattern, matchReferences, matchText } from '../../../lib/search.ts';
+import { matchReferences, matchSearchText, matchText } from '../../../lib/search.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import { addVolumes } from '../volumeRules.ts';
@@ -59,7 +45,7 @@ async function matchSearch(
       and(eq(projects.companyId, companyId), matchText(search, [projects.name, projects.customer])),
     );
   return or(
-    like(tasks.searchText, sql`lower(${createContainsPattern(search)})`),
+    matchSearchText(search, tasks.searchText),
     matchReferences(tasks.projectId, matchingProjects),
   );
 }

@@ -1,0 +1,74 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createDatabase, dropDatabase } from '../../dev/databases.ts';
+import { migrateDatabase } from '../../src/db/migrate.ts';
+import { users } from '../../src/db/schema/users.ts';
+import { createSession } from '../../src/modules/auth/sessionService.ts';
+import { TestServer } from '../support/testServer.ts';
+
+/** Each release that changed the schema has a dump of its data in this directory. */
+const RELEASES = [{ version: '1.0.0', migrationCount: 1 }];
+
+async function applyFirstMigrations(db, migrationCount: number) {
+  const migrationsFolder = await mkdtemp(join(tmpdir(), 'drumway-migrations-'));
+  await cp(new URL('../../migrations', import.meta.url), migrationsFolder, { recursive: true });
+  const journalPath = join(migrationsFolder, 'meta/_journal.json');
+  const journal = JSON.parse(await readFile(journalPath, 'utf8'));
+  journal.entries = journal.entries.slice(0, migrationCount);
+  await writeFile(journalPath, JSON.stringify(journal));
+  await migrate(db, { migrationsFolder });
+  await rm(migrationsFolder, { recursive: true });
+}
+
+async function readAllRows(db) {
+  const tables = await db.execute(`select tablename from pg_tables where schemaname = 'public'`);
+  const rowsByTable = {};
+  for (const { tablename } of tables.rows) {
+    rowsByTable[tablename] = (await db.execute(`select * from ${tablename} order by 1`)).rows;
+  }
+  return rowsByTable;
+}
+
+describe.each(RELEASES)('a migrated database of release $version', (release) => {
+  const server = new TestServer();
+  let releasedRows;
+
+  beforeAll(async () => {
+    await createDatabase(server.databaseUrl);
+    const db = drizzle(server.databaseUrl);
+    await applyFirstMigrations(db, release.migrationCount);
+    await db.execute(
+      await readFile(new URL(`release-${release.version}.sql`, import.meta.url), 'utf8'),
+    );
+    releasedRows = await readAllRows(db);
+    await db.$client.end();
+
+    await migrateDatabase(server.databaseUrl);
+    // Within the retention periods of the dump's records.
+    server.now = new Date(releasedRows.companies[0].created_at);
+    await server.start();
+  });
+  afterAll(async () => {
+    await server.app.close();
+    await dropDatabase(server.databaseUrl);
+  });
+
+  it('keeps every row', async () => {
+    expect(await readAllRows(server.db)).toMatchObject(releasedRows);
+  });
+
+  it.each(['/service/search?query=M-', '/tasks?search=sl'])(
+    'finds its records with %s',
+    async (url) => {
+      const [manager] = await server.db.select().from(users).where(eq(users.name, 'Test Manager'));
+      const client = server.createClient(await createSession(server.db, manager.id, server.now));
+
+      expect((await client.get(url)).body.items).toHaveLength(2);
+    },
+  );
+});
