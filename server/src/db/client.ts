@@ -1,5 +1,11 @@
+import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import {
+  PgDialect,
+  type PgDatabase,
+  type PgPreparedQuery,
+  type PreparedQueryConfig,
+} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Config } from '../config.ts';
 import { getConnectionOptions, type ConnectionConfig } from './connection.ts';
@@ -67,6 +73,15 @@ export function cachePreparedQuery<Query>(
     queriesBySession.set(db._.session, query);
     return query;
   };
+}
+
+/** Like `cachePreparedQuery`, for SQL that the query builder cannot express. */
+export function cachePreparedStatement<Row extends pg.QueryResultRow>(
+  name: string,
+  statement: SQL,
+): (db: Queryable) => PgPreparedQuery<PreparedQueryConfig & { execute: pg.QueryResult<Row> }> {
+  const query = new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(statement);
+  return cachePreparedQuery((db) => db._.session.prepareQuery(query, undefined, name, false));
 }
 
 /** For statements that always return a row, such as an INSERT or an aggregate. */

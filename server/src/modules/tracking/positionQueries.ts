@@ -1,37 +1,44 @@
-import { and, eq, getTableColumns, inArray, or, sql, type Param, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../../db/client.ts';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import {
+  cachePreparedQuery,
+  cachePreparedStatement,
+  getSingleRow,
+  type Transaction,
+} from '../../db/client.ts';
 import { positions, type PositionRow } from '../../db/schema/positions.ts';
 import { livePositions, vehicles, type VehicleRow } from '../../db/schema/vehicles.ts';
 import type { Fix } from './fixRules.ts';
 
 export type ReportingVehicle = Pick<VehicleRow, 'id' | 'companyId' | 'trackerId' | 'driverId'>;
 
-interface VehicleKeys {
-  companyIds: string[];
-  trackerIds: string[];
-  vehicleIds: string[];
-}
+const { placeholder } = sql;
 
-/** The lock serialises fixes with stage changes, and with changes of tracker or driver. */
-export function lockReportingVehicles(
-  tx: Transaction,
-  keys: VehicleKeys,
-): Promise<ReportingVehicle[]> {
+// Unnamed, so that PostgreSQL plans each run for its number of keys.
+const getLockQuery = cachePreparedQuery((db) => {
   const { id, companyId, trackerId, driverId } = vehicles;
-  return tx
+  return db
     .select({ id, companyId, trackerId, driverId })
     .from(vehicles)
     .where(
       and(
-        inArray(companyId, keys.companyIds),
+        sql`${companyId} = any(${placeholder('companyIds')}::uuid[])`,
         or(
-          sql`${trackerId} = any(${sql.param(keys.trackerIds)}::text[])`,
-          sql`${id} = any(${sql.param(keys.vehicleIds)}::uuid[])`,
+          sql`${trackerId} = any(${placeholder('trackerIds')}::text[])`,
+          sql`${id} = any(${placeholder('vehicleIds')}::uuid[])`,
         ),
       ),
     )
     .orderBy(id)
-    .for('no key update');
+    .for('no key update')
+    .prepare('');
+});
+
+/** The lock serialises fixes with stage changes, and with changes of tracker or driver. */
+export function lockReportingVehicles(
+  tx: Transaction,
+  keys: Record<'companyIds' | 'trackerIds' | 'vehicleIds', string[]>,
+): Promise<ReportingVehicle[]> {
+  return getLockQuery(tx).execute(keys);
 }
 
 /** Maps each vehicle to the fix behind its live position. */
@@ -51,33 +58,21 @@ export async function findLatestFixes(
   return new Map(rows.map(({ vehicleId, ...fix }) => [vehicleId, fix]));
 }
 
-/** One array per column: building a statement with a parameter per value costs more than running it. */
-function unnestPositions(rows: PositionRow[]): SQL {
-  const toArray = (field: keyof PositionRow): Param => sql.param(rows.map((row) => row[field]));
-  return sql`
-    select *, timestamptz 'epoch' + epoch_ms * interval '1 millisecond' as at
-    from unnest(
-      ${toArray('vehicleId')}::uuid[], ${sql.param(rows.map((row) => row.at.getTime()))}::bigint[],
-      ${toArray('lat')}::float8[], ${toArray('lng')}::float8[], ${toArray('accuracyM')}::real[],
-      ${toArray('speedKmh')}::smallint[], ${toArray('headingDeg')}::smallint[],
-      ${toArray('ignition')}::boolean[], ${toArray('source')}::text[], ${toArray('trackerId')}::text[]
-    ) with ordinality as fix (
-      vehicle_id, epoch_ms, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id
-    )`;
-}
-
-/**
- * Inserts `rows`, moves each vehicle's live position to its newest fix, and returns the indexes of
- * the rows that repeat a stored or an earlier row.
- */
-export async function insertPositions(tx: Transaction, rows: PositionRow[]): Promise<number[]> {
-  const result = await tx.execute<{ index: number }>(sql`
-    with input as (${unnestPositions(rows)}),
-    inserted as (
+// One array per column: a parameter per value costs more than the insert. `insertedKeys` is null
+// unless a row repeats.
+const getInsertStatement = cachePreparedStatement<{ insertedKeys: string[] | null }>(
+  'insert_positions',
+  sql`
+    with inserted as (
       insert into positions
         (vehicle_id, at, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id)
-      select vehicle_id, at, lat, lng, accuracy_m, speed_kmh, heading_deg, ignition, source, tracker_id
-      from input
+      select
+        unnest(${placeholder('vehicleId')}::uuid[]),
+        timestamptz 'epoch' + unnest(${placeholder('epochMs')}::bigint[]) * interval '1 millisecond',
+        unnest(${placeholder('lat')}::float8[]), unnest(${placeholder('lng')}::float8[]),
+        unnest(${placeholder('accuracyM')}::real[]), unnest(${placeholder('speedKmh')}::smallint[]),
+        unnest(${placeholder('headingDeg')}::smallint[]), unnest(${placeholder('ignition')}::boolean[]),
+        unnest(${placeholder('source')}::text[]), unnest(${placeholder('trackerId')}::text[])
       on conflict do nothing
       returning *
     ),
@@ -102,13 +97,34 @@ export async function insertPositions(tx: Transaction, rows: PositionRow[]): Pro
       where at >= coalesce(live_position_cleared_at, '-infinity')
         and not exists (select from live_positions as live where live.vehicle_id = newest.vehicle_id)
     )
-    select (ordinality - 1)::integer as index
-    from (
-      select ordinality from input
-      except
-      select min(ordinality) from input join inserted using (vehicle_id, at) group by vehicle_id, at
-    ) as repeated
-    -- Skips the comparison when nothing repeats.
-    where (select count(*) from inserted) < ${rows.length}`);
-  return result.rows.map((row) => row.index);
+    select case when (select count(*) from inserted) < ${placeholder('rowCount')} then array(
+      select vehicle_id || ':' || (extract(epoch from at) * 1000)::bigint from inserted
+    ) end as "insertedKeys"`,
+);
+
+/**
+ * Inserts `rows`, moves each vehicle's live position to its newest fix, and returns the indexes of
+ * the rows that repeat a stored or an earlier row.
+ */
+export async function insertPositions(tx: Transaction, rows: PositionRow[]): Promise<number[]> {
+  const result = await getInsertStatement(tx).execute({
+    rowCount: rows.length,
+    vehicleId: rows.map((row) => row.vehicleId),
+    epochMs: rows.map((row) => row.at.getTime()),
+    lat: rows.map((row) => row.lat),
+    lng: rows.map((row) => row.lng),
+    accuracyM: rows.map((row) => row.accuracyM),
+    speedKmh: rows.map((row) => row.speedKmh),
+    headingDeg: rows.map((row) => row.headingDeg),
+    ignition: rows.map((row) => row.ignition),
+    source: rows.map((row) => row.source),
+    trackerId: rows.map((row) => row.trackerId),
+  });
+  const { insertedKeys } = getSingleRow(result.rows);
+  if (insertedKeys === null) return [];
+
+  const unmatchedKeys = new Set(insertedKeys);
+  return rows.flatMap(({ vehicleId, at }, index) =>
+    unmatchedKeys.delete(`${vehicleId}:${at.getTime()}`) ? [] : index,
+  );
 }
