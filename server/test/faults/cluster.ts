@@ -6,7 +6,7 @@ export const POOL_SIZE = 5;
 export const DATABASE_TIMEOUT_MS = 2_000;
 
 /** One compiled server process, and the proxy through which it reaches PostgreSQL. */
-export class ClusterNode {
+class ClusterNode {
   /** Undefined while the process is down, so that no request goes to a port that it has freed. */
   process: Awaited<ReturnType<typeof startServerProcess>> | undefined;
   readonly proxy: DatabaseProxy;

@@ -5,19 +5,13 @@ import { companies } from '../../db/schema/companies.ts';
 import { plants } from '../../db/schema/sites.ts';
 import { users } from '../../db/schema/users.ts';
 import { buildUpdate } from '../../db/statements.ts';
-import {
-  DESK_AUDIENCE,
-  getCompanyAudience,
-  publishEvents,
-  type EventEnvelope,
-} from '../../lib/events.ts';
+import { getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import type { Creation } from '../../lib/idempotency.ts';
 import { refuseByRule } from '../../lib/refusal.ts';
 import type { Company } from '../auth/schemas.ts';
 import { publishAccountChange } from '../auth/sessionService.ts';
+import { publishDeskChange } from './deskEvents.ts';
 import type { CompanyChanges, NewCompany } from './schemas.ts';
-
-const DESK_EVENT: EventEnvelope = { event: { topic: 'desk' }, audiences: [DESK_AUDIENCE] };
 
 /** A repeat, recognized by its `id` or else its `name`, returns the company that already exists. */
 export function setUpCompany(
@@ -47,7 +41,7 @@ export function setUpCompany(
     await tx.insert(plants).values({ ...plant, companyId: company.id });
     await tx.update(users).set({ companyId: company.id }).where(eq(users.id, managerId));
     await publishAccountChange(tx, managerId);
-    await publishEvents(tx, DESK_EVENT);
+    await publishDeskChange(tx);
     return { statusCode: 201, entity: company };
   });
 }
@@ -63,7 +57,8 @@ export function updateCompany(
       .set(buildUpdate(companyId, changes))
       .where(eq(companies.id, companyId))
       .returning();
-    await publishEvents(tx, DESK_EVENT, {
+    await publishDeskChange(tx);
+    await publishEvents(tx, {
       event: { topic: 'company' },
       audiences: [getCompanyAudience(companyId, 'view_company')],
     });

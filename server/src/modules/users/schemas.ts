@@ -15,7 +15,7 @@ import {
   userSchema,
 } from '../auth/schemas.ts';
 
-export const usernameSchema = createRequiredTextSchema(60)
+const usernameSchema = createRequiredTextSchema(60)
   .refine(containsLetter, { error: 'Include at least one letter.', abort: true })
   .overwrite(normalizeIdentifier);
 
@@ -24,7 +24,7 @@ function isPhoneNumber(phone: string): boolean {
 }
 
 /** A blank phone number means none. */
-export const phoneSchema = createTextSchema(40)
+const phoneSchema = createTextSchema(40)
   .refine(
     (phone) => phone === '' || isPhoneNumber(phone),
     'Enter a phone number of 5 to 15 digits.',

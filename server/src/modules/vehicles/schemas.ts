@@ -11,7 +11,7 @@ import {
 } from '../../lib/schemas.ts';
 import { UNAVAILABLE_REASONS, VEHICLE_STATUSES } from './vehicleRules.ts';
 
-export const vehicleStatusSchema = z.enum(VEHICLE_STATUSES).meta({ id: 'VehicleStatus' });
+const vehicleStatusSchema = z.enum(VEHICLE_STATUSES).meta({ id: 'VehicleStatus' });
 
 export const positionSchema = z
   .object({
@@ -105,5 +105,4 @@ export type VehicleQuery = z.infer<typeof vehicleQuerySchema>;
 export type VehiclePage = z.infer<typeof vehiclePageSchema>;
 export type NewVehicle = z.infer<typeof newVehicleSchema>;
 export type VehicleChanges = z.infer<typeof vehicleChangesSchema>;
-export type Position = z.infer<typeof positionSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;

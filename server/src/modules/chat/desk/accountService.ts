@@ -10,10 +10,10 @@ import { refuseAccess, refuseByRule, requireFound } from '../../../lib/refusal.t
 import { matchText } from '../../../lib/search.ts';
 import type { User } from '../../auth/schemas.ts';
 import { revokeSessions } from '../../auth/sessionService.ts';
+import { publishDeskChange } from '../../companies/deskEvents.ts';
 import { insertAccount, type AccountGrants } from '../../users/accountService.ts';
 import type { NewAccount } from '../../users/schemas.ts';
 import { findUsers } from '../../users/userQueries.ts';
-import { publishDeskChange } from './deskEvents.ts';
 import type { DeskListQuery } from './schemas.ts';
 
 /** The role implies a null `companyId`. Stating it lets a query use that column's index. */

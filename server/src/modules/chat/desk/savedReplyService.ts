@@ -8,7 +8,7 @@ import { createOnce, type Creation } from '../../../lib/idempotency.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../lib/pagination.ts';
 import { refuseByRule, requireFound } from '../../../lib/refusal.ts';
 import { nameSchema } from '../../../lib/schemas.ts';
-import { publishDeskChange } from './deskEvents.ts';
+import { publishDeskChange } from '../../companies/deskEvents.ts';
 import type { NewSavedReply, SavedReply, SavedReplyChanges } from './schemas.ts';
 
 const sortKeySchema = z.tuple([nameSchema]);

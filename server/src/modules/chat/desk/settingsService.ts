@@ -1,6 +1,6 @@
 import { runTransaction, type Database, type Queryable } from '../../../db/client.ts';
 import { deskSettings } from '../../../db/schema/desk.ts';
-import { publishDeskChange } from './deskEvents.ts';
+import { publishDeskChange } from '../../companies/deskEvents.ts';
 import type { DeskSettings } from './schemas.ts';
 
 /** No opening hours are promised to customers until the desk sets them. */

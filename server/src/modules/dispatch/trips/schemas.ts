@@ -10,7 +10,7 @@ import {
 import { CONCRETE_AGE_LEVELS, STAGES } from './stageRules.ts';
 
 export const loadSchema = createQuantitySchema(999.9, 'm³');
-export const tripStatusSchema = z.enum(TRIP_STATUSES).meta({ id: 'TripStatus' });
+const tripStatusSchema = z.enum(TRIP_STATUSES).meta({ id: 'TripStatus' });
 const stageSchema = z.enum(STAGES).meta({ id: 'TripStage' });
 
 const stageAuthorSchema = z

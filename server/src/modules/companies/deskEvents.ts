@@ -1,5 +1,5 @@
-import type { Queryable } from '../../../db/client.ts';
-import { DESK_AUDIENCE, publishEvents } from '../../../lib/events.ts';
+import type { Queryable } from '../../db/client.ts';
+import { DESK_AUDIENCE, publishEvents } from '../../lib/events.ts';
 
 /** For a change to the desk's settings, saved replies, accounts or customers. */
 export function publishDeskChange(db: Queryable): Promise<void> {
