@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
@@ -19,9 +20,11 @@ const AREAS = [
   'home',
 ];
 
+const { devDependencies } = JSON.parse(readFileSync(`${import.meta.dirname}/package.json`, 'utf8'));
+
 const DEV_IMPORTS = {
-  group: ['**/dev/**', '**/test/**', '**/bench/**'],
-  message: 'Production code must not import development code.',
+  group: ['**/dev/**', '**/test/**', '**/bench/**', ...Object.keys(devDependencies)],
+  message: 'Production code must not import development code or a devDependency.',
 };
 const ROUTE_IMPORTS = {
   regex: '[rR]outes\\.ts$',
