@@ -1,5 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
@@ -17,6 +18,13 @@ async function startServer(databaseUrl = database.url) {
   const server = await startServerProcess(databaseUrl, { DATABASE_TIMEOUT_MS: '60000' });
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
+}
+
+async function createEmptyDatabase() {
+  const databaseUrl = getDatabaseUrl(`drumway_test_empty_${randomUUID().slice(0, 8)}`);
+  await createDatabase(databaseUrl);
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
 }
 
 function runUntilExit(databaseUrl: string) {
@@ -77,10 +85,17 @@ describe('at startup', () => {
   }
 
   it('exits with one message on an empty database', async () => {
-    const emptyUrl = getDatabaseUrl(`drumway_test_empty_${randomUUID().slice(0, 8)}`);
-    await createDatabase(emptyUrl);
-    onTestFinished(() => dropDatabase(emptyUrl));
-    expect(runUntilExit(emptyUrl)).toMatchObject(NOT_MIGRATED);
+    expect(runUntilExit(await createEmptyDatabase())).toMatchObject(NOT_MIGRATED);
+  });
+
+  it('serves a database that two hosts have migrated at once', async () => {
+    const env = { DATABASE_URL: await createEmptyDatabase() };
+    const runMigration = () =>
+      promisify(execFile)(process.execPath, ['dist/cli/migrate.js'], { env });
+    await Promise.all([runMigration(), runMigration()]);
+
+    const { origin } = await startServer(env.DATABASE_URL);
+    expect((await sendOnce(`${origin}/health`, '')).status).toBe(200);
   });
 
   it('exits with one message when the newest migration is pending', async () => {

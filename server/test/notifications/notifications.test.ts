@@ -148,24 +148,18 @@ describe('GET /notifications', () => {
 });
 
 describe('preferences', () => {
-  it('lists the types that each role can receive', async () => {
-    const company = await createCompany(server);
-    const getTypes = async (user) =>
-      (await user.get('/notifications/preferences')).body.items.map(({ type }) => type);
-    expect(await getTypes(company.manager)).toEqual([
-      'service_message',
-      'tank_alarm',
-      'topup_decided',
-    ]);
-    expect(await getTypes(company.dispatcher)).toEqual(['service_message']);
-    expect(await getTypes(await company.createDriver())).toEqual([
-      'trip_assigned',
-      'trip_cancelled',
-    ]);
-    expect(await getTypes(await createDeskUser(server))).toEqual([
-      'service_message',
-      'topup_submitted',
-    ]);
+  it.each([
+    ['manager', createManager, ['service_message', 'tank_alarm', 'topup_decided']],
+    ['dispatcher', async () => (await createCompany(server)).dispatcher, ['service_message']],
+    [
+      'driver',
+      async () => (await createCompany(server)).createDriver(),
+      ['trip_assigned', 'trip_cancelled'],
+    ],
+    ['desk user', () => createDeskUser(server), ['service_message', 'topup_submitted']],
+  ])('lists the types that a %s can receive', async (_role, createUser, expectedTypes) => {
+    const { items } = (await (await createUser()).get('/notifications/preferences')).body;
+    expect(items.map(({ type }) => type)).toEqual(expectedTypes);
   });
 
   it('reports a muted type as disabled', async () => {
