@@ -29,7 +29,7 @@ export function defineSearchIndex(name: string, column: ExtraConfigColumn): Inde
   return index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
 }
 
-/** Serves the terms of `matchSearchText` that are too short for `defineSearchIndex`. */
+/** Serves the terms of `matchPagedText` that are too short for `defineSearchIndex`. */
 export function defineShortSearchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
   return index(name)
     .using('gin', sql`list_short_substrings(${column})`)

@@ -14,11 +14,21 @@ export function matchText(text: string | undefined, columns: Column[]): SQL | un
   return or(...columns.map((column) => ilike(column, pattern)));
 }
 
-/** Like `matchText`, for a lower-case column that has both kinds of search index. */
-export function matchSearchText(text: string, column: Column): SQL | undefined {
+export type SearchMatcher = (text: string, column: Column) => SQL | undefined;
+
+/** Like `matchText`, for a column that is stored in lower case. */
+export function matchLowerCaseText(text: string, column: Column): SQL {
+  return like(column, sql`lower(${createContainsPattern(text)})`);
+}
+
+/**
+ * Also uses the column's `defineShortSearchIndex`. Only for a query with a LIMIT: a scan evaluates
+ * the index's expression for every row that matches.
+ */
+export function matchPagedText(text: string, column: Column): SQL | undefined {
   const hasTrigram = [...text].length >= TRIGRAM_LENGTH;
   return and(
-    like(column, sql`lower(${createContainsPattern(text)})`),
+    matchLowerCaseText(text, column),
     hasTrigram
       ? undefined
       : sql`list_short_substrings(${column}) @> list_short_substrings(lower(${text}))`,

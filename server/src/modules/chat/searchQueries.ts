@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { matchSearchText } from '../../lib/search.ts';
+import { matchPagedText } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
@@ -28,7 +28,7 @@ export async function searchMessages(
     .where(
       and(
         ...getVisibilityConditions(scope),
-        matchSearchText(foldSearchText(query), serviceMessages.searchText),
+        matchPagedText(foldSearchText(query), serviceMessages.searchText),
         lastSortValue === undefined ? undefined : lt(sortColumn, sql`${lastSortValue}::bigint`),
       ),
     )

@@ -44,12 +44,22 @@ function applyReading(previous: Consumption, rawT: number, capacityT: number): C
   };
 }
 
+function hasConsumption(
+  reading: Partial<Consumption>,
+  expected: Consumption,
+): reading is Consumption {
+  return (
+    reading.referenceT === expected.referenceT &&
+    reading.cumulativeConsumptionT === expected.cumulativeConsumptionT
+  );
+}
+
 /**
  * Computes the reference level and cumulative consumption of each of `readings`, which continue
- * `precedingReadings`. Both are in time order, and `precedingReadings` must cover
- * `SENSOR_ERROR_WINDOW_MS` before the first of `readings`.
+ * `precedingReadings`, and returns those whose values are new or changed. Both lists are in time
+ * order, and `precedingReadings` must cover `SENSOR_ERROR_WINDOW_MS` before `readings`.
  */
-export function accumulateConsumption<Reading extends RawReading>(
+export function accumulateConsumption<Reading extends RawReading & Partial<Consumption>>(
   precedingReadings: (RawReading & Consumption)[],
   readings: Reading[],
   capacityT: number,
@@ -66,9 +76,16 @@ export function accumulateConsumption<Reading extends RawReading>(
     return applyReading(previous, reading.rawT, capacityT);
   }
 
-  return readings.map((reading) => {
-    const result = { ...reading, ...getConsumption(reading) };
-    previous = result;
-    return result;
-  });
+  const changedReadings: (Reading & Consumption)[] = [];
+  for (const reading of readings) {
+    const consumption = getConsumption(reading);
+    if (hasConsumption(reading, consumption)) {
+      previous = reading;
+    } else {
+      const changedReading = { ...reading, ...consumption };
+      changedReadings.push(changedReading);
+      previous = changedReading;
+    }
+  }
+  return changedReadings;
 }

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { subMilliseconds } from 'date-fns';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
@@ -104,12 +103,11 @@ function buildChangedRows(
   const lastUnaffectedTime = getLastUnaffectedTime(batch);
   const precedingRows = mergeByTime(storedRows.filter((row) => row.at <= lastUnaffectedTime));
   const affectedRows = storedRows.filter((row) => row.at > lastUnaffectedTime);
-  const storedRowsByTime = new Map(affectedRows.map((row) => [row.at.getTime(), row]));
   return accumulateConsumption(
     precedingRows,
     mergeByTime([...affectedRows, ...incomingRows]),
     capacityT,
-  ).filter((row) => !isDeepStrictEqual(row, storedRowsByTime.get(row.at.getTime())));
+  );
 }
 
 /** Stores the readings, and recomputes the consumption of every stored reading that they affect. */

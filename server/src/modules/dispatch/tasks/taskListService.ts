@@ -12,7 +12,13 @@ import {
 } from '../../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
-import { matchReferences, matchSearchText, matchText } from '../../../lib/search.ts';
+import {
+  matchLowerCaseText,
+  matchPagedText,
+  matchReferences,
+  matchText,
+  type SearchMatcher,
+} from '../../../lib/search.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import { addVolumes } from '../volumeRules.ts';
@@ -37,6 +43,7 @@ async function matchSearch(
   db: Queryable,
   companyId: string,
   search: string,
+  matchTaskText: SearchMatcher,
 ): Promise<SQL | undefined> {
   const matchingProjects = await db
     .select({ id: projects.id })
@@ -45,7 +52,7 @@ async function matchSearch(
       and(eq(projects.companyId, companyId), matchText(search, [projects.name, projects.customer])),
     );
   return or(
-    matchSearchText(search, tasks.searchText),
+    matchTaskText(search, tasks.searchText),
     matchReferences(tasks.projectId, matchingProjects),
   );
 }
@@ -54,6 +61,7 @@ async function matchFilter(
   { db, getNow }: ServerContext,
   company: Company,
   { today, from, to, status, projectId, search }: TaskFilter,
+  matchTaskText: SearchMatcher,
 ): Promise<SQL | undefined> {
   if (projectId !== undefined) await requireProject(db, company.id, projectId);
   const { timeZone } = company;
@@ -63,7 +71,7 @@ async function matchFilter(
     to ? lt(tasks.requiredAt, getStartOfDate(addCalendarDays(to, 1), timeZone)) : undefined,
     status && eq(tasks.status, status),
     projectId ? eq(tasks.projectId, projectId) : undefined,
-    search ? await matchSearch(db, company.id, search) : undefined,
+    search ? await matchSearch(db, company.id, search, matchTaskText) : undefined,
   );
 }
 
@@ -88,13 +96,12 @@ export async function listTasks(
   query: TaskListQuery,
 ): Promise<Page<Task>> {
   const { orderBy, afterCursor } = getListOrder(query);
+  const isListed = await matchFilter(context, company, query, matchPagedText);
   // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
   const pageIds = context.db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(
-      and(eq(tasks.companyId, company.id), await matchFilter(context, company, query), afterCursor),
-    )
+    .where(and(eq(tasks.companyId, company.id), isListed, afterCursor))
     .orderBy(...orderBy)
     .limit(query.limit + 1);
   const rows = await findTasks(context.db, company.id, {
@@ -113,6 +120,7 @@ export async function getTaskTotals(
   company: Company,
   filter: TaskFilter,
 ): Promise<TaskTotals> {
+  const isListed = await matchFilter(context, company, filter, matchLowerCaseText);
   const isSummed = filter.status === undefined ? ne(tasks.status, 'cancelled') : sql`true`;
   const rows = await context.db
     .select({
@@ -122,7 +130,7 @@ export async function getTaskTotals(
       ),
     })
     .from(tasks)
-    .where(and(eq(tasks.companyId, company.id), await matchFilter(context, company, filter)));
+    .where(and(eq(tasks.companyId, company.id), isListed));
   return getSingleRow(rows);
 }
 
