@@ -25,6 +25,10 @@ export function refuseInput(field: string, userMessage: string): Refusal {
   });
 }
 
+export function refuseCredentials(userMessage = 'Your session has ended. Sign in again.'): Refusal {
+  return new Refusal({ statusCode: 401, code: 'unauthorized', userMessage });
+}
+
 export function refuseAccess(userMessage = 'Your role doesn’t allow this.'): Refusal {
   return new Refusal({ statusCode: 403, code: 'forbidden', userMessage });
 }

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import { Refusal, refuseAccess } from '../lib/refusal.ts';
+import { refuseAccess, refuseCredentials } from '../lib/refusal.ts';
 import { hashSecret } from '../lib/secrets.ts';
 import { createIngestKeyLoader, type IngestClient } from '../modules/auth/ingestKeyLoader.ts';
 import type { Permission } from '../modules/auth/permissionRules.ts';
@@ -26,13 +26,8 @@ function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-function refuseCredentials(userMessage: string): Refusal {
-  return new Refusal({ statusCode: 401, code: 'unauthorized', userMessage });
-}
-
 export function getActor(request: FastifyRequest): Actor {
-  if (request.actor === undefined)
-    throw refuseCredentials('Your session has ended. Sign in again.');
+  if (request.actor === undefined) throw refuseCredentials();
   return request.actor;
 }
 

@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/client.ts';
 import { users } from '../../src/db/schema/users.ts';
-import { createSession } from '../../src/modules/auth/sessionService.ts';
+import { authenticateToken, createSession } from '../../src/modules/auth/sessionService.ts';
+import * as deliveryService from '../../src/modules/notifications/deliveryService.ts';
 import {
   deleteExpiredNotifications,
   notifyUsers,
@@ -88,6 +89,15 @@ describe('delivery', () => {
     const replaced = await registerInstallation(manager);
     await registerInstallation(manager);
     expect(await replaced.getUndelivered()).toMatchObject({ code: 'not_found' });
+  });
+
+  it('refuses a registration with 401 when its session ends meanwhile', async () => {
+    const manager = await createManager();
+    const actor = await authenticateToken(server.app.context, manager.token);
+    await manager.post('/auth/logout');
+    await expect(
+      deliveryService.registerInstallation(server.app.context, actor, randomUUID()),
+    ).rejects.toMatchObject({ details: { statusCode: 401 } });
   });
 
   it('does not skip a notification that commits after a later one', async () => {

@@ -6,6 +6,7 @@ import { companies } from '../../db/schema/companies.ts';
 import { sessions, users } from '../../db/schema/users.ts';
 import { deleteInBatches } from '../../db/statements.ts';
 import { getUserAudience, publishEvents } from '../../lib/events.ts';
+import { refuseCredentials } from '../../lib/refusal.ts';
 import { generateSecret, hashSecret } from '../../lib/secrets.ts';
 import { getPermissions } from './permissionRules.ts';
 import type { Account, Company } from './schemas.ts';
@@ -89,6 +90,16 @@ export async function authenticateToken(
       .where(eq(sessions.id, actor.sessionId));
   }
   return actor;
+}
+
+/** Keeps the session until the transaction ends. It may have been revoked since the request began. */
+export async function lockSession(db: Queryable, sessionId: string): Promise<void> {
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .for('no key update');
+  if (rows.length === 0) throw refuseCredentials();
 }
 
 /** Makes the user's sockets authenticate again, and their apps refetch the account. */

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context.ts';
 import { runTransaction, type Queryable } from '../../db/client.ts';
 import { installations, notifications, pendingDeliveries } from '../../db/schema/notifications.ts';
 import { requireFound } from '../../lib/refusal.ts';
-import type { Actor } from '../auth/sessionService.ts';
+import { lockSession, type Actor } from '../auth/sessionService.ts';
 import { listReceivableTypes } from './recipientRules.ts';
 import {
   DELIVERY_BATCH_SIZE,
@@ -21,6 +21,7 @@ export function registerInstallation(
   token: string,
 ): Promise<void> {
   return runTransaction(db, async (tx) => {
+    await lockSession(tx, sessionId);
     await tx
       .delete(installations)
       .where(and(eq(installations.sessionId, sessionId), ne(installations.token, token)));
