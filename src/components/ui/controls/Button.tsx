@@ -35,6 +35,8 @@ interface ButtonProps extends ButtonAction {
   size?: keyof typeof sizeMetrics;
   /** Colours a `secondary` or `text` button. */
   tone?: Tone;
+  /** For a `text` button that would otherwise read as part of the text around it. */
+  isUnderlined?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** Disables the button and is shown under it. */
@@ -67,6 +69,7 @@ export function Button({
   variant = 'primary',
   size = 'medium',
   tone = 'blue',
+  isUnderlined,
   isLoading = false,
   isDisabled = false,
   disabledReason,
@@ -99,7 +102,7 @@ export function Button({
           variant={textVariant}
           weight="bold"
           align="center"
-          style={[styles.label, { color: foreground }]}
+          style={[styles.label, isUnderlined && styles.underlined, { color: foreground }]}
         >
           {label}
         </AppText>
@@ -126,4 +129,5 @@ const styles = StyleSheet.create({
   },
   textButton: { paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });

@@ -14,6 +14,8 @@ interface DropdownChipProps<Value extends OptionValue> {
   label?: string;
   /** Defaults to true for every option but the first, which is taken to mean "any". */
   isSelected?: boolean;
+  /** Defaults to true for a long list. */
+  isSearchable?: boolean;
 }
 
 export function DropdownChip<Value extends OptionValue>({
@@ -23,6 +25,7 @@ export function DropdownChip<Value extends OptionValue>({
   onChange,
   label,
   isSelected,
+  isSearchable,
 }: DropdownChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const chipLabel = label ?? options.find((option) => option.value === value)?.label ?? title;
@@ -40,6 +43,7 @@ export function DropdownChip<Value extends OptionValue>({
         title={title}
         options={options}
         value={value}
+        isSearchable={isSearchable}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />

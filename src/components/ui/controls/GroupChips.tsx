@@ -10,7 +10,7 @@ interface GroupChipsProps<Group extends string> {
   onChange: (group: Group) => void;
 }
 
-/** A filter chip for the selected group of a list, and for each other group that has items. */
+/** A filter chip for the selected group of a list, and for each other group that has or may have items. */
 export function GroupChips<Group extends string>({
   options,
   counts,
@@ -18,7 +18,7 @@ export function GroupChips<Group extends string>({
   onChange,
 }: GroupChipsProps<Group>): ReactElement[] {
   return options
-    .filter((option) => option.value === value || counts?.[option.value])
+    .filter((option) => option.value === value || counts?.[option.value] !== 0)
     .map((option) => (
       <FilterChip
         key={option.value}

@@ -31,6 +31,8 @@ export interface MenuRowProps extends RowProps {
 export interface SwitchRowProps extends RowProps {
   value: boolean;
   onChange: (value: boolean) => void;
+  /** For a group of rows that states one reason for all. */
+  isDisabled?: boolean;
 }
 
 function RowContent({
@@ -87,8 +89,13 @@ export function MenuRow({
 }
 
 /** The whole row is the switch, so that it is an easy target in gloves. */
-export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
-  const isDisabled = Boolean(content.disabledReason);
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled: isGroupDisabled = false,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const isDisabled = isGroupDisabled || Boolean(content.disabledReason);
   return (
     <Touchable
       role="switch"

@@ -28,6 +28,6 @@ export function DetailRow({ label, value, tone, children }: DetailRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  label: { maxWidth: '50%' },
+  label: { maxWidth: '55%' },
   value: { flex: 1, minWidth: 0 },
 });

@@ -34,10 +34,16 @@ export function Notice({
   isFullWidth,
 }: NoticeProps): ReactElement {
   useLiveAnnouncement(tone === 'red' ? message : undefined);
+  const buttonProps = {
+    variant: 'text',
+    size: 'small',
+    tone,
+    isUnderlined: Boolean(title),
+  } as const;
   const actionButton = action && (
     <View style={[styles.actions, title ? styles.actionBelow : styles.actionBeside]}>
-      <Button {...action} variant="text" size="small" tone={tone} />
-      {secondaryAction && <Button {...secondaryAction} variant="text" size="small" tone={tone} />}
+      <Button {...action} {...buttonProps} />
+      {secondaryAction && <Button {...secondaryAction} {...buttonProps} />}
     </View>
   );
   return (

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, type FormikContextType, type FormikValues } from 'formik';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -13,13 +12,10 @@ import { spacing } from '../../../theme';
 import { Screen, ScreenFooter } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { screenStyles } from '../layout/ScreenScroll';
-import { InvalidFramesContext } from './InputFrame';
+import { FormContent } from './FormContent';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useServerForm, type ServerFormOptions } from './useServerForm';
-
-/** Keeps the title of the section in view above its first field. */
-const ERROR_SCROLL_MARGIN = 72;
 
 export interface FormProps<Values, Output, Result>
   extends ServerFormOptions<Values, Output, Result>, SubmitButtonProps {
@@ -31,10 +27,6 @@ export interface FormProps<Values, Output, Result>
 interface FormScaffoldProps<Values, Output, Result> extends FormProps<Values, Output, Result> {
   /** Replaces the standard header. */
   header?: ReactNode;
-}
-
-function measureTop(view: View, container: View): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(container, (_left, top) => resolve(top)));
 }
 
 /** A child of the form, so that its effects release the guard before the form's onSuccess runs. */
@@ -67,17 +59,7 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
     onSuccess: formOptions.onSuccess ?? (() => navigation.goBack()),
   });
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const [invalidFrames] = useState(() => new Set<View>());
   const [footerHeight, setFooterHeight] = useState(0);
-
-  useEffect(() => {
-    const content = contentRef.current;
-    if (form.isSubmitting || !content || invalidFrames.size === 0) return;
-    void Promise.all([...invalidFrames].map((frame) => measureTop(frame, content))).then((tops) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ERROR_SCROLL_MARGIN) }),
-    );
-  }, [form.isSubmitting, form.submitCount, invalidFrames]);
 
   // The footer moves up with the keyboard, which covers the footer's bottom inset.
   const coveredHeight = Math.max(0, footerHeight - insets.bottom);
@@ -92,11 +74,9 @@ export function FormScaffold<Values extends FormikValues, Output, Result>({
           extraKeyboardSpace={-insets.bottom}
           keyboardShouldPersistTaps="handled"
         >
-          <View ref={contentRef} collapsable={false} style={screenStyles.content}>
-            <InvalidFramesContext value={invalidFrames}>
-              {typeof children === 'function' ? children(form) : children}
-            </InvalidFramesContext>
-          </View>
+          <FormContent scrollRef={scrollRef} style={screenStyles.content}>
+            {typeof children === 'function' ? children(form) : children}
+          </FormContent>
         </KeyboardAwareScrollView>
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}

@@ -1,11 +1,10 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing } from '../../../theme';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
-
-const MIN_ROW_WINDOW_WIDTH = 350;
 
 interface FormSectionProps {
   title?: string;
@@ -33,8 +32,7 @@ export function FormSection({ title, description, children }: FormSectionProps):
 
 /** Two fields side by side, stacked on a narrow phone or with large text. */
 export function FormRow({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_WINDOW_WIDTH;
+  const isRow = !useIsNarrowScreen();
   return (
     <View style={[styles.section, isRow && styles.row]}>
       {Children.toArray(children)

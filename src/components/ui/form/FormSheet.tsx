@@ -1,8 +1,12 @@
 import { FormikProvider, type FormikValues } from 'formik';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../../theme';
 import { Overlay } from '../overlay/Overlay';
 import { SheetPanel } from '../overlay/Sheet';
+import { SheetScroll, type SheetScrollHandle } from '../overlay/SheetScroll';
+import { FormContent } from './FormContent';
 import type { FormProps } from './FormScaffold';
 import { SubmitButton } from './SubmitButton';
 import { useConfirmDiscard } from './useConfirmDiscard';
@@ -23,6 +27,7 @@ export function FormPanel<Values extends FormikValues, Output, Result>({
   children,
   ...formOptions
 }: FormPanelProps<Values, Output, Result>): ReactElement {
+  const scrollRef = useRef<SheetScrollHandle>(null);
   const confirmDiscard = useConfirmDiscard();
   const form = useServerForm<Values, Output, Result>({
     ...formOptions,
@@ -42,6 +47,7 @@ export function FormPanel<Values extends FormikValues, Output, Result>({
         title={title}
         subtitle={subtitle}
         onClose={requestClose}
+        isScrollable={false}
         footer={
           <SubmitButton
             submitLabel={submitLabel}
@@ -50,7 +56,11 @@ export function FormPanel<Values extends FormikValues, Output, Result>({
           />
         }
       >
-        {typeof children === 'function' ? children(form) : children}
+        <SheetScroll ref={scrollRef} hasFooter>
+          <FormContent scrollRef={scrollRef} style={styles.fields}>
+            {typeof children === 'function' ? children(form) : children}
+          </FormContent>
+        </SheetScroll>
       </SheetPanel>
     </FormikProvider>
   );
@@ -67,3 +77,5 @@ export function FormSheet<Values extends FormikValues, Output, Result>({
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

@@ -2,16 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { colors, gradients, radii, spacing } from '../../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { Icon } from '../display/Icon';
-
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 export interface HeaderStat {
   value: string | number;
@@ -73,8 +72,7 @@ export function DashboardHeader({
 }: DashboardHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatarSpace = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const hasAvatarSpace = !useIsNarrowScreen();
   const inlineTitleVariant = hasAvatarSpace ? 'title' : 'section';
   const heading = (
     <>

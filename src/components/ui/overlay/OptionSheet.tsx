@@ -81,6 +81,7 @@ function OptionPanel<Value extends OptionValue>({
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
+        style={footerAction && isSearchable && styles.divided}
         contentContainerStyle={styles.list}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
@@ -121,4 +122,7 @@ export function OptionSheet<Value extends OptionValue>({
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.xl } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.xl },
+  divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
+});

@@ -78,6 +78,7 @@ export function SheetPanel({
           ]}
         >
           <View
+            style={styles.dragArea}
             onStartShouldSetResponder={() => true}
             onResponderGrant={(event) => dragStartY.set(event.nativeEvent.pageY)}
             onResponderMove={(event) => dragDistance.set(getDragDistance(event))}
@@ -86,21 +87,23 @@ export function SheetPanel({
           >
             <SheetHandle />
             <View style={styles.titleRow}>
-              <View style={styles.fill}>
-                <AppText role="heading" variant="title" numberOfLines={2}>
-                  {title}
-                </AppText>
-                {subtitle ? (
-                  <AppText variant="bodySmall" color="muted">
-                    {subtitle}
-                  </AppText>
-                ) : null}
-              </View>
+              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
               <IconButton icon="close" label="Close" variant="muted" onPress={onClose} />
             </View>
+            {subtitle ? (
+              <AppText variant="bodySmall" color="muted" style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            ) : null}
           </View>
           {header ? <View style={styles.header}>{header}</View> : null}
-          {isScrollable ? <SheetScroll>{children}</SheetScroll> : children}
+          {isScrollable ? (
+            <SheetScroll hasFooter={Boolean(footer)}>{children}</SheetScroll>
+          ) : (
+            children
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -132,17 +135,20 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 5,
-    marginVertical: spacing.sm,
+    marginTop: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
+  dragArea: { paddingBottom: spacing.md },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  subtitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.xl },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

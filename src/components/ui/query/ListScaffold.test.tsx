@@ -80,7 +80,7 @@ it('clears a search that has no matches', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Search' }));
   fireEvent.changeText(screen.getByLabelText('Search plants'), 'south');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear search' }));
 
   expect(await screen.findByText('North Plant')).toBeOnTheScreen();
 });

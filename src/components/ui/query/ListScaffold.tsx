@@ -83,8 +83,8 @@ export function ListScaffold<Item>({
         <EmptyState
           icon="search"
           title="No matches"
-          hint="Try another search or fewer filters."
-          action={{ label: 'Clear filters', onPress: clearFilters }}
+          hint={isFiltered ? 'Nothing fits these filters.' : 'Try another search.'}
+          action={{ label: isFiltered ? 'Clear filters' : 'Clear search', onPress: clearFilters }}
         />
       ) : (
         <EmptyState action={addAction && { icon: 'add', ...addAction }} {...empty} />
