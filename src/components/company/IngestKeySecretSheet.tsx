@@ -33,6 +33,7 @@ export function IngestKeySecretSheet({
               label="Address for Traccar Client"
               text={`${apiUrl}/ingest/osmand/${secret}`}
             />
+            <CopyableRow label="Address for tank sensors" text={`${apiUrl}/ingest/tank-readings`} />
           </RowGroup>
         </>
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { string } from 'yup';
 
 import { useTimeZones } from '../../hooks/company/useCompany';
@@ -16,13 +16,17 @@ function toOption({ id, name }: TimeZone): Option<string> {
   return { value: id, label: getTimeZoneCity(id), description: name };
 }
 
+function compareLabels(first: Option<string>, second: Option<string>): number {
+  return first.label < second.label ? -1 : 1;
+}
+
 /** `usage` is a sentence that says what the time zone affects. */
 export function TimeZoneField({ name, usage }: { name: string; usage: string }): ReactElement {
   const query = useTimeZones();
   const { value: timeZone } = useFormField<string>(name);
   const now = useNow(15_000);
-  const timeZones = query.data ?? [];
-  const selected = timeZones.find(({ id }) => id === timeZone) ?? { id: timeZone, name: '' };
+  const selected = query.data?.find(({ id }) => id === timeZone) ?? { id: timeZone, name: '' };
+  const options = useMemo(() => query.data?.map(toOption).sort(compareLabels) ?? [], [query.data]);
   return (
     <QuerySelectField
       name={name}
@@ -33,7 +37,7 @@ export function TimeZoneField({ name, usage }: { name: string; usage: string }):
           : undefined
       }
       query={query}
-      options={timeZones.filter((zone) => zone !== selected).map(toOption)}
+      options={options.filter(({ value }) => value !== timeZone)}
       extraOption={toOption(selected)}
     />
   );

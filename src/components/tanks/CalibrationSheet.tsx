@@ -97,6 +97,7 @@ export function CalibrationSheet({ tank, isVisible, onClose }: TankSheetProps): 
             name="actualT"
             label="Measured amount"
             suffix="t"
+            autoFocus
             hint={`In the tank now, from 0 to ${formatTonnes(tank.capacityT)}.`}
           />
           <Card isFlat style={styles.preview}>
@@ -117,8 +118,8 @@ const styles = StyleSheet.create({
   preview: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     backgroundColor: colors.field,
   },
-  level: { flex: 1 },
+  level: { flex: 1, alignSelf: 'flex-start' },
 });

@@ -54,13 +54,7 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
         <AppText role="heading" variant="cardTitle" weight="bold">
           Last 7 days
         </AppText>
-        <AppText
-          variant="caption"
-          color="muted"
-          align="right"
-          numberOfLines={1}
-          style={styles.readout}
-        >
+        <AppText variant="caption" color="muted" numberOfLines={1}>
           {selectedPoint ? (
             <>
               <AppText variant="caption" weight="bold">
@@ -71,7 +65,7 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
           ) : (
             <>
               Tonnes
-              {chart.refills.length > 0 && (
+              {chart.points.length > 0 && chart.refills.length > 0 && (
                 <>
                   <AppText variant="caption" tone="green">
                     {'\u2003●'}
@@ -112,7 +106,12 @@ export function LevelChart({ tank, chart }: { tank: Tank; chart: TankChart }): R
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  readout: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   plot: { height: PLOT_HEIGHT },
 });

@@ -46,6 +46,7 @@ export function RefillSheet({ tank, isVisible, onClose }: TankSheetProps): React
         name="addedT"
         label="Amount added"
         suffix="t"
+        autoFocus
         hint="From the delivery note. The level follows with the sensor’s next reading."
       />
     </FormSheet>

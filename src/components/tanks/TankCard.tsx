@@ -27,7 +27,7 @@ export function TankCard({ tank, now, onPress }: TankCardProps): ReactElement {
         <AppText variant="caption" color="muted" numberOfLines={2}>
           {tank.projectName} · {tank.material}
         </AppText>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.levelRow]}>
           <TankLevel size="small" tank={tank} tone={tank.alarm ? 'red' : undefined} />
           {tank.lastReadingAt && (
             <AppText
@@ -47,6 +47,7 @@ export function TankCard({ tank, now, onPress }: TankCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   content: { flex: 1, gap: spacing.xs },
+  levelRow: { alignItems: 'baseline' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,17 +31,23 @@ export function TankLevel({ tank, size, tone }: TankLevelProps): ReactElement {
   // Unlike `Figure`, the capacity wraps under the level on a narrow screen and is never cut off.
   return (
     <View accessible style={styles.row}>
-      <AppText variant={variants.level} tone={tone}>
-        {remainingT.toFixed(1)}
-      </AppText>
+      <View style={styles.level}>
+        <AppText variant={variants.level} tone={tone}>
+          {remainingT.toFixed(1)}
+        </AppText>
+        <AppText variant={variants.capacity} color="muted">
+          {'\u00a0t\u00a0'}
+        </AppText>
+      </View>
       <AppText
         variant={variants.capacity}
         color="muted"
-      >{` t of ${formatNumber(capacityT)} · ${remainingPct}%`}</AppText>
+      >{`of ${formatNumber(capacityT)} · ${remainingPct}%`}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  level: { flexDirection: 'row', alignItems: 'baseline' },
 });

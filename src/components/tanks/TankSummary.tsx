@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasPermission } from '../../context/session';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { Tank } from '../../types/api';
@@ -11,9 +14,10 @@ import { TankLevel } from './TankLevel';
 import { TankStatusPills } from './TankStatusPills';
 
 const AGE_REFRESH_MS = 15_000;
-const NARROW_SCREEN_WIDTH = 360;
 
 function SensorNotice({ tank }: { tank: Tank }): ReactElement | null {
+  const navigation = useNavigation();
+  const canEdit = useHasPermission('dispatch');
   if (tank.sensorStatus === 'reporting') return null;
   if (tank.sensorStatus === 'silent') {
     return (
@@ -23,20 +27,23 @@ function SensorNotice({ tank }: { tank: Tank }): ReactElement | null {
       />
     );
   }
+  if (tank.sensorId) {
+    return (
+      <Notice message={`The level appears once sensor ${tank.sensorId} sends its first reading.`} />
+    );
+  }
+  const openEditor = (): void => navigation.navigate('TankEdit', { tankId: tank.id });
   return (
     <Notice
-      message={
-        tank.sensorId
-          ? `The level appears once sensor ${tank.sensorId} sends its first reading.`
-          : 'The level appears once this tank has a sensor ID.'
-      }
+      message="The level appears once this tank has a sensor ID."
+      action={canEdit ? { label: 'Add ID', onPress: openEditor } : undefined}
     />
   );
 }
 
 export function TankSummary({ tank }: { tank: Tank }): ReactElement {
   const now = useNow(AGE_REFRESH_MS);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>

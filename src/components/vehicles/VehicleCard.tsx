@@ -11,7 +11,7 @@ import {
   unavailableReasonStyles,
   vehicleStatusStyles,
 } from '../../utils/vehicles/vehicleStatus';
-import { Card, IconCircle, StatusPill, TitleBlock } from '../ui';
+import { AppText, Card, IconCircle, StatusPill } from '../ui';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
@@ -25,13 +25,22 @@ export function VehicleCard({ vehicle, now, onPress }: VehicleCardProps): ReactE
   const statusStyle = vehicleStatusStyles[status];
   const isOffline = status === 'offline';
   const hasWarnings = vehicle.active && (isOffline || vehicle.isServiceExpiring || !driver?.active);
-  const details = [driver?.name, formatVolume(vehicle.capacityM3)].filter(Boolean).join(' · ');
+  const details = [formatVolume(vehicle.capacityM3), driver?.name].filter(Boolean).join(' · ');
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <IconCircle icon="mixer-truck" tone={statusStyle.tone} />
-        <TitleBlock title={vehicle.plate} subtitle={details} />
-        <StatusPill {...statusStyle} />
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            <AppText variant="cardTitle" style={styles.plate}>
+              {vehicle.plate}
+            </AppText>
+            <StatusPill {...statusStyle} />
+          </View>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {details}
+          </AppText>
+        </View>
       </View>
       {hasWarnings && (
         <View style={styles.warnings}>
@@ -58,5 +67,8 @@ export function VehicleCard({ vehicle, now, onPress }: VehicleCardProps): ReactE
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  plate: { flexGrow: 1, flexShrink: 1 },
   warnings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,35 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useHasPermission } from '../../context/session';
 import type { Vehicle } from '../../types/api';
 import { getOfflineAdvice, getCurrentStatus } from '../../utils/vehicles/vehicleStatus';
+import { MissingIngestKeyNotice } from '../company/MissingIngestKeyNotice';
+import { ExpiredServiceNotice } from '../topups/ExpiredServiceNotice';
 import { Notice } from '../ui';
 
-/** Everything that keeps an active truck from taking a trip, each with its remedy. */
+/** Everything that keeps an active truck from taking a trip or reporting, each with its remedy. */
 export function VehicleNotices({ vehicle, now }: { vehicle: Vehicle; now: Date }): ReactElement {
   const navigation = useNavigation();
-  const canTopUp = useHasPermission('top_up');
   const { id: vehicleId, driver, trackerId } = vehicle;
   const openEditor = (): void => navigation.navigate('VehicleEdit', { vehicleId });
   return (
     <>
-      {vehicle.serviceDaysLeft < 0 && (
-        <Notice
-          tone="red"
-          icon="time"
-          title="Service expired"
-          message={`This truck can’t take new trips.${canTopUp ? '' : ' Ask a manager to top it up.'}`}
-          action={
-            canTopUp
-              ? {
-                  label: 'Top up',
-                  onPress: () => navigation.navigate('TopUpCreate', { vehicleId }),
-                }
-              : undefined
-          }
-        />
-      )}
+      {vehicle.serviceDaysLeft < 0 && <ExpiredServiceNotice vehicleId={vehicleId} />}
+      {trackerId !== null && !vehicle.lastPosition && <MissingIngestKeyNotice device="tracker" />}
       {getCurrentStatus(vehicle, now) === 'offline' && (
         <Notice
           tone="amber"

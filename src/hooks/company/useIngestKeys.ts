@@ -1,7 +1,12 @@
-import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { useApiClient } from '../../context/session';
+import { useApiClient, useHasPermission } from '../../context/session';
 import {
   createIngestKey,
   fetchIngestKeys,
@@ -10,11 +15,13 @@ import {
 import type { CreatedIngestKey, IngestKey } from '../../types/api';
 import { useScreenQuery } from '../useScreenQuery';
 
+/** Stays without data for an account that may not read the keys. */
 export function useIngestKeys(): UseQueryResult<IngestKey[]> {
   const client = useApiClient();
+  const canReadKeys = useHasPermission('manage_company');
   return useScreenQuery({
     queryKey: ['ingestKeys'],
-    queryFn: () => fetchIngestKeys(client),
+    queryFn: canReadKeys ? () => fetchIngestKeys(client) : skipToken,
     meta: { topics: ['company'] },
   });
 }

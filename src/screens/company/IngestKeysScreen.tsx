@@ -40,6 +40,7 @@ export function IngestKeysScreen(): ReactElement {
         <TextField
           name="name"
           label="Key name"
+          autoFocus
           hint="Name it after what will use it, such as Truck trackers."
         />
       </FormSheet>

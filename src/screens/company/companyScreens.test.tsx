@@ -51,6 +51,21 @@ test('settings save the time zone and the concrete age limit', async () => {
   ]);
 });
 
+test('time zones are listed by city, not by continent', async () => {
+  const api = createMasterDataApi();
+  const ids = ['Africa/Tunis', 'Europe/Berlin'];
+  api.on('GET', '/time-zones', () => ({
+    items: ids.map((id) => ({ id, name: '' })),
+    nextCursor: null,
+  }));
+  await renderScreen(CompanySettingsScreen, { api });
+
+  await pressButton(/^Time zone/);
+
+  const [first] = await screen.findAllByText(/^(Tunis|Berlin)$/);
+  expect(first).toHaveTextContent('Berlin');
+});
+
 test('a new ingest key can be copied', async () => {
   const api = createMasterDataApi();
   api.on('GET', '/company/ingest-keys', () => ({ items: [], nextCursor: null }));

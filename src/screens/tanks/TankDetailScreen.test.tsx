@@ -43,6 +43,14 @@ test('draws the chart once its width is known', async () => {
   expect(chart.findAllByProps({ children: 'Alarm at 15%' })).not.toHaveLength(0);
 });
 
+test('leads from a tank without a sensor to its form', async () => {
+  const { navigations } = await renderTank({ ...WITHOUT_READING, sensorId: null });
+
+  await pressButton('Add ID');
+
+  expect(navigations).toMatchObject([{ name: 'TankEdit', params: { tankId: 'tank' } }]);
+});
+
 test('lists a refill after it is recorded', async () => {
   await renderTank();
 

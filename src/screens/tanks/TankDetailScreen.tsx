@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { MissingIngestKeyNotice } from '../../components/company/MissingIngestKeyNotice';
 import { LevelChart } from '../../components/tanks/LevelChart';
 import { TankActions } from '../../components/tanks/TankActions';
 import { TankHistory } from '../../components/tanks/TankHistory';
@@ -59,6 +60,9 @@ export function TankDetailScreen({ navigation, route }: ScreenProps<'TankDetail'
     >
       {(tank) => (
         <>
+          {tank.sensorId !== null && !tank.lastReadingAt && (
+            <MissingIngestKeyNotice device="sensor" />
+          )}
           <TankSummary tank={tank} />
           {chartQuery.data ? (
             <LevelChart tank={tank} chart={chartQuery.data} />

@@ -23,7 +23,7 @@ export function VehiclesScreen({ navigation, route }: ScreenProps<'Vehicles'>): 
   const query = useVehicles(group, term);
   const now = useNow(15_000);
   const counts = query.data?.pages[0]?.counts;
-  const hasChoice = GROUP_OPTIONS.some(({ value }) => value !== 'all' && counts?.[value]);
+  const hasChoice = GROUP_OPTIONS.some(({ value }) => value !== 'all' && counts?.[value] !== 0);
   return (
     <ListScaffold<Vehicle>
       title="Vehicles"

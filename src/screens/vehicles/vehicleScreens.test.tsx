@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { replyWithError } from '../../../dev/fakes/api/fakeApi';
 import { createMasterDataApi } from '../../../dev/fakes/api/masterDataRoutes';
 import { buildAccount, buildCompanyUser } from '../../../dev/testing/factories/accounts';
+import { buildTopUpOrder } from '../../../dev/testing/factories/topUps';
 import { buildVehicle } from '../../../dev/testing/factories/vehicles';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
 import {
@@ -40,6 +41,14 @@ describe('the list', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test('offers every group until the counts are known', async () => {
+    const api = createMasterDataApi();
+    api.on('GET', '/vehicles', () => replyWithError(403, 'forbidden', 'Not allowed.'));
+    await renderScreen(VehiclesScreen, { api });
+    await screen.findByText('Not allowed.');
+    expect(screen.getByRole('radio', { name: 'Offline' })).toBeOnTheScreen();
+  });
+
   test('lists the group of a pressed chip', async () => {
     const api = createMasterDataApi();
     api.on('GET', '/vehicles', ({ query }) => ({
@@ -66,6 +75,41 @@ describe('the detail', () => {
       buildAccount('dispatcher'),
     );
     expect(await screen.findByText(/Ask a manager to top it up/)).toBeOnTheScreen();
+  });
+
+  test('leads an expired truck to its unpaid order instead of a new one', async () => {
+    const api = createMasterDataApi({
+      vehicles: [buildVehicle({ id: 'v1', serviceDaysLeft: -2 })],
+    });
+    api.on('GET', '/topups', () => ({ items: [buildTopUpOrder({ id: 'o1' })], nextCursor: null }));
+    const { navigations } = await renderScreen(VehicleDetailScreen, {
+      api,
+      params: { vehicleId: 'v1' },
+    });
+    await pressButton('View the order');
+    expect(navigations).toMatchObject([{ name: 'TopUpDetail', params: { orderId: 'o1' } }]);
+  });
+
+  test('leads to the ingest keys when a new tracker has none to report with', async () => {
+    const vehicle = buildVehicle({ id: 'v1', trackerId: 'T1', lastPosition: null });
+    const api = createMasterDataApi({ vehicles: [vehicle] });
+    api.on('GET', '/company/ingest-keys', () => ({ items: [], nextCursor: null }));
+    const { navigations } = await renderScreen(VehicleDetailScreen, {
+      api,
+      params: { vehicleId: 'v1' },
+    });
+    await pressButton('Create a key');
+    expect(navigations).toMatchObject([{ name: 'IngestKeys' }]);
+  });
+
+  test('requests no ingest keys for a dispatcher', async () => {
+    const { api } = await renderWithVehicle(
+      VehicleDetailScreen,
+      { trackerId: 'T1', lastPosition: null },
+      buildAccount('dispatcher'),
+    );
+    await screen.findByText('No location yet');
+    expect(api.getRequests('GET', '/company/ingest-keys')).toEqual([]);
   });
 
   test('attaches the truck to a question for the service desk', async () => {
