@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTopUpOrders } from '../../hooks/topups/useTopUps';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAllVehicles } from '../../hooks/vehicles/useVehicles';
 import { spacing } from '../../theme';
 import type { Vehicle } from '../../types/api';
@@ -19,10 +20,11 @@ function VehicleRow({
   isOrdered: boolean;
 }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { label, tone } = getServiceStyle(vehicle);
   return (
     <View style={styles.row}>
-      <IconCircle icon="mixer-truck" tone={tone} />
+      {!isNarrow && <IconCircle icon="mixer-truck" tone={tone} />}
       <View style={styles.text}>
         <AppText variant="cardTitle">{vehicle.plate}</AppText>
         <AppText variant="caption" tone={tone}>

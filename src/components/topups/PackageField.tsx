@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import type { TopUpQuote } from '../../types/api';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
@@ -8,6 +9,7 @@ import { AppText, Card, InputFrame, useFormField } from '../ui';
 
 export function PackageField({ name, quote }: { name: string; quote: TopUpQuote }): ReactElement {
   const field = useFormField<number>(name);
+  const tileWidth = useIsNarrowScreen() ? '45%' : '30%';
   return (
     <InputFrame label="Package" error={field.error}>
       <View role="radiogroup" aria-label="Package" style={styles.grid}>
@@ -22,12 +24,12 @@ export function PackageField({ name, quote }: { name: string; quote: TopUpQuote 
               isSelected={isSelected}
               label={`${duration}, ${price}`}
               onPress={() => field.onChange(months)}
-              style={styles.tile}
+              style={[styles.tile, { flexBasis: tileWidth }]}
             >
               <AppText variant="label" weight="bold" color={isSelected ? 'primary' : 'text'}>
                 {duration}
               </AppText>
-              <AppText variant="caption" color="muted">
+              <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
                 {price}
               </AppText>
             </Card>
@@ -42,10 +44,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 14,
   },
 });

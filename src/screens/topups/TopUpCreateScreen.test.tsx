@@ -27,6 +27,16 @@ test('shows the new expiry of the chosen truck and package', async () => {
   expect(screen.getByText('10 Nov 2027')).toBeOnTheScreen();
 });
 
+test('offers to add a truck when the company has none', async () => {
+  const api = new FakeApi();
+  addCollectionRoutes(api, '/vehicles', [], buildVehicle);
+  const { navigations } = await renderScreen(TopUpCreateScreen, { api });
+
+  await pressButton('New truck');
+
+  expect(navigations).toMatchObject([{ name: 'VehicleEdit' }]);
+});
+
 test('submits the quoted amount and opens the order', async () => {
   const { api, navigations } = await renderForm();
   await pressByRole('radio', '3 months, $60.00');

@@ -4,13 +4,8 @@ import { mixed, object, string } from 'yup';
 
 import { QuoteDetails } from '../../components/topups/QuoteDetails';
 import { VehicleField } from '../../components/topups/VehicleField';
-import {
-  EmptyState,
-  FormScaffold,
-  FormSection,
-  RecordLoader,
-  SectionPlaceholder,
-} from '../../components/ui';
+import { VehiclePrompt } from '../../components/topups/VehiclePrompt';
+import { FormScaffold, FormSection, RecordLoader, SectionPlaceholder } from '../../components/ui';
 import { useSubmitTopUp, useTopUpQuote } from '../../hooks/topups/useTopUps';
 import { useAllVehicles } from '../../hooks/vehicles/useVehicles';
 import type { NewTopUpOrderInput, TopUpPackage, TopUpQuote } from '../../types/api';
@@ -68,14 +63,7 @@ export function TopUpCreateScreen({ navigation, route }: ScreenProps<'TopUpCreat
               <FormSection>
                 <VehicleField vehicles={vehicles} onChange={setVehicleId} />
               </FormSection>
-              {!vehicleId && (
-                <EmptyState
-                  isCompact
-                  icon="wallet-outline"
-                  title="Which truck is it for?"
-                  hint="Choose one to see its packages."
-                />
-              )}
+              {!vehicleId && <VehiclePrompt hasVehicles={vehicles.some(({ active }) => active)} />}
               {vehicleId !== '' && !quote && <SectionPlaceholder query={quoteQuery} />}
               {quote && <QuoteDetails quote={quote} selectedPackage={findPackage(values.months)} />}
             </>

@@ -11,8 +11,8 @@ import { TopUpDetailScreen } from './TopUpDetailScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
-async function renderOrder(account = buildAccount()) {
-  const order = buildTopUpOrder();
+async function renderOrder(account = buildAccount(), overrides = {}) {
+  const order = buildTopUpOrder(overrides);
   const api = new FakeApi();
   addCollectionRoutes(api, '/topups', [order], buildTopUpOrder);
   const params = { orderId: order.id };
@@ -27,6 +27,17 @@ test('copies the payment reference', async () => {
   await pressButton('Copy payment reference');
 
   expect(setStringAsync).toHaveBeenCalledWith('TU-7K3M9X');
+});
+
+test('leads from a rejected order to a new one for its truck', async () => {
+  const rejection = { status: 'rejected', rejectionReason: 'No payment' };
+  const { navigations, order } = await renderOrder(buildAccount(), rejection);
+
+  await pressButton('Order again');
+
+  expect(navigations).toMatchObject([
+    { name: 'TopUpCreate', params: { vehicleId: order.vehicleId } },
+  ]);
 });
 
 test('opens the chat with the order attached', async () => {

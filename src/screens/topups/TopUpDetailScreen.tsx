@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function TopUpDetailScreen({ navigation, route }: ScreenProps<'TopUpDetail'>): ReactElement {
   const { orderId } = route.params;
   const isDesk = useHasPermission('desk');
+  const canTopUp = useHasPermission('top_up');
   const query = useTopUpOrder(orderId);
   const [orderToReject, setOrderToReject] = useState<TopUpOrder>();
   const companyId = query.data?.companyId;
@@ -55,7 +56,20 @@ export function TopUpDetailScreen({ navigation, route }: ScreenProps<'TopUpDetai
         <>
           <OrderOverview order={order} hasCompanyName={isDesk} />
           {order.rejectionReason !== null && (
-            <Notice tone="red" title="Why it was rejected" message={order.rejectionReason} />
+            <Notice
+              tone="red"
+              title="Why it was rejected"
+              message={order.rejectionReason}
+              action={
+                canTopUp
+                  ? {
+                      label: 'Order again',
+                      onPress: () =>
+                        navigation.navigate('TopUpCreate', { vehicleId: order.vehicleId }),
+                    }
+                  : undefined
+              }
+            />
           )}
           {order.status === 'submitted' && !isDesk && (
             <>
