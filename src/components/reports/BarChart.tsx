@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
-import { formatNumber } from '../../utils/numberFormat';
 import {
   getBarPercentage,
   getChartData,
@@ -19,13 +18,13 @@ const HORIZONTAL_INSET = 2 * (spacing.xl + spacing.lg);
 /** An upper estimate for the 12 pt labels. */
 const CHARACTER_WIDTH = 8.5;
 
-function ColumnChart({ rows, maxValue }: ChartData): ReactElement {
+function ColumnChart({ rows, maxValue, formatValue }: ChartData): ReactElement {
   return (
     <View style={styles.columns}>
       {rows.map(({ key, name, values: [value = 0] }) => (
         <View key={key} style={styles.column}>
           <AppText variant="small" weight="bold" numberOfLines={1}>
-            {formatNumber(value)}
+            {formatValue(value)}
           </AppText>
           <View style={styles.columnBar}>
             <Bar
@@ -46,9 +45,9 @@ function ColumnChart({ rows, maxValue }: ChartData): ReactElement {
   );
 }
 
-function RowChart({ rows, maxValue }: ChartData): ReactElement {
+function RowChart({ rows, maxValue, formatValue }: ChartData): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const valueLengths = rows.flatMap((row) => row.values.map((value) => formatNumber(value).length));
+  const valueLengths = rows.flatMap((row) => row.values.map((value) => formatValue(value).length));
   const valueWidth = Math.max(...valueLengths) * CHARACTER_WIDTH * fontScale;
   return (
     <View style={styles.rows}>
@@ -68,7 +67,7 @@ function RowChart({ rows, maxValue }: ChartData): ReactElement {
                 />
               </View>
               <AppText variant="small" weight="bold" align="right" style={{ minWidth: valueWidth }}>
-                {formatNumber(value)}
+                {formatValue(value)}
               </AppText>
             </View>
           ))}
@@ -84,10 +83,7 @@ export function BarChart({ view }: { view: ReportView }): ReactElement | null {
   const chart = getChartData(view, MAX_BAR_COUNT);
   if (chart.rows.length === 0) return null;
 
-  const labels = chart.rows.flatMap(({ name, values }) => [
-    name,
-    ...values.map((value) => formatNumber(value)),
-  ]);
+  const labels = chart.rows.flatMap(({ name, values }) => [name, ...values.map(view.formatValue)]);
   const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
   const columnWidth = (width - HORIZONTAL_INSET) / chart.rows.length;
   const hasColumns = view.series.length === 1 && labelWidth <= columnWidth;

@@ -36,6 +36,7 @@ export function PeriodChips({
       />
       <DropdownChip
         title="Month"
+        isSearchable={false}
         label={selectedMonth && formatCalendarDate(selectedMonth.from, 'MMMM')}
         options={months.map(({ from }, index) => ({
           value: index,

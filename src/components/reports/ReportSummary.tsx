@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, seriesGradients, spacing } from '../../theme';
-import { formatNumber } from '../../utils/numberFormat';
 import type { ReportView } from '../../utils/reports/reportView';
 import { AppText, Card, Figure } from '../ui';
 import { BarChart } from './BarChart';
@@ -27,7 +26,7 @@ export function ReportSummary({ view }: { view: ReportView }): ReactElement {
                 </AppText>
               )}
             </View>
-            <Figure value={formatNumber(total)} unit={view.unit} />
+            <Figure value={view.formatValue(total)} unit={view.unit} />
           </View>
         ))}
       </View>

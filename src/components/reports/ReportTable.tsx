@@ -26,28 +26,30 @@ function TableRow({ kind, name, detail, cells }: TableRowProps): ReactElement {
   const textStyle = textStylesByKind[kind];
   return (
     <View accessible testID="report-row" style={styles.row}>
-      <View style={styles.name}>
-        <AppText {...textStyle}>{name}</AppText>
-        {detail ? (
-          <AppText variant="small" color="muted" numberOfLines={2}>
-            {detail}
-          </AppText>
-        ) : null}
+      <View style={styles.columns}>
+        <AppText {...textStyle} style={styles.name}>
+          {name}
+        </AppText>
+        {cells.map((cell, index) => {
+          const isLast = index === cells.length - 1;
+          return (
+            <AppText
+              key={index}
+              color={isLast || kind === 'total' ? 'text' : 'muted'}
+              {...textStyle}
+              align="right"
+              style={[styles.cell, isLast && { minWidth: LAST_COLUMN_WIDTH * fontScale }]}
+            >
+              {cell}
+            </AppText>
+          );
+        })}
       </View>
-      {cells.map((cell, index) => {
-        const isLast = index === cells.length - 1;
-        return (
-          <AppText
-            key={index}
-            color={isLast || kind === 'total' ? 'text' : 'muted'}
-            {...textStyle}
-            align="right"
-            style={[styles.cell, isLast && { minWidth: LAST_COLUMN_WIDTH * fontScale }]}
-          >
-            {cell}
-          </AppText>
-        );
-      })}
+      {detail ? (
+        <AppText variant="small" color="muted" numberOfLines={2}>
+          {detail}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -75,7 +77,8 @@ export function ReportTable({ view }: { view: ReportView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 11 },
+  row: { paddingVertical: 11 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   name: { flex: 1 },
   cell: { fontVariant: ['tabular-nums'] },
 });

@@ -4,7 +4,6 @@ import { colors, seriesGradients } from '../../theme';
 import type { Report } from '../../types/api';
 import type { PdfDocument } from '../../types/dependencies';
 import { formatLocalDate, formatTime } from '../dateFormat';
-import { formatNumber } from '../numberFormat';
 import { type Instant } from '../timeZone';
 import { formatPeriod } from './reportPeriod';
 import { buildReportView, getBarPercentage, getChartData, type ReportView } from './reportView';
@@ -45,20 +44,20 @@ function renderShape(seriesIndex: number, width: string, attributes = ''): strin
   return `<svg ${attributes}><rect width="${width}" height="100%" rx="2" fill="${fill}"/></svg>`;
 }
 
-function renderFigures({ series, unit, summary }: ReportView): string {
+function renderFigures({ series, unit, formatValue, summary }: ReportView): string {
   const figures = series.map(({ label, total }, index) => {
     const legend = series.length > 1 ? renderShape(index, '100%', 'width="9" height="9"') : '';
-    return `<div><p class="muted">${legend} ${label}</p><strong>${formatNumber(total)}</strong> ${unit}</div>`;
+    return `<div><p class="muted">${legend} ${label}</p><strong>${formatValue(total)}</strong> ${unit}</div>`;
   });
   return `<section class="figures">${figures.join('')}<p class="muted summary">${summary}</p></section>`;
 }
 
 function renderChart(view: ReportView): string {
-  const { rows, maxValue, caption = '' } = getChartData(view, MAX_BAR_COUNT);
+  const { rows, maxValue, formatValue, caption = '' } = getChartData(view, MAX_BAR_COUNT);
   const groups = rows.map(({ name, values }) => {
     const bars = values.map((value, index) => {
       const shape = renderShape(index, `${getBarPercentage(value, maxValue)}%`);
-      return `<div class="bar">${shape}<span>${formatNumber(value)}</span></div>`;
+      return `<div class="bar">${shape}<span>${formatValue(value)}</span></div>`;
     });
     return `<p>${escapeHtml(name)}</p><div>${bars.join('')}</div>`;
   });

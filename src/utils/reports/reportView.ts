@@ -15,6 +15,8 @@ interface ReportRow {
 export interface ReportView {
   title: string;
   unit: string;
+  /** Formats a total or a bar's value. */
+  formatValue: (value: number) => string;
   series: { label: string; total: number }[];
   summary: string;
   nameHeading: string;
@@ -26,6 +28,7 @@ export interface ReportView {
 export interface ChartData {
   rows: ReportRow[];
   maxValue: number;
+  formatValue: ReportView['formatValue'];
   /** Set when `rows` omits some. */
   caption?: string;
 }
@@ -40,9 +43,10 @@ function formatShare(value: number, total: number): string {
 
 function describeDeliveries({
   totals,
-}: ProjectReport | GradeReport): Pick<ReportView, 'unit' | 'series' | 'summary'> {
+}: ProjectReport | GradeReport): Pick<ReportView, 'unit' | 'formatValue' | 'series' | 'summary'> {
   return {
     unit: 'm³',
+    formatValue: (volumeM3) => formatNumber(volumeM3),
     series: [{ label: 'Delivered', total: totals.deliveredM3 }],
     summary: formatCount(totals.tripCount, 'trip'),
   };
@@ -92,6 +96,7 @@ function buildTankView({ items, totals }: TankReport): ReportView {
   return {
     title: 'Mortar by tank',
     unit: 't',
+    formatValue: formatTonnesCell,
     series: [
       { label: 'Consumed', total: totals.consumptionT },
       { label: 'Refilled', total: totals.refillT },
@@ -128,6 +133,7 @@ export function getChartData(view: ReportView, maxBarCount: number): ChartData {
   const totalText = formatCount(view.rows.length, view.nameHeading.toLowerCase());
   return {
     rows,
+    formatValue: view.formatValue,
     maxValue: Math.max(0, ...rows.flatMap((row) => row.values)),
     caption: rows.length < nonZeroRows.length ? `Top ${rows.length} of ${totalText}` : undefined,
   };
