@@ -32,6 +32,7 @@ function CountTile({ label, count, icon, tone, onPress }: CountTileProps): React
 
 export function CountTiles({ summary }: { summary: HomeSummary }): ReactElement {
   const navigation = useNavigation();
+  const hasTrips = summary.vehicleCounts.onTrip > 0;
   const hasAlarms = summary.tankAlarmCount > 0;
   return (
     <View style={styles.row}>
@@ -40,7 +41,7 @@ export function CountTiles({ summary }: { summary: HomeSummary }): ReactElement 
         count={summary.vehicleCounts.onTrip}
         icon="mixer-truck"
         tone="blue"
-        onPress={() => navigation.navigate('Vehicles', { group: 'on_trip' })}
+        onPress={() => navigation.navigate('Vehicles', hasTrips ? { group: 'on_trip' } : undefined)}
       />
       <CountTile
         label="Tank alarms"

@@ -28,6 +28,13 @@ it.each([
   expect(navigations).toMatchObject([expectedRoute]);
 });
 
+it('opens every truck from the tile when none is on a trip', async () => {
+  const vehicleCounts = { ...buildHomeSummary().vehicleCounts, onTrip: 0 };
+  const { navigations } = await renderHome(buildHomeSummary({ vehicleCounts }));
+  await pressButton('Trucks on trip: 0');
+  expect(navigations).toMatchObject([{ name: 'Vehicles', params: undefined }]);
+});
+
 it('says how many of the waiting trucks are offline', async () => {
   await renderHome();
   expect(await screen.findByText('5 waiting (1 offline) · 2 tasks need a truck')).toBeVisible();

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,11 +10,15 @@ import { AppText, Icon } from '../../components/ui';
 import { colors, gradients, radii, sizes, spacing } from '../../theme';
 
 const LOGO_SIZE = 96;
+/** In a shorter window the logo would push the button out of view. */
+const MIN_LOGO_WINDOW_HEIGHT = 640;
 /** Keeps the error line and the button visible between the password field and the keyboard. */
 const KEYBOARD_OFFSET = sizes.control * 2 + spacing.xl;
 
 export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const hasLogoSpace = height / fontScale >= MIN_LOGO_WINDOW_HEIGHT;
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
@@ -30,9 +34,11 @@ export function SignInScreen(): ReactElement {
           end={{ x: 0.7, y: 1.3 }}
           style={[styles.brand, { paddingTop: insets.top + spacing.xxl }]}
         >
-          <View style={styles.logo}>
-            <Icon name="mixer-truck" size={62} color={colors.primary} />
-          </View>
+          {hasLogoSpace && (
+            <View style={styles.logo}>
+              <Icon name="mixer-truck" size={62} color={colors.primary} />
+            </View>
+          )}
           <AppText variant="display" color="onPrimary">
             Drumway
           </AppText>

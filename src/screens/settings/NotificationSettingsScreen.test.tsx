@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi, FakeReply, replyWithError } from '../../../dev/fakes/api/fakeApi';
 import { FakeNotifier } from '../../../dev/fakes/fakeNotifier';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
+import { setOnline } from '../../../dev/testing/testServices';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 async function renderSettings({ reply = new FakeReply(204), ...notifierState } = {}) {
@@ -12,13 +13,16 @@ async function renderSettings({ reply = new FakeReply(204), ...notifierState } =
   }));
   api.on('PUT', '/notifications/preferences/:type', () => reply);
   const notifier = Object.assign(new FakeNotifier(), notifierState);
-  await renderScreen(NotificationSettingsScreen, { api, dependencies: { notifier } });
+  const rendered = await renderScreen(NotificationSettingsScreen, {
+    api,
+    dependencies: { notifier },
+  });
   await screen.findByRole('switch', { name: 'Tank alarms', checked: true });
-  return api;
+  return rendered;
 }
 
 test('saves a switch', async () => {
-  const api = await renderSettings();
+  const { api } = await renderSettings();
 
   fireEvent.press(screen.getByRole('switch'));
 
@@ -37,6 +41,15 @@ test('moves the switch back when the save fails', async () => {
 
   await screen.findByText('Too many requests.');
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
+test('disables the switches offline, and says why once', async () => {
+  const { dependencies } = await renderSettings();
+
+  await act(async () => setOnline(dependencies, false));
+
+  expect(screen.getByRole('switch')).toBeDisabled();
+  expect(screen.getByText('You’re offline. Reconnect to continue.')).toBeOnTheScreen();
 });
 
 test('asks the system for a permission that can be requested', async () => {

@@ -16,6 +16,9 @@ import {
 } from '../../hooks/notifications/useNotificationPreferences';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
+const DELIVERY_HINT =
+  'These choices apply on all your devices. While Drumway is closed, your phone decides when to check, so a notification can arrive late.';
+
 export function NotificationSettingsScreen(): ReactElement {
   const query = useNotificationPreferences();
   const setPreference = useSetNotificationPreference();
@@ -32,14 +35,13 @@ export function NotificationSettingsScreen(): ReactElement {
                 key={type}
                 {...notificationStyles[type]}
                 value={isEnabled}
-                disabledReason={isOnline ? null : OFFLINE_REASON}
+                isDisabled={!isOnline}
                 onChange={(value) => setPreference({ type, isEnabled: value })}
               />
             ))}
           </RowGroup>
           <AppText variant="caption" color="muted">
-            These choices apply on all your devices. While Drumway is closed, your phone decides
-            when to check, so a notification can arrive late.
+            {isOnline ? DELIVERY_HINT : OFFLINE_REASON}
           </AppText>
         </>
       )}
