@@ -4,6 +4,14 @@ import type { ScreenEntry } from './types';
 export const firstUseEntries: ScreenEntry[] = [
   { name: 'sign-in', steps: [] },
   { name: 'sign-in-errors', steps: ['Sign in'] },
+  {
+    name: 'sign-in-refused',
+    steps: [
+      fillField('Phone number', 'no.such.user'),
+      fillField('Password', 'incorrect'),
+      'Sign in',
+    ],
+  },
   { name: 'company-setup', account: 'managerWithoutCompany', steps: [] },
   {
     name: 'company-setup-errors',
@@ -20,6 +28,7 @@ export const firstUseEntries: ScreenEntry[] = [
     { name: 'tanks', steps: ['Tanks'] },
     { name: 'reports', steps: ['Reports'] },
     { name: 'top-ups', steps: ['Top-up'] },
+    { name: 'top-up-new', steps: ['Top-up', 'New top-up'] },
     { name: 'ingest-keys', steps: ['Settings', 'Ingest keys'] },
   ]),
   ...assignAccount('newDriver', [
@@ -27,4 +36,18 @@ export const firstUseEntries: ScreenEntry[] = [
     { name: 'trips', steps: ['My trips'] },
   ]),
   { name: 'trip', account: 'waitingDriver', steps: [] },
+  ...assignAccount('tankOperator', [
+    { name: 'tanks', steps: ['Tanks'] },
+    { name: 'tank', steps: ['Tanks', /MT-03/] },
+    {
+      name: 'tank-calibration-warning',
+      steps: [
+        'Tanks',
+        /MT-03/,
+        'Calibrate',
+        fillField('Measured amount', '12'),
+        'Save calibration',
+      ],
+    },
+  ]),
 ];
