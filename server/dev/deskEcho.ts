@@ -15,6 +15,7 @@ import { notifyOfMessage } from '../src/modules/chat/messageNotifications.ts';
 import type { Participant } from '../src/modules/chat/participant.ts';
 import { advanceReadCursor } from '../src/modules/chat/readCursorService.ts';
 import { DESK_GRANTS } from '../src/modules/users/accountService.ts';
+import { repeatWhileListening } from '../src/plugins/maintenance.ts';
 import { seedAccount } from './seed/accounts.ts';
 
 const ECHO_NAME = 'Echo Agent';
@@ -82,11 +83,9 @@ export async function registerDeskEcho(app: FastifyInstance): Promise<void> {
   const user = await findOrCreateEchoUser(app.context);
   const startedAt = app.context.getNow();
   const token = await createSession(app.context.db, user.id, startedAt);
-  const timer = setInterval(() => {
+  repeatWhileListening(app, POLL_INTERVAL_MS, async function runDeskEcho(context) {
     // Using a session is what makes the desk appear online.
-    authenticateToken(app.context, token)
-      .then(() => echoWaitingConversations(app.context, user, startedAt))
-      .catch((error: unknown) => app.log.error({ err: error }, 'The desk echo failed'));
-  }, POLL_INTERVAL_MS);
-  app.addHook('preClose', async () => clearInterval(timer));
+    await authenticateToken(context, token);
+    await echoWaitingConversations(context, user, startedAt);
+  });
 }

@@ -125,23 +125,25 @@ export async function seedSampleCompany(tx: Transaction, now: Date): Promise<voi
         .values({ ...plant, companyId })
         .returning(),
     );
-    for (const [index, truck] of FLEET.entries()) {
-      if (truck.plant !== plant) continue;
+    for (const [index, vehicle] of FLEET.entries()) {
+      if (vehicle.plant !== plant) continue;
       const phone = `+1 503 555 0${110 + index}`;
       const driver = await seedAccount(
         tx,
-        { companyId, name: truck.driverName, role: 'driver', phone },
+        { companyId, name: vehicle.driverName, role: 'driver', phone },
         createdAt,
       );
       await tx.insert(vehicles).values({
         companyId,
         plantId,
-        plate: truck.plate,
-        capacityM3: truck.capacityM3,
+        plate: vehicle.plate,
+        capacityM3: vehicle.capacityM3,
         driverId: driver.id,
         trackerId:
-          truck.plate === TEST_DRIVER_PLATE ? null : SAMPLE_TRACKER_PREFIX + truck.plate.slice(3),
-        serviceExpiry: addCalendarDays(getLocalDate(now, timeZone), truck.serviceDays),
+          vehicle.plate === TEST_DRIVER_PLATE
+            ? null
+            : SAMPLE_TRACKER_PREFIX + vehicle.plate.slice(3),
+        serviceExpiry: addCalendarDays(getLocalDate(now, timeZone), vehicle.serviceDays),
         waitingSince: subMinutes(now, 26 - 2 * index),
       });
     }

@@ -9,7 +9,7 @@ import { getPermissions } from '../../src/modules/auth/permissionRules.ts';
 import type { CompanyActor } from '../../src/modules/auth/sessionService.ts';
 import { getBoard } from '../../src/modules/dispatch/board/boardService.ts';
 import { createTask } from '../../src/modules/dispatch/tasks/taskService.ts';
-import { STAGES } from '../../src/modules/dispatch/trips/stageRules.ts';
+import { getNextStage } from '../../src/modules/dispatch/trips/stageRules.ts';
 import { recordStage } from '../../src/modules/dispatch/trips/stageService.ts';
 import { assignTrip, markTripSeen } from '../../src/modules/dispatch/trips/tripService.ts';
 import { getDefaultLoad } from '../../src/modules/dispatch/volumeRules.ts';
@@ -38,8 +38,8 @@ async function loadActor({ db }: ServerContext, isUser: SQL): Promise<CompanyAct
 /** Records the trip's next stage once it is due. The tracker's fixes usually set Arrived and Returned first. */
 export async function actAsDriver(context: ServerContext, trip: SimulatedTrip): Promise<void> {
   const { id, driverId, status, assignedAt, seenAt } = trip.row;
-  const nextStage = STAGES[STAGES.findIndex((stage) => stage === status) + 1];
-  if (nextStage === undefined) return;
+  const nextStage = getNextStage(status);
+  if (nextStage === null) return;
   const driver = await loadActor(context, eq(users.id, driverId));
   if (driver.user.username === TEST_DRIVER_USERNAME) return;
 

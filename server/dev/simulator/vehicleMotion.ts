@@ -77,7 +77,7 @@ export function getMotion(
 
   const { plant, site, row } = trip;
   const { departed, arrived, unloaded, returned } = getSchedule(trip);
-  const drive = (route: Coordinates[], start: Date, end: Date): Motion => {
+  const getDrivingMotion = (route: Coordinates[], start: Date, end: Date): Motion => {
     const fraction = (at.getTime() - start.getTime()) / (end.getTime() - start.getTime());
     const speedKmh = 36 + 12 * Math.sin(fraction * 23 + vehicle.slotIndex);
     return { ...(getPointOnRoute(route, fraction) ?? plant), speedKmh };
@@ -87,10 +87,10 @@ export function getMotion(
   if (at < departed || row.status === 'assigned' || row.status === 'loaded') {
     return createParkedMotion(plant, vehicle.slotIndex);
   }
-  if (at < arrived) return drive(planRoute(plant, site), departed, arrived);
+  if (at < arrived) return getDrivingMotion(planRoute(plant, site), departed, arrived);
   if (at < unloaded || (row.unloadedAt ?? row.returnedAt) === null) {
     return createParkedMotion(site, vehicle.slotIndex);
   }
-  if (at < returned) return drive(planRoute(plant, site).reverse(), unloaded, returned);
+  if (at < returned) return getDrivingMotion(planRoute(plant, site).reverse(), unloaded, returned);
   return createParkedMotion(plant, vehicle.slotIndex);
 }

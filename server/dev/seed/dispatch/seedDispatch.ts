@@ -7,6 +7,7 @@ import { plants, projects } from '../../../src/db/schema/sites.ts';
 import { users } from '../../../src/db/schema/users.ts';
 import { vehicles } from '../../../src/db/schema/vehicles.ts';
 import { addCalendarDays, getLocalDate, getStartOfDate } from '../../../src/lib/calendar.ts';
+import { OPEN_TASK_STATUSES } from '../../../src/modules/dispatch/tasks/taskRules.ts';
 import { SAMPLE_COMPANY_ID } from '../sampleCompany.ts';
 import { seedPastDay } from './history.ts';
 import type { SeedScope } from './pours.ts';
@@ -59,7 +60,7 @@ async function closeEarlierDays(tx: Transaction, todayStart: Date): Promise<void
     .where(
       and(
         IS_SAMPLE_TASK,
-        inArray(tasks.status, ['planned', 'active']),
+        inArray(tasks.status, OPEN_TASK_STATUSES),
         or(isStarted, lt(tasks.requiredAt, todayStart)),
       ),
     );
