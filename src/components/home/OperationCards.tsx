@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { HomeSummary } from '../../types/api';
 import { formatCount } from '../../utils/numberFormat';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { describeSignals } from '../../utils/tracking/liveMap';
 import { ActionCard, Notice } from '../ui';
 
@@ -10,13 +11,14 @@ export function OperationCards({ summary }: { summary: HomeSummary }): ReactElem
   const navigation = useNavigation();
   const { waiting, waitingOffline, expiring } = summary.vehicleCounts;
   const supply = `${waiting} waiting${waitingOffline > 0 ? ` (${waitingOffline} offline)` : ''}`;
-  const demand = formatCount(summary.tasksNeedingVehicleCount, 'task needs', 'tasks need');
+  const taskCount = formatCount(summary.tasksNeedingVehicleCount, 'task needs', 'tasks need');
+  const demand = preventLineBreaks(`${taskCount} a truck`);
   return (
     <>
       <ActionCard
         icon="git-compare"
         title="Dispatch board"
-        subtitle={`${supply} · ${demand} a truck`}
+        subtitle={`${supply} · ${demand}`}
         onPress={() => navigation.navigate('DispatchBoard')}
       />
       <ActionCard

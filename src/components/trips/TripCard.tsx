@@ -11,7 +11,7 @@ import {
   getAgeOnBoard,
   tripStatusStyles,
 } from '../../utils/trips/tripStatus';
-import { AppText, Card, StatusPill, TitleBlock } from '../ui';
+import { AppText, Card, StatusPill } from '../ui';
 import { StageBar } from './StageBar';
 
 interface TripCardProps {
@@ -28,18 +28,21 @@ export function TripCard({ trip, onPress, siteDetail }: TripCardProps): ReactEle
   const load = formatVolume(trip.loadM3);
   return (
     <Card onPress={onPress} style={styles.card}>
-      <View style={styles.row}>
-        {siteDetail ? (
-          <TitleBlock title={trip.site.name} subtitle={`${load} ${siteDetail}`} weight="bold" />
-        ) : (
-          <AppText variant="bodySmall" color="muted" style={styles.title}>
-            <AppText variant="cardTitle" weight="bold">
-              {trip.vehicle.plate}
+      <View>
+        <View style={styles.row}>
+          <View style={styles.title}>
+            <AppText variant="cardTitle" weight="bold" numberOfLines={2}>
+              {siteDetail ? trip.site.name : trip.vehicle.plate}
             </AppText>
-            {` ${trip.driver.name} · ${load}`}
-          </AppText>
-        )}
-        <StatusPill {...tripStatusStyles[trip.status]} />
+            {!siteDetail && (
+              <AppText variant="bodySmall" color="muted">{`${trip.driver.name} · ${load}`}</AppText>
+            )}
+          </View>
+          <StatusPill {...tripStatusStyles[trip.status]} />
+        </View>
+        {siteDetail ? (
+          <AppText variant="caption" color="muted">{`${load} ${siteDetail}`}</AppText>
+        ) : null}
       </View>
       {trip.status !== 'cancelled' && <StageBar status={trip.status} />}
       <AppText variant="caption" color="muted">
@@ -64,5 +67,5 @@ export function TripCard({ trip, onPress, siteDetail }: TripCardProps): ReactEle
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

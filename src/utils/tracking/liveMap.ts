@@ -1,5 +1,6 @@
 import type { LiveVehicle } from '../../types/api';
 import { formatAge } from '../dateFormat';
+import { preventLineBreaks } from '../textFormat';
 
 export const MAP_FILTERS = [
   { value: 'all', label: 'All' },
@@ -41,7 +42,8 @@ export function describeSignals({ online, offline, unlocated }: SignalCounts): s
     offline > 0 && `${offline} offline`,
     unlocated > 0 && `${unlocated} no location`,
   ]
-    .filter(Boolean)
+    .filter((phrase) => phrase !== false)
+    .map(preventLineBreaks)
     .join(' · ');
 }
 

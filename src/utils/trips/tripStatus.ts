@@ -1,6 +1,7 @@
 import type { StatusStyle, Tone } from '../../theme';
 import type { ConcreteAge, Trip, TripStage, TripStatus } from '../../types/api';
 import { formatDay, formatDuration, formatTime, getElapsedMinutes } from '../dateFormat';
+import { preventLineBreaks } from '../textFormat';
 
 export const TRIP_STAGES: TripStage[] = [
   'loaded',
@@ -52,14 +53,19 @@ export function describeTripProgress(trip: Trip, timeZone: string): string {
   const { status, stageTimes, estimatedArrivalAt } = trip;
   const describeStage = (stage: TripStatus): string | undefined =>
     stageTimes[stage] &&
-    `${tripStatusStyles[stage].label} ${formatTime(stageTimes[stage], timeZone)}`;
+    preventLineBreaks(
+      `${tripStatusStyles[stage].label} ${formatTime(stageTimes[stage], timeZone)}`,
+    );
   const { assigned, returned } = stageTimes;
   return [
     status === 'departed' && describeStage('loaded'),
     status === 'unloading' && describeStage('arrived'),
     describeStage(status) ?? describeStage('unloaded'),
-    estimatedArrivalAt && `Arrives about ${formatTime(estimatedArrivalAt, timeZone)}`,
-    assigned && returned && `Round trip ${formatDuration(getElapsedMinutes(assigned, returned))}`,
+    estimatedArrivalAt &&
+      preventLineBreaks(`Arrives about ${formatTime(estimatedArrivalAt, timeZone)}`),
+    assigned &&
+      returned &&
+      preventLineBreaks(`Round trip ${formatDuration(getElapsedMinutes(assigned, returned))}`),
     trip.cancelReason,
     trip.signaturePhotoUrl && 'Signature photo',
   ]
