@@ -10,14 +10,17 @@ import { CancelTaskSheet, CompleteTaskSheet } from './CloseTaskSheets';
 export function TaskActionMenu({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const [isCancelling, setIsCancelling] = useState(false);
+  const offlineReason = useIsOnline() ? null : OFFLINE_REASON;
   return (
     <>
       <ActionMenu
         title={task.code}
+        subtitle={task.projectName}
         actions={[
           task.canEdit && {
             label: 'Edit task',
             icon: 'create-outline',
+            disabledReason: offlineReason,
             onPress: () => navigation.navigate('TaskEdit', { taskId: task.id }),
           },
           {
@@ -31,7 +34,7 @@ export function TaskActionMenu({ task }: { task: Task }): ReactElement {
             icon: 'close-circle-outline',
             isDestructive: true,
             disabledReason: task.canCancel
-              ? null
+              ? offlineReason
               : 'A truck has reached the site. Complete the task instead.',
             onPress: () => setIsCancelling(true),
           },

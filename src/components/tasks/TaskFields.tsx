@@ -18,20 +18,25 @@ import {
 
 export function TaskFields({ task }: { task?: Task }): ReactElement {
   const { values } = useFormikContext<TaskFormValues>();
-  const grades = useGrades().data ?? (task ? [task.grade] : []);
+  const knownGrades = useGrades().data ?? [];
+  // The cached list can be older than the task.
+  const grades =
+    task && !knownGrades.includes(task.grade) ? [task.grade, ...knownGrades] : knownGrades;
   const gradeOptions = [
     ...grades.map((grade) => ({ value: grade, label: grade })),
     { value: OTHER_GRADE, label: 'Other' },
   ];
-  const mixDisabledReason = task && !task.canEditMix ? 'Fixed once a truck is loaded.' : undefined;
+  const mixDisabledReason = task && !task.canEditMix ? 'Fixed after loading.' : undefined;
   return (
     <>
       <FormSection title="Where and when">
         <ProjectField name="projectId" disabledReason={mixDisabledReason} />
+        <TextField name="pourPart" label="Pour part (optional)" placeholder="e.g. Level 4 slab" />
         <DateTimeField name="requiredAt" label="Required time" />
         <PlantField name="plantId" disabledReason={mixDisabledReason} />
       </FormSection>
       <FormSection title="Concrete">
+        <NumberField name="orderedM3" label="Ordered volume" suffix="m³" />
         <FormRow>
           <PickerField
             name="grade"
@@ -39,7 +44,7 @@ export function TaskFields({ task }: { task?: Task }): ReactElement {
             options={gradeOptions}
             disabledReason={mixDisabledReason}
           />
-          <NumberField name="orderedM3" label="Ordered volume" suffix="m³" />
+          <NumberField name="slumpMm" label="Slump" suffix="mm" isInteger />
         </FormRow>
         {values.grade === OTHER_GRADE && (
           <TextField
@@ -50,10 +55,6 @@ export function TaskFields({ task }: { task?: Task }): ReactElement {
             autoCorrect={false}
           />
         )}
-        <FormRow>
-          <TextField name="pourPart" label="Pour part" placeholder="e.g. Slab" />
-          <NumberField name="slumpMm" label="Slump" suffix="mm" isInteger />
-        </FormRow>
       </FormSection>
       <FormSection title="Delivery">
         <SwitchField name="pump" label="Pump needed" />

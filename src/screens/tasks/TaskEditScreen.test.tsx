@@ -28,5 +28,14 @@ it('sends only the edited field, read with a decimal comma', async () => {
 it('explains why project, plant and grade are fixed after loading', async () => {
   const task = buildTask({ canEditMix: false });
   await renderScreen(TaskEditScreen, { api: createTaskApi([task]), params: { taskId: task.id } });
-  expect(await screen.findAllByText('Fixed once a truck is loaded.')).toHaveLength(3);
+  expect(await screen.findAllByText('Fixed after loading.')).toHaveLength(3);
+});
+
+it('shows a task’s grade that the list of grades lacks', async () => {
+  const task = buildTask({ grade: 'C30/37', canEditMix: false });
+  const api = createTaskApi([task]);
+  await renderScreen(TaskEditScreen, { api, params: { taskId: task.id } });
+  await waitFor(() => expect(api.getRequests('GET', '/grades')).toHaveLength(1));
+  await fillFields({ 'Ordered volume': '24' });
+  expect(screen.getByText('C30/37')).toBeVisible();
 });

@@ -3,26 +3,29 @@ import { useState, type ReactElement } from 'react';
 import { TaskFields } from '../../components/tasks/TaskFields';
 import { FormScaffold, RecordLoader } from '../../components/ui';
 import { useServices } from '../../context/services';
-import { useAccount } from '../../context/session';
 import { useSaveTask, useTask } from '../../hooks/tasks/useTasks';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Task } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime } from '../../utils/dateFormat';
 import { taskFormSchema, toTaskFormValues, toTaskInput } from '../../utils/tasks/taskForm';
+import { getDeviceTimeZone, getTimeZoneCity } from '../../utils/timeZone';
 
 const EDIT_TITLE = 'Edit task';
 
 function TaskForm({ task }: { task?: Task }): ReactElement {
-  const { company } = useAccount();
   const { clock } = useServices();
   const timeZone = useTimeZone();
   const saveTask = useSaveTask(task);
   const [initialValues] = useState(() => toTaskFormValues(task, clock.getNow()));
+  const hasOtherTimeZone = timeZone !== getDeviceTimeZone();
   return (
     <FormScaffold
       title={task ? EDIT_TITLE : 'New task'}
-      subtitle={task?.code ?? `Times are ${company?.name} time`}
+      subtitle={
+        task?.code ??
+        (hasOtherTimeZone ? `Times are in ${getTimeZoneCity(timeZone)} time` : undefined)
+      }
       submitLabel="Save task"
       // The time tells where to find a task that the list's date filter hides.
       successMessage={({ code, requiredAt }: Task) =>

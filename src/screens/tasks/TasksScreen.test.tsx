@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTaskApi } from '../../../dev/fakes/api/taskRoutes';
 import { buildTask } from '../../../dev/testing/factories/dispatch';
@@ -27,5 +27,15 @@ it('requests today’s tasks with the selected status', async () => {
       today: 'true',
       status: 'completed',
     }),
+  );
+});
+
+it('searches every date', async () => {
+  const api = createTaskApi([buildTask()]);
+  await renderScreen(TasksScreen, { api });
+  await pressButton('Search');
+  fireEvent.changeText(screen.getByPlaceholderText(/^Code/), 'T-2612');
+  await waitFor(() =>
+    expect(api.getRequests('GET', '/tasks').at(-1)?.query).toEqual({ search: 'T-2612' }),
   );
 });

@@ -29,10 +29,12 @@ function describeTotals({ taskCount, orderedM3 }: TaskTotals): string {
 
 export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement {
   const today = toCalendarDate(useNow(60_000), useTimeZone());
-  const [period, setPeriod] = useState<TaskPeriod>('today');
+  const [chosenPeriod, setChosenPeriod] = useState<TaskPeriod>();
   const [status, setStatus] = useState<TaskStatus | ''>('');
   const [projectId, setProjectId] = useState('');
   const { search, term } = useSearch('Code, project, grade or pour part');
+  // A search covers every date, unless the user has chosen a period.
+  const period = chosenPeriod ?? (term ? 'any' : 'today');
   const filter: TaskFilter = {
     ...toDateFilter(period, today),
     status: status || undefined,
@@ -44,7 +46,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
   const projects = useAllProjects().data ?? [];
 
   const clearFilters = (): void => {
-    setPeriod('any');
+    setChosenPeriod('any');
     setStatus('');
     setProjectId('');
   };
@@ -56,7 +58,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
       search={search}
       filters={
         <>
-          <TaskPeriodChip period={period} today={today} onChange={setPeriod} />
+          <TaskPeriodChip period={period} today={today} onChange={setChosenPeriod} />
           <DropdownChip
             title="Status"
             options={STATUS_OPTIONS}
