@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Board } from '../../types/api';
-import { listBoardAlerts } from '../../utils/dispatch/boardAlerts';
-import { Notice } from '../ui';
+import { listBoardAlerts, type BoardAlert } from '../../utils/dispatch/boardAlerts';
+import { preventLineBreaks } from '../../utils/textFormat';
+import { MenuRow, Notice, Sheet } from '../ui';
 
 interface BoardAlertNoticeProps {
   board: Board;
@@ -11,26 +13,53 @@ interface BoardAlertNoticeProps {
 }
 
 /** The most pressing alert, since the card that it concerns is usually scrolled out of view. */
-export function BoardAlertNotice({
-  board,
-  onShowVehicle,
-}: BoardAlertNoticeProps): ReactElement | null {
+export function BoardAlertNotice({ board, onShowVehicle }: BoardAlertNoticeProps): ReactElement {
   const navigation = useNavigation();
-  const [alert, ...otherAlerts] = listBoardAlerts(board);
-  if (!alert) return null;
-  const { subject } = alert;
+  const [isListOpen, setIsListOpen] = useState(false);
+  const alerts = listBoardAlerts(board);
+  const [firstAlert, ...otherAlerts] = alerts;
+
+  const openSubject = ({ subject }: BoardAlert): void => {
+    setIsListOpen(false);
+    if ('tripId' in subject) navigation.navigate('TripDetail', subject);
+    else onShowVehicle(subject.vehicleId);
+  };
+
   return (
-    <Notice
-      isFullWidth
-      tone={alert.tone}
-      message={
-        otherAlerts.length > 0 ? `${alert.message} (+${otherAlerts.length} more)` : alert.message
-      }
-      action={
-        'tripId' in subject
-          ? { label: 'Review', onPress: () => navigation.navigate('TripDetail', subject) }
-          : { label: 'Show', onPress: () => onShowVehicle(subject.vehicleId) }
-      }
-    />
+    <>
+      {firstAlert && otherAlerts.length === 0 && (
+        <Notice
+          isFullWidth
+          tone={firstAlert.tone}
+          message={firstAlert.message}
+          action={{
+            label: 'tripId' in firstAlert.subject ? 'Review' : 'Show',
+            onPress: () => openSubject(firstAlert),
+          }}
+        />
+      )}
+      {firstAlert && otherAlerts.length > 0 && (
+        <Notice
+          isFullWidth
+          tone={alerts.some(({ tone }) => tone === 'red') ? 'red' : 'amber'}
+          message={`${firstAlert.message} ${preventLineBreaks(`(+${otherAlerts.length} more)`)}`}
+          action={{ label: 'See all', onPress: () => setIsListOpen(true) }}
+        />
+      )}
+      <Sheet isVisible={isListOpen} title="Needs attention" onClose={() => setIsListOpen(false)}>
+        <View>
+          {alerts.map((alert, index) => (
+            <MenuRow
+              key={index}
+              icon="warning"
+              tone={alert.tone}
+              label={alert.message}
+              onPress={() => openSubject(alert)}
+            />
+          ))}
+        </View>
+        {alerts.length === 0 && <Notice tone="green" message="Nothing needs attention now." />}
+      </Sheet>
+    </>
   );
 }

@@ -3,9 +3,9 @@ import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { colors, radii, spacing, tones } from '../../theme';
 import type { BoardVehicle } from '../../types/api';
-import { WORK_STATUSES, type BoardColumn } from '../../utils/dispatch/boardColumns';
-import { vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
-import { AppText, ChipRow, FilterChip } from '../ui';
+import type { BoardColumn } from '../../utils/dispatch/boardColumns';
+import { AppText } from '../ui';
+import { StatusShortcuts } from './StatusShortcuts';
 
 const COLUMN_WIDTH = 158;
 const COLUMN_GAP = 10;
@@ -43,29 +43,18 @@ export function BoardColumns({ ref, columns, renderCard }: BoardColumnsProps): R
 
   return (
     <>
-      <View style={styles.shortcuts}>
-        <ChipRow>
-          {WORK_STATUSES.map((workStatus) => (
-            <FilterChip
-              key={workStatus}
-              isShortcut
-              {...vehicleStatusStyles[workStatus]}
-              count={
-                columns.flatMap((column) =>
-                  column.workStatus === workStatus ? column.vehicles : [],
-                ).length
-              }
-              onPress={() =>
-                showColumn(columns.findIndex((column) => column.workStatus === workStatus))
-              }
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <StatusShortcuts
+        columns={columns}
+        onPress={(workStatus) =>
+          showColumn(columns.findIndex((column) => column.workStatus === workStatus))
+        }
+      />
       <ScrollView
         ref={scrollRef}
         horizontal
         tabIndex={0}
+        snapToInterval={columnWidth + COLUMN_GAP}
+        decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         style={styles.scroll}
         contentContainerStyle={styles.columns}
@@ -121,7 +110,6 @@ export function BoardColumns({ ref, columns, renderCard }: BoardColumnsProps): R
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { paddingTop: spacing.xs },
   scroll: { flex: 1 },
   columns: { gap: COLUMN_GAP, paddingHorizontal: spacing.xl },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: spacing.sm },

@@ -66,6 +66,7 @@ export function BoardView({
       <BoardColumns ref={columnsRef} columns={buildBoardColumns(board)} renderCard={renderCard} />
       <TaskTray
         tasks={board.tasks}
+        plants={board.plants}
         now={now}
         selectedPlate={vehicleToSend?.plate}
         onClearSelection={selectedVehicleId ? clearSelection : undefined}

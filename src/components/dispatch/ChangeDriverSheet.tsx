@@ -19,7 +19,7 @@ export function ChangeDriverSheet({ vehicle, onClose }: ChangeDriverSheetProps):
   return (
     <FormSheet
       isVisible={vehicle !== undefined}
-      title="Change driver"
+      title={vehicle?.driver === null ? 'Choose driver' : 'Change driver'}
       subtitle={vehicle?.plate}
       submitLabel="Save driver"
       initialValues={{ driverId: vehicle?.driver?.id ?? '' }}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
-import type { BoardTask } from '../../types/api';
+import type { Board, BoardTask } from '../../types/api';
 import { describeLoadDue } from '../../utils/dispatch/loadDue';
 import { formatCount, formatVolume } from '../../utils/numberFormat';
 import { AppText, Button, Card, IconButton, OFFLINE_REASON, StatusPill } from '../ui';
@@ -14,8 +14,7 @@ import { AppText, Button, Card, IconButton, OFFLINE_REASON, StatusPill } from '.
 /** The shares of the window's height that the task list can take. */
 const LIST_HEIGHT_FRACTIONS = { collapsed: 0.18, expanded: 0.5 };
 
-interface TaskTrayProps {
-  tasks: BoardTask[];
+interface TaskTrayProps extends Pick<Board, 'tasks' | 'plants'> {
   now: Date;
   /** The plate of the vehicle that a pressed task receives. */
   selectedPlate: string | undefined;
@@ -30,8 +29,17 @@ function getTrayTitle(taskCount: number, selectedPlate: string | undefined): str
   return `${formatCount(taskCount, 'task needs', 'tasks need')} a truck`;
 }
 
+/** The plant is named only when there is a choice, since it decides which queue to send from. */
+function describeTask(task: BoardTask, plants: Board['plants']): string {
+  const plantName = plants.length > 1 && plants.find(({ id }) => id === task.plantId)?.name;
+  return [`${formatVolume(task.toSendM3)} to send`, task.grade, plantName, task.pourPart]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function TaskTray({
   tasks,
+  plants,
   now,
   selectedPlate,
   onTaskPress,
@@ -51,7 +59,7 @@ export function TaskTray({
       style={[styles.tray, { paddingBottom: insets.bottom }]}
     >
       <View style={styles.header}>
-        <View style={styles.text}>
+        <View style={styles.heading}>
           <AppText role="heading" aria-live="polite" variant="cardTitle" weight="bold">
             {getTrayTitle(tasks.length, selectedPlate)}
           </AppText>
@@ -61,23 +69,23 @@ export function TaskTray({
             </AppText>
           )}
         </View>
-        {tasks.length === 0 && (
-          <Button
-            label="New task"
-            icon="add"
-            variant="text"
-            size="small"
-            isDisabled={!isOnline}
-            onPress={() => navigation.navigate('TaskEdit')}
-          />
-        )}
-        {onClearSelection && (
+        {onClearSelection ? (
           <Button
             label="Clear"
             aria-label="Clear selected truck"
             variant="text"
             size="small"
             onPress={onClearSelection}
+          />
+        ) : (
+          <Button
+            label={tasks.length === 0 ? 'New task' : 'New'}
+            aria-label="New task"
+            icon="add"
+            variant="text"
+            size="small"
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('TaskEdit')}
           />
         )}
         {tasks.length > 1 && (
@@ -96,17 +104,15 @@ export function TaskTray({
         contentContainerStyle={styles.list}
         renderItem={({ item: task }) => (
           <Card isFlat isDisabled={!isOnline} onPress={() => onTaskPress(task)} style={styles.task}>
-            <View style={styles.text}>
-              <AppText variant="label" weight="bold" numberOfLines={1}>
+            <View style={styles.taskTitle}>
+              <AppText variant="label" weight="bold" numberOfLines={1} style={styles.text}>
                 {task.projectName}
               </AppText>
-              <AppText variant="small" color="muted" numberOfLines={2}>
-                {[task.grade, `${formatVolume(task.toSendM3)} to send`, task.pourPart]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </AppText>
+              <StatusPill {...describeLoadDue(task, now, timeZone)} />
             </View>
-            <StatusPill {...describeLoadDue(task, now, timeZone)} />
+            <AppText variant="small" color="muted" numberOfLines={1}>
+              {describeTask(task, plants)}
+            </AppText>
           </Card>
         )}
       />
@@ -130,13 +136,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },
+  heading: { flex: 1, paddingVertical: spacing.xs },
   text: { flex: 1 },
   list: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  task: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  task: { gap: spacing.xxs, paddingHorizontal: 14, paddingVertical: spacing.sm },
+  taskTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -56,6 +56,7 @@ export function VehicleCardFrame({
               key={action.label}
               aria-label={`${action.label}, ${plate}`}
               onPress={() => action.onPress()}
+              hitSlop={{ left: spacing.md, right: spacing.md }}
               style={styles.action}
             >
               <AppText variant="caption" weight="semibold" tone="blue">
@@ -82,7 +83,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    marginHorizontal: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

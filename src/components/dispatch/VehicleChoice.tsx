@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TripOptions } from '../../hooks/dispatch/useBoard';
 import { useNow } from '../../hooks/useNow';
@@ -9,6 +9,9 @@ import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
 import { formatDistance, formatVolume } from '../../utils/numberFormat';
 import { unavailableReasonStyles } from '../../utils/vehicles/vehicleStatus';
 import { AppText, Button, Card, IconCircle, OptionSheet, StatusPill, type Option } from '../ui';
+
+/** In a narrower window, the icon would squeeze the plate and the reason. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface VehicleChoiceProps extends TripOptions {
   vehicle: VehicleCandidate;
@@ -53,6 +56,7 @@ export function VehicleChoice({
   ...tripOptions
 }: VehicleChoiceProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const now = useNow(30_000);
   const candidates = listCandidates(tripOptions.suggestions);
   const suggestedId = tripOptions.suggestions.items[0]?.id;
@@ -72,7 +76,9 @@ export function VehicleChoice({
   return (
     <>
       <Card isSelected style={styles.card}>
-        <IconCircle icon="mixer-truck" tone={vehicle.unavailableReason ? 'grey' : 'green'} />
+        {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
+          <IconCircle icon="mixer-truck" tone={vehicle.unavailableReason ? 'grey' : 'green'} />
+        )}
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="cardTitle" weight="bold">

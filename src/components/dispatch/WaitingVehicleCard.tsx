@@ -45,7 +45,10 @@ export function WaitingVehicleCard({
         onPress,
       }}
       actions={[
-        (isSelected || needsDriver) && { label: 'Change driver', onPress: onChangeDriver },
+        (isSelected || needsDriver) && {
+          label: vehicle.driver ? 'Change driver' : 'Choose driver',
+          onPress: onChangeDriver,
+        },
         isUnavailable &&
           !needsDriver && {
             label: 'Open truck',
@@ -63,6 +66,11 @@ export function WaitingVehicleCard({
           label={isFirstIn ? `First in · ${waitingTime}` : `Waiting ${waitingTime}`}
           tone={isFirstIn ? 'green' : 'grey'}
         />
+      )}
+      {!isUnavailable && !vehicle.lastPosition && (
+        <AppText variant="small" color="muted">
+          No location yet
+        </AppText>
       )}
       {isOffline && (
         <AppText variant="small" color="muted">

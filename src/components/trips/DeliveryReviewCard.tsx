@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import type { Trip } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { formatVolume } from '../../utils/numberFormat';
-import { Button, Card, Notice } from '../ui';
+import { Button, Card, Notice, OFFLINE_REASON } from '../ui';
 
 /** For a cancelled trip whose driver reported Unloaded at `unloadedAt`. */
 export function DeliveryReviewCard({
@@ -22,7 +22,8 @@ export function DeliveryReviewCard({
   const timeZone = useTimeZone();
   const runAction = useConfirmedAction();
   const review = useReviewDelivery(trip.id);
-  const isDisabled = !useIsOnline() || review.isPending;
+  const isOnline = useIsOnline();
+  const isDisabled = !isOnline || review.isPending;
   const load = formatVolume(trip.loadM3);
 
   const submitReview = (isDelivered: boolean): Promise<void> =>
@@ -52,6 +53,7 @@ export function DeliveryReviewCard({
         label="Keep cancelled"
         variant="secondary"
         isDisabled={isDisabled}
+        disabledReason={isOnline ? undefined : OFFLINE_REASON}
         onPress={() => void submitReview(false)}
       />
     </Card>

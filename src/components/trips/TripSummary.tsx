@@ -26,9 +26,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
       <View style={styles.row}>
         <View style={styles.load}>
           <Figure value={formatNumber(trip.loadM3)} unit="m³" />
-          <AppText weight="semibold" style={styles.grade}>
-            {task.grade}
-          </AppText>
+          <AppText weight="semibold">{task.grade}</AppText>
         </View>
         <StatusPill {...tripStatusStyles[trip.status]} />
       </View>
@@ -64,7 +62,12 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  load: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  grade: { flex: 1 },
+  load: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

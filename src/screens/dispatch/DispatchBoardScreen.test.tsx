@@ -87,6 +87,11 @@ describe('a waiting vehicle', () => {
     expect(screen.getByText('Live · 2 trucks · 1 offline')).toBeVisible();
   });
 
+  it('says that it has no location yet', async () => {
+    await renderBoard([buildWaitingVehicle({ lastPosition: null })]);
+    expect(await screen.findByRole('radio', { name: /No location yet/ })).toBeEnabled();
+  });
+
   it('explains how to do without a dead tracker', async () => {
     await renderBoard([buildWaitingVehicle({ unavailableReason: 'offline', trackerId: '8641' })]);
     expect(await screen.findByText(/If the tracker is broken, clear its ID/)).toBeVisible();
@@ -150,11 +155,37 @@ describe('the alert', () => {
     expect(await screen.findByText('HR-2207: concrete is 95 min old (+1 more)')).toBeVisible();
   });
 
-  it('opens a cancelled trip that was unloaded', async () => {
+  it('lists the warnings that it counts', async () => {
     const trip = buildTrip({ status: 'cancelled' });
-    const { navigations } = await renderBoard([buildWaitingVehicle()], { tripsToReview: [trip] });
+    const vehicle = buildVehicleOnTrip({ concreteAge: { minutes: 95, level: 'over_limit' } });
+    await renderBoard([vehicle], { tripsToReview: [trip] });
+    await pressButton('See all');
+    await pressButton(/concrete is 95 min old/);
+    expect(screen.getByRole('button', { name: 'Clear selected truck' })).toBeVisible();
+  });
+
+  it('opens a cancelled trip that was unloaded, also with no truck left in service', async () => {
+    const trip = buildTrip({ status: 'cancelled' });
+    const { navigations } = await renderBoard([], { tripsToReview: [trip] });
     await pressButton('Review');
     expect(navigations).toMatchObject([{ name: 'TripDetail', params: { tripId: trip.id } }]);
+  });
+});
+
+describe('the task tray', () => {
+  it('names each task’s plant when there are several', async () => {
+    const eastPlant = buildPlant({ name: 'East Plant' });
+    await renderBoard([buildWaitingVehicle()], {
+      plants: [plant, eastPlant],
+      tasks: [buildTask({ plantId: eastPlant.id })],
+    });
+    expect(await screen.findByRole('button', { name: /to send.*East Plant/ })).toBeVisible();
+  });
+
+  it('offers a new task beside the open ones', async () => {
+    const { navigations } = await renderBoard([buildWaitingVehicle()]);
+    await pressButton('New task');
+    expect(navigations).toMatchObject([{ name: 'TaskEdit' }]);
   });
 });
 

@@ -57,7 +57,7 @@ export function DispatchBoardScreen({ navigation }: ScreenProps<'DispatchBoard'>
       />
       <QueryBoundary query={query}>
         {(board) =>
-          hasVehicles ? (
+          hasVehicles || board.tripsToReview.length > 0 ? (
             <BoardView board={board} isMapVisible={isMapVisible} />
           ) : (
             <ScreenScroll>

@@ -28,14 +28,25 @@ function NotSeenNotice({ phone }: { phone: string | null }): ReactElement {
   );
 }
 
+/** A dispatcher tells trips apart by the truck, and a driver by the site. */
+function getHeading(
+  trip: Trip | undefined,
+  canDispatch: boolean,
+): { title: string; subtitle?: string } {
+  if (!trip) return { title: 'Trip' };
+  const { vehicle, site, driver, task } = trip;
+  return canDispatch
+    ? { title: vehicle.plate, subtitle: `${site.name} · ${driver.name}` }
+    : { title: site.name, subtitle: [vehicle.plate, task.pourPart].filter(Boolean).join(' · ') };
+}
+
 /** Dispatchers can act on the trip. Its driver sees it read-only. */
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
   const { tripId } = route.params;
   const query = useTrip(tripId);
   const canDispatch = useHasPermission('dispatch');
   const isOnline = useIsOnline();
-  const title = query.data?.vehicle.plate ?? 'Trip';
-  const { advanceTrip, isAdvancing } = useAdvanceTrip(tripId, title);
+  const { advanceTrip, isAdvancing } = useAdvanceTrip(tripId, query.data?.vehicle.plate ?? '');
 
   const markStage = ({ driver }: Trip, stage: TripStage): void =>
     void advanceTrip(
@@ -58,8 +69,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
 
   return (
     <DetailScaffold
-      title={title}
-      subtitle={query.data && `${query.data.site.name} · ${query.data.driver.name}`}
+      {...getHeading(query.data, canDispatch)}
       headerActions={canDispatch && query.data && <TripActionMenu trip={query.data} />}
       query={query}
       renderFooter={renderFooter}
@@ -85,13 +95,13 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
             trip={trip}
             onStagePress={canDispatch && isOnline ? (stage) => markStage(trip, stage) : undefined}
           />
-          {canDispatch && <TripLinks trip={trip} />}
           {trip.signaturePhotoUrl ? (
             <>
               <SectionHeader title="Signature" />
               <SignaturePhoto trip={trip} photoUrl={trip.signaturePhotoUrl} />
             </>
           ) : null}
+          {canDispatch && <TripLinks trip={trip} />}
         </>
       )}
     </DetailScaffold>

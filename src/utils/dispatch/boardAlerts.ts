@@ -2,7 +2,7 @@ import type { Tone } from '../../theme';
 import type { Board } from '../../types/api';
 import { concreteAgeTones, getAgeOnBoard } from '../trips/tripStatus';
 
-interface BoardAlert {
+export interface BoardAlert {
   message: string;
   tone: Tone;
   subject: { vehicleId: string } | { tripId: string };
