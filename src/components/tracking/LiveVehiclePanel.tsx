@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -44,6 +44,7 @@ export function LiveVehiclePanel({ vehicle, now, onClose }: LiveVehiclePanelProp
   const { id: vehicleId, plate, driver, trip } = vehicle;
   const { label, tone } = vehicleStatusStyles[vehicle.status];
   const phone = driver?.phone;
+  const openVehicle = (): void => navigation.navigate('VehicleDetail', { vehicleId });
 
   return (
     <MapPanel label={`Truck ${plate}`}>
@@ -72,46 +73,47 @@ export function LiveVehiclePanel({ vehicle, now, onClose }: LiveVehiclePanelProp
         />
       </View>
 
-      {vehicle.status === 'offline' && (
-        <Notice
-          tone="amber"
-          icon="cloud-offline"
-          message={getOfflineAdvice(vehicle.lastPosition?.source === 'tracker')}
-        />
-      )}
-
-      <Card
-        isFlat
-        style={[styles.row, styles.link]}
-        onPress={() =>
-          trip
-            ? navigation.navigate('TripDetail', { tripId: trip.id })
-            : navigation.navigate('VehicleDetail', { vehicleId })
-        }
-      >
-        {trip ? (
-          <TitleBlock title={trip.projectName} subtitle={describeLoad(trip, now, timeZone)} />
-        ) : (
-          <TitleBlock title="No current trip" subtitle={`Based at ${vehicle.plantName}`} />
-        )}
-        <Icon name="chevron-forward" size={18} color={colors.faint} />
-      </Card>
-
-      <ButtonRow>
-        {phone ? (
-          <Button
-            label="Call driver"
-            icon="call"
-            variant="secondary"
-            onPress={() => callPhone(phone)}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+        {vehicle.status === 'offline' && (
+          <Notice
+            tone="amber"
+            icon="cloud-offline"
+            message={getOfflineAdvice(vehicle.lastPosition?.source === 'tracker')}
+            action={trip ? { label: 'Open truck', onPress: openVehicle } : undefined}
           />
-        ) : null}
-        <Button
-          label="Track"
-          icon="play"
-          onPress={() => navigation.navigate('VehicleTrack', { vehicleId })}
-        />
-      </ButtonRow>
+        )}
+
+        <Card
+          isFlat
+          style={[styles.row, styles.link]}
+          onPress={() =>
+            trip ? navigation.navigate('TripDetail', { tripId: trip.id }) : openVehicle()
+          }
+        >
+          {trip ? (
+            <TitleBlock title={trip.projectName} subtitle={describeLoad(trip, now, timeZone)} />
+          ) : (
+            <TitleBlock title="No current trip" subtitle={`Based at ${vehicle.plantName}`} />
+          )}
+          <Icon name="chevron-forward" size={18} color={colors.faint} />
+        </Card>
+
+        <ButtonRow>
+          {phone ? (
+            <Button
+              label="Call driver"
+              icon="call"
+              variant="secondary"
+              onPress={() => callPhone(phone)}
+            />
+          ) : null}
+          <Button
+            label="Track"
+            icon="play"
+            onPress={() => navigation.navigate('VehicleTrack', { vehicleId })}
+          />
+        </ButtonRow>
+      </ScrollView>
     </MapPanel>
   );
 }
@@ -122,5 +124,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   plate: { flexShrink: 1 },
   close: { alignSelf: 'flex-start', margin: -spacing.md, marginTop: -spacing.sm },
+  details: { gap: spacing.md },
   link: { paddingVertical: spacing.md },
 });

@@ -47,6 +47,7 @@ export function MapButton({ bottomInset, ...buttonProps }: MapButtonProps): Reac
 
 const styles = StyleSheet.create({
   panel: {
+    maxHeight: '65%',
     gap: spacing.md,
     marginTop: -PANEL_OVERLAP,
     paddingTop: spacing.lg,

@@ -56,6 +56,15 @@ it('opens the track of the truck that the screen was opened on', async () => {
   expect(navigations).toMatchObject([{ name: 'VehicleTrack', params: { vehicleId: 'vehicle-1' } }]);
 });
 
+it('opens an offline truck that is on a trip, to clear its tracker', async () => {
+  const vehicle = buildLiveVehicle({ status: 'offline', trip: TRIP });
+  const { navigations } = await renderLiveMap([vehicle], { vehicleId: vehicle.id });
+
+  await press('Open truck');
+
+  expect(navigations).toMatchObject([{ name: 'VehicleDetail', params: { vehicleId: vehicle.id } }]);
+});
+
 it('closes the card on a press on the map', async () => {
   await renderLiveMap(buildFleet());
   await press('HR-2207, En route');

@@ -3,7 +3,7 @@ import type { Coordinates, MapRegion } from '../../types/map';
 export const METERS_PER_DEGREE = 111_195;
 const WORLD_REGION: MapRegion = { lat: 25, lng: 0, latSpan: 100, lngSpan: 100 };
 /** Room for a marker and its label at each edge of the map. */
-const EDGE_PADDING = 42;
+const EDGE_PADDING = { vertical: 42, horizontal: 60 };
 const MIN_CONTENT_FRACTION = 0.35;
 
 export interface MapSize {
@@ -41,8 +41,8 @@ export function getExtentM(points: Coordinates[]): number {
   return Math.max(latSpan, lngSpan * getLongitudeScale(lat)) * METERS_PER_DEGREE;
 }
 
-function addPadding(span: number, length: number): number {
-  return span / Math.max(MIN_CONTENT_FRACTION, 1 - (2 * EDGE_PADDING) / length);
+function addPadding(span: number, length: number, padding: number): number {
+  return span / Math.max(MIN_CONTENT_FRACTION, 1 - (2 * padding) / length);
 }
 
 /** The region that shows a marker at each of `points`, and at least `minSpanM` in each direction. */
@@ -54,7 +54,13 @@ export function fitRegion(points: Coordinates[], size: MapSize, minSpanM: number
   return {
     lat,
     lng,
-    latSpan: Math.min(170, Math.max(minLatSpan, addPadding(latSpan, size.height))),
-    lngSpan: Math.min(350, Math.max(minLngSpan, addPadding(lngSpan, size.width))),
+    latSpan: Math.min(
+      170,
+      Math.max(minLatSpan, addPadding(latSpan, size.height, EDGE_PADDING.vertical)),
+    ),
+    lngSpan: Math.min(
+      350,
+      Math.max(minLngSpan, addPadding(lngSpan, size.width, EDGE_PADDING.horizontal)),
+    ),
   };
 }
