@@ -111,7 +111,7 @@ test('a stage and a signature photo survive a restart without a network', async 
   await expect(page.getByText(/waiting to send/)).toHaveCount(0);
   await setOffline(page, true);
   await markStage(page, 'Unloaded');
-  await tapButton(page, 'Add signature photo');
+  await tapButton(page, /^Add signature photo/);
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, /Take photo/);
   await (await fileChooser).setFiles(PHOTO_PATH);

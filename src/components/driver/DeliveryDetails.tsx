@@ -21,8 +21,10 @@ export function DeliveryDetails({ trip }: { trip: Trip }): ReactElement {
         <DetailRow label="Load at" value={plant.name} />
         <DetailRow label="Deliver to" value={site.name} />
         {site.customer ? <DetailRow label="Customer" value={site.customer} /> : null}
+        {task.pourPart ? <DetailRow label="Pour part" value={task.pourPart} /> : null}
         <DetailRow label="Grade" value={task.grade} />
         <DetailRow label="Slump" value={`${task.slumpMm} mm`} />
+        <DetailRow label="Pump" value={task.pump ? 'Yes' : 'No'} />
       </RowGroup>
       <Card style={styles.card}>
         <MapPreview

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAccount, useHasPermission } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useTimeZone';
+import type { Trip } from '../../types/api';
 import {
   formatDateTimeUnlessToday,
   formatShortDuration,
@@ -52,13 +53,20 @@ function getStageStat(progress: TripProgress, now: Date): HeaderStat {
   return { value: formatShortDuration(getElapsedMinutes(stageTime, now)), label: `Since ${stage}` };
 }
 
+/** The later loads of a pour are assigned after its required time, and are not overdue. */
+function describeRequiredTime({ task, stageTimes }: Trip, timeZone: string, now: Date): string {
+  const isAssignedLater = new Date(stageTimes.assigned ?? now) > new Date(task.requiredAt);
+  const time = formatDateTimeUnlessToday(task.requiredAt, timeZone, now);
+  return `${isAssignedLater ? 'pour from' : 'due'} ${time}`;
+}
+
 export function TripHeader({ progress }: { progress: TripProgress }): ReactElement {
   const timeZone = useTimeZone();
   const now = useNow(CLOCK_INTERVAL_MS);
   const { height, fontScale } = useWindowDimensions();
   const hasTiles = height / fontScale >= MIN_TILES_WINDOW_HEIGHT;
   const { vehicle, site, task, loadM3 } = progress.trip;
-  const dueText = `due ${formatDateTimeUnlessToday(task.requiredAt, timeZone, now)}`;
+  const dueText = describeRequiredTime(progress.trip, timeZone, now);
   const load = formatVolume(loadM3);
   const facts = [!hasTiles && `${load} ${task.grade}`, task.pourPart, dueText, task.pump && 'Pump'];
   const stats = [

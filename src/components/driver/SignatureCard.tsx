@@ -6,7 +6,7 @@ import { useSignature } from '../../hooks/driver/useSignature';
 import { colors, radii, sizes, spacing } from '../../theme';
 import type { Trip } from '../../types/api';
 import type { SignatureEntry } from '../../types/driver';
-import { ActionSheet, Button, Card, IconCircle, PermissionNotice, TitleBlock } from '../ui';
+import { ActionSheet, Card, Icon, IconCircle, PermissionNotice, TitleBlock } from '../ui';
 
 function describeSignature(isSent: boolean, queuedEntry: SignatureEntry | undefined): string {
   if (!queuedEntry) return isSent ? 'Sent to dispatch' : 'Optional';
@@ -18,10 +18,10 @@ export function SignatureCard({ trip }: { trip: Trip }): ReactElement {
   const { queuedEntry, isCameraRefused, addPhoto } = useSignature(trip.id);
   const [isChoosing, setIsChoosing] = useState(false);
   const isSent = trip.signaturePhotoUrl !== null;
-  const actionLabel = isSent || queuedEntry ? 'Replace' : 'Add';
+  const hasPhoto = isSent || queuedEntry !== undefined;
   return (
     <>
-      <Card style={styles.card}>
+      <Card onPress={() => setIsChoosing(true)} style={styles.card}>
         {queuedEntry?.photo ? (
           <Image aria-hidden alt="" source={queuedEntry.photo.uri} style={styles.thumbnail} />
         ) : (
@@ -31,14 +31,11 @@ export function SignatureCard({ trip }: { trip: Trip }): ReactElement {
             size={sizes.touchTarget}
           />
         )}
-        <TitleBlock title="Signature photo" subtitle={describeSignature(isSent, queuedEntry)} />
-        <Button
-          label={actionLabel}
-          aria-label={`${actionLabel} signature photo`}
-          variant="secondary"
-          size="small"
-          onPress={() => setIsChoosing(true)}
+        <TitleBlock
+          title={hasPhoto ? 'Signature photo' : 'Add signature photo'}
+          subtitle={describeSignature(isSent, queuedEntry)}
         />
+        <Icon name="chevron-forward" size={18} color={colors.faint} />
       </Card>
       {isCameraRefused && (
         <PermissionNotice
@@ -48,7 +45,7 @@ export function SignatureCard({ trip }: { trip: Trip }): ReactElement {
       )}
       <ActionSheet
         isVisible={isChoosing}
-        title="Signature photo"
+        title={hasPhoto ? 'Replace the photo' : 'Signature photo'}
         subtitle={`The signed delivery note for ${trip.site.name}`}
         onClose={() => setIsChoosing(false)}
         actions={[

@@ -72,5 +72,5 @@ export function WaitingForTrip({ lastTrip }: { lastTrip: Trip | undefined }): Re
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  vehicle: { alignSelf: 'center', paddingBottom: spacing.lg },
+  vehicle: { alignSelf: 'center', maxWidth: '100%', paddingBottom: spacing.lg },
 });

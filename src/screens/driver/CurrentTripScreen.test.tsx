@@ -55,6 +55,18 @@ test('shows the loading plant, the customer, the slump and the site’s coordina
   }
 });
 
+test.each([
+  ['before', -60_000, / · due /],
+  ['after', 60_000, / · pour from /],
+])('words the required time of a trip assigned %s it', async (_, offsetMs, expectedText) => {
+  const { task } = buildTrip();
+  const assigned = new Date(Date.parse(task.requiredAt) + offsetMs).toISOString();
+
+  await renderTrip({ task, stageTimes: { assigned } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('marking a trip as seen', () => {
   test('happens when the trip is shown', async () => {
     const { api, trip } = await renderTrip();
@@ -214,7 +226,7 @@ describe('a cancelled trip', () => {
 
 describe('the signature photo', () => {
   async function takePhoto() {
-    await pressButton('Add signature photo');
+    await pressButton(/Add signature photo/);
     await pressButton('Take photo');
     await advanceTime();
   }
@@ -256,6 +268,22 @@ describe('the signature photo', () => {
     await advanceTime();
 
     expect(api.getRequests('POST', `/trips/${trip.id}/signature`)).toHaveLength(2);
+  });
+
+  test('is sent when the camera delivers it only to the reopened screen', async () => {
+    const { dependencies, trip, publishTrips } = await renderTrip({
+      status: 'unloaded',
+      nextStage: 'returned',
+    });
+    jest.spyOn(dependencies.photos, 'pick').mockReturnValueOnce(new Promise(() => {}));
+    await takePhoto();
+    const photo = { uri: 'file:///cache/camera.jpg', width: 800, height: 600 };
+    jest.spyOn(dependencies.photos, 'recoverPhotos').mockResolvedValueOnce([photo]);
+
+    await publishTrips([{ ...trip, status: 'returned', nextStage: null }]);
+    await advanceTime();
+
+    expect(screen.getByText('Sent to dispatch')).toBeOnTheScreen();
   });
 
   test('explains a refused camera', async () => {
