@@ -8,7 +8,12 @@ import {
 } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Config } from '../config.ts';
-import { getConnectionOptions, type ConnectionConfig } from './connection.ts';
+import {
+  getConnectionOptions,
+  startSocketTimeout,
+  stopSocketTimeout,
+  type ConnectionConfig,
+} from './connection.ts';
 import { isDatabaseUnavailable } from './errors.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -16,6 +21,8 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Either the pool or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+/** Outlasts the app's polling intervals: a new connection has no prepared statements and cold caches. */
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 // node-postgres emits a lost connection as an 'error' event, which crashes the process without a
@@ -30,12 +37,20 @@ export function openDatabase(
     max: config.DATABASE_POOL_SIZE,
     // Compiling a query takes PostgreSQL longer than running any of these.
     options: '-c jit=off',
-    // Closes an unused connection cleanly, before its socket times out.
-    idleTimeoutMillis: config.DATABASE_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  pool.on('acquire', (client) => startSocketTimeout(client, config));
+  pool.on('release', (_error, client) => stopSocketTimeout(client));
   return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** After a network fault an idle connection may be dead, and would fail the next request on it. */
+export function discardIdleConnections({ $client: pool }: Database): void {
+  for (let count = pool.idleCount; count > 0; count--) {
+    pool.connect().then((client) => client.release(true), ignoreConnectionError);
+  }
 }
 
 // One Drizzle instance per connection, so that its column names and prepared queries are built once.

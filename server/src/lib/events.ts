@@ -1,6 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Queryable } from '../db/client.ts';
+import { cachePreparedStatement, type Queryable } from '../db/client.ts';
 import type { Permission } from '../modules/auth/permissionRules.ts';
 
 export const NOTIFY_CHANNEL = 'drumway_events';
@@ -51,13 +51,24 @@ export function getCompanyAudience(companyId: string, permission: Permission): A
   return `company:${companyId}:${permission}`;
 }
 
-/** A SELECT that publishes the events, for a statement that also writes. */
-export function selectPublication(...envelopes: EventEnvelope[]): SQL {
-  const payloads = sql.param(envelopes.map((envelope) => JSON.stringify(envelope)));
-  return sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`;
+/** An expression that publishes `envelopeJson`, for a statement that also writes. */
+export function buildPublication(envelopeJson: SQLWrapper): SQL {
+  return sql`pg_notify(${NOTIFY_CHANNEL}, ${envelopeJson})`;
 }
+
+/** Like `buildPublication`, for an event to the user whose id the statement reads. */
+export function buildUserPublication(topic: ServerEvent['topic'], userId: SQLWrapper): SQL {
+  const template: EventEnvelope = { event: { topic }, audiences: [getUserAudience('%s')] };
+  return buildPublication(sql`format(${JSON.stringify(template)}, ${userId})`);
+}
+
+const getPublishStatement = cachePreparedStatement(
+  'publish_events',
+  sql`select ${buildPublication(sql`payload`)} from unnest(${sql.placeholder('payloads')}::text[]) as payload`,
+);
 
 /** Inside a transaction, PostgreSQL delivers the events to every server process on commit. */
 export async function publishEvents(db: Queryable, ...envelopes: EventEnvelope[]): Promise<void> {
-  if (envelopes.length > 0) await db.execute(selectPublication(...envelopes));
+  const payloads = envelopes.map((envelope) => JSON.stringify(envelope));
+  if (payloads.length > 0) await getPublishStatement(db).execute({ payloads });
 }

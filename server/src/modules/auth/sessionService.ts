@@ -73,6 +73,14 @@ export function getSessionExpiry({ lastUsedAt }: Session): Date {
   return addDays(lastUsedAt, SESSION_IDLE_DAYS);
 }
 
+const getActivityUpdate = cachePreparedQuery((db) =>
+  db
+    .update(sessions)
+    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('record_session_activity'),
+);
+
 /** Restarts the token's idle period. */
 export async function authenticateToken(
   context: ServerContext,
@@ -84,10 +92,7 @@ export async function authenticateToken(
   const { actor, lastUsedAt } = session;
   const now = context.getNow();
   if (lastUsedAt < subSeconds(now, ACTIVITY_RESOLUTION_SECONDS)) {
-    await context.db
-      .update(sessions)
-      .set({ lastUsedAt: now })
-      .where(eq(sessions.id, actor.sessionId));
+    await getActivityUpdate(context.db).execute({ now, sessionId: actor.sessionId });
   }
   return actor;
 }

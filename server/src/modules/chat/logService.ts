@@ -2,10 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery, getSingleRow, type Transaction } from '../../db/client.ts';
 import { conversations, serviceMessages, type ConversationRow } from '../../db/schema/chat.ts';
 import {
+  buildPublication,
   DESK_AUDIENCE,
   getCompanyAudience,
-  selectPublication,
   type Audience,
+  type EventEnvelope,
 } from '../../lib/events.ts';
 import { getNextSequence, type ConversationChanges } from './conversationRules.ts';
 import { foldSearchText } from './searchRules.ts';
@@ -56,13 +57,14 @@ export async function appendEntry(
     .update(conversations)
     .set({ ...changes, lastSequence: sequence, lastActivityAt: entry.at })
     .where(eq(conversations.companyId, companyId));
-  const publication = selectPublication({
+  const envelope: EventEnvelope = {
     event: { topic: 'chat', id: companyId },
     audiences: getConversationAudiences(companyId, entry.isPrivate),
-  });
+  };
+  const publication = buildPublication(sql.param(JSON.stringify(envelope)));
   // One round trip, since other senders wait for the lock.
   await tx.execute(
-    sql`with inserted as ${insertEntry}, updated as ${updateConversation} ${publication}`,
+    sql`with inserted as ${insertEntry}, updated as ${updateConversation} select ${publication}`,
   );
 }
 

@@ -6,12 +6,7 @@ import { readCursors, serviceMessages, type ServiceMessageRow } from '../../db/s
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
 import { requireFound } from '../../lib/refusal.ts';
-import {
-  getVisibilityConditions,
-  type Participant,
-  type ReadScope,
-  type ScopeValues,
-} from './participant.ts';
+import { getVisibilityConditions, type Participant, type ReadScope } from './participant.ts';
 import { findRecordCards } from './recordCardQueries.ts';
 import {
   MAX_SEQUENCE,
@@ -59,8 +54,9 @@ export async function findPreviews(
   return new Map(previews.map((preview) => [preview.id, preview]));
 }
 
+/** `conditions` must apply `getVisibilityConditions`. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-function selectMessageRows(db: Queryable, scope: ScopeValues, where: SQL | undefined) {
+function selectMessageRows(db: Queryable, conditions: SQL[]) {
   return db
     .select({
       entry: serviceMessages,
@@ -74,7 +70,7 @@ function selectMessageRows(db: Queryable, scope: ScopeValues, where: SQL | undef
     .innerJoin(users, eq(users.id, serviceMessages.userId))
     .leftJoin(photos, eq(photos.id, serviceMessages.photoId))
     .leftJoin(assignees, eq(assignees.id, serviceMessages.assigneeId))
-    .where(and(...getVisibilityConditions(scope), where));
+    .where(and(...conditions));
 }
 
 /** Adds each row's quote, record card and photo URLs. */
@@ -108,14 +104,11 @@ const SCOPE_PLACEHOLDERS = {
 };
 
 const getOwnMessageQuery = cachePreparedQuery((db) =>
-  selectMessageRows(
-    db,
-    SCOPE_PLACEHOLDERS,
-    and(
-      eq(serviceMessages.id, sql.placeholder('id')),
-      eq(serviceMessages.userId, sql.placeholder('userId')),
-    ),
-  ).prepare('find_own_message'),
+  selectMessageRows(db, [
+    ...getVisibilityConditions(SCOPE_PLACEHOLDERS),
+    eq(serviceMessages.id, sql.placeholder('id')),
+    eq(serviceMessages.userId, sql.placeholder('userId')),
+  ]).prepare('find_own_message'),
 );
 
 export async function findOwnMessage(
@@ -139,7 +132,10 @@ export async function findMessagesByIds(
   ids: string[],
   now: Date,
 ): Promise<ServiceMessage[]> {
-  const query = selectMessageRows(db, scope, inArray(serviceMessages.id, ids));
+  const query = selectMessageRows(db, [
+    ...getVisibilityConditions(scope),
+    inArray(serviceMessages.id, ids),
+  ]);
   return toMessages(db, await query.orderBy(desc(serviceMessages.insertionOrder)), now);
 }
 
@@ -156,18 +152,32 @@ export async function getEntryRow(
   return requireFound(rows, 'message');
 }
 
-// These two stay unnamed, so that PostgreSQL plans each run: a plan for the average conversation is slow on a long one.
-const getNewerPageQuery = cachePreparedQuery((db) =>
-  selectMessageRows(db, SCOPE_PLACEHOLDERS, gt(serviceMessages.sequence, sql.placeholder('since')))
-    .orderBy(asc(serviceMessages.sequence))
-    .limit(sql.placeholder('limit'))
-    .prepare(''),
+/** The page is chosen before the joins, so that one cached plan suits short and long conversations. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function preparePageQuery(name: string, isInRange: SQL, order: SQL) {
+  return cachePreparedQuery((db) => {
+    const pageIds = db
+      .select({ id: serviceMessages.id })
+      .from(serviceMessages)
+      .where(and(...getVisibilityConditions(SCOPE_PLACEHOLDERS), isInRange))
+      .orderBy(order)
+      .limit(sql.placeholder('limit'));
+    return selectMessageRows(db, [sql`${serviceMessages.id} = any(array${pageIds})`])
+      .orderBy(order)
+      .prepare(name);
+  });
+}
+
+const { sequence } = serviceMessages;
+const getNewerPageQuery = preparePageQuery(
+  'list_newer_messages',
+  gt(sequence, sql.placeholder('since')),
+  asc(sequence),
 );
-const getOlderPageQuery = cachePreparedQuery((db) =>
-  selectMessageRows(db, SCOPE_PLACEHOLDERS, lt(serviceMessages.sequence, sql.placeholder('before')))
-    .orderBy(desc(serviceMessages.sequence))
-    .limit(sql.placeholder('limit'))
-    .prepare(''),
+const getOlderPageQuery = preparePageQuery(
+  'list_older_messages',
+  lt(sequence, sql.placeholder('before')),
+  desc(sequence),
 );
 
 export async function listMessages(

@@ -51,7 +51,7 @@ export async function resolveReadScope(request: ChatRequest): Promise<ReadScope>
 }
 
 /** A `ReadScope`, or its placeholders in a prepared query. */
-export type ScopeValues = ReadScope | Record<keyof ReadScope, Placeholder>;
+type ScopeValues = ReadScope | Record<keyof ReadScope, Placeholder>;
 
 /** Every read of the log on behalf of an account applies these conditions. They keep notes private. */
 export function getVisibilityConditions({ companyId, isDesk }: ScopeValues): SQL[] {

@@ -12,7 +12,7 @@ import {
 } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
 import { deleteInBatches } from '../../db/statements.ts';
-import { getUserAudience, publishEvents, type EventEnvelope } from '../../lib/events.ts';
+import { buildUserPublication } from '../../lib/events.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../lib/pagination.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { listReceivableTypes } from './recipientRules.ts';
@@ -39,7 +39,7 @@ export async function notifyUsers(
   content: NotificationContent,
 ): Promise<void> {
   const { type, title, body, subjectId, messageId = null, createdAt } = content;
-  const { rows: recipients } = await tx.execute<{ userId: string }>(sql`
+  await tx.execute(sql`
     with inserted as (
       insert into ${notifications} (user_id, type, title, body, subject_id, message_id, created_at)
       select ${users.id}, ${type}, ${title}, ${body}, ${subjectId}, ${messageId}, ${createdAt}
@@ -52,12 +52,7 @@ export async function notifyUsers(
       insert into ${pendingDeliveries} (installation_id, notification_id)
       select ${installations.id}, inserted.id from inserted join ${installations} using (user_id)
     )
-    select user_id as "userId" from inserted`);
-  const envelopes = recipients.map(({ userId }): EventEnvelope => ({
-    event: { topic: 'notifications' },
-    audiences: [getUserAudience(userId)],
-  }));
-  await publishEvents(tx, ...envelopes);
+    select ${buildUserPublication('notifications', sql`user_id`)} from inserted`);
 }
 
 /** Newest first. */

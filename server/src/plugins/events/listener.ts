@@ -1,6 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import { getConnectionOptions, type ConnectionConfig } from '../../db/connection.ts';
+import {
+  getConnectionOptions,
+  startSocketTimeout,
+  type ConnectionConfig,
+} from '../../db/connection.ts';
 import { NOTIFY_CHANNEL, type EventEnvelope } from '../../lib/events.ts';
 
 const RECONNECT_DELAY_MS = 1_000;
@@ -11,6 +15,7 @@ interface ListenerOptions {
   onEnvelope: (envelope: EventEnvelope) => void;
   /** Events published while the listener was disconnected are lost. */
   onConnect: () => void;
+  onDisconnect: () => void;
 }
 
 /** Holds one LISTEN connection, and reopens it until `stop` is called. */
@@ -33,6 +38,7 @@ export class EventListener {
     client.once('end', () => this.scheduleReconnect());
     try {
       await client.connect();
+      startSocketTimeout(client, config);
       await client.query(`listen ${NOTIFY_CHANNEL}`);
       onConnect();
       this.scheduleProbe(client);
@@ -61,6 +67,7 @@ export class EventListener {
   private scheduleReconnect(): void {
     clearTimeout(this.probeTimer);
     if (this.isStopped) return;
+    this.options.onDisconnect();
     this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
   }
 }

@@ -1,5 +1,6 @@
 import fastifyWebsocket from '@fastify/websocket';
 import fastifyPlugin from 'fastify-plugin';
+import { discardIdleConnections } from '../../db/client.ts';
 import { serverEventSchema } from '../../lib/events.ts';
 import { coalesceDeviceEvents } from './coalescing.ts';
 import { EventListener } from './listener.ts';
@@ -18,6 +19,7 @@ export const eventsPlugin = fastifyPlugin(async (app) => {
     log: app.log,
     onEnvelope: coalesceDeviceEvents((envelope) => subscriptions.deliver(envelope)),
     onConnect: () => subscriptions.broadcast({ topic: 'resync' }),
+    onDisconnect: () => discardIdleConnections(app.context.db),
   });
   let heartbeatTimer: NodeJS.Timeout | undefined;
 
