@@ -2,6 +2,7 @@ import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import {
   PgDialect,
+  QueryBuilder,
   type PgDatabase,
   type PgPreparedQuery,
   type PreparedQueryConfig,
@@ -24,6 +25,10 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 /** Outlasts the app's polling intervals: a new connection has no prepared statements and cold caches. */
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+
+/** Builds selects that belong to no connection. */
+export const queryBuilder = new QueryBuilder(dialect);
 
 // node-postgres emits a lost connection as an 'error' event, which crashes the process without a
 // listener. The affected query rejects as well, and that rejection is what gets reported.
@@ -95,7 +100,7 @@ export function cachePreparedStatement<Row extends pg.QueryResultRow>(
   name: string,
   statement: SQL,
 ): (db: Queryable) => PgPreparedQuery<PreparedQueryConfig & { execute: pg.QueryResult<Row> }> {
-  const query = new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(statement);
+  const query = dialect.sqlToQuery(statement);
   return cachePreparedQuery((db) => db._.session.prepareQuery(query, undefined, name, false));
 }
 

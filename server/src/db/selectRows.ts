@@ -1,11 +1,12 @@
 import { getTableColumns, is, isSQLWrapper, sql, Table, type SQLWrapper } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import type { Queryable } from './client.ts';
+import { cachePreparedStatement, type Queryable } from './client.ts';
 
 type Values = Record<string, unknown>;
 /** Rebuilds a field or a group of fields from a row's cells, which are in select order. */
 type Reader = (cells: unknown[]) => unknown;
+type SelectBuilder<Fields, Row> = (selection: Fields) => SQLWrapper & { _: { result: Row[] } };
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
@@ -44,24 +45,45 @@ function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
   return (cells) => cells[index];
 }
 
+function decodeCells(result: pg.QueryResult<Values>): unknown[][] {
+  const decoders = result.fields.map(({ dataTypeID }) => DECODER_BY_TYPE_ID[dataTypeID]);
+  return result.rows.map((driverRow) => {
+    const cells = Object.values(driverRow);
+    for (let index = 0; index < cells.length; index++) {
+      const decodeText = decoders[index];
+      const cell = cells[index];
+      if (decodeText !== undefined && typeof cell === 'string') cells[index] = decodeText(cell);
+    }
+    return cells;
+  });
+}
+
 /**
- * Runs a select of hundreds of rows, where Drizzle's own mapping, which inspects the field of every
- * cell, takes longer than the query. Values are decoded by their PostgreSQL type, not by `mapWith`,
- * and a group whose values are all null, as after an unmatched left join, becomes null.
+ * Builds, once, a select of hundreds of rows, where Drizzle's own mapping, which inspects the field
+ * of every cell, takes longer than the query. Values are decoded by their PostgreSQL type, not by
+ * `mapWith`, and a group whose values are all null, as after an unmatched left join, becomes null.
+ * Without `name`, PostgreSQL plans each run for its parameters.
  */
-export async function selectRows<Fields extends SelectedFields, Row>(
-  db: Queryable,
+export function prepareRowQuery<Fields extends SelectedFields, Row>(
   fields: Fields,
-  buildQuery: (selection: Fields) => SQLWrapper & PromiseLike<Row[]>,
-): Promise<Row[]> {
+  buildQuery: SelectBuilder<Fields, Row>,
+  name = '',
+): (db: Queryable, placeholderValues?: Values) => Promise<Row[]> {
   const aliasedFields: SelectedFields = {};
   const readRow = flattenGroup(fields, aliasedFields);
-  const result = await db.execute<Values>(buildQuery(aliasedFields as Fields));
+  const getStatement = cachePreparedStatement<Values>(
+    name,
+    buildQuery(aliasedFields as Fields).getSQL(),
+  );
+  return async (db, placeholderValues) =>
+    decodeCells(await getStatement(db).execute(placeholderValues)).map(readRow) as Row[];
+}
 
-  const decoders = result.fields.map(({ dataTypeID }) => DECODER_BY_TYPE_ID[dataTypeID]);
-  const decodeCell = (cell: unknown, index: number): unknown => {
-    const decodeText = decoders[index];
-    return decodeText !== undefined && typeof cell === 'string' ? decodeText(cell) : cell;
-  };
-  return result.rows.map((driverRow) => readRow(Object.values(driverRow).map(decodeCell))) as Row[];
+/** Runs a `prepareRowQuery` whose SQL differs from call to call. */
+export function selectRows<Fields extends SelectedFields, Row>(
+  db: Queryable,
+  fields: Fields,
+  buildQuery: SelectBuilder<Fields, Row>,
+): Promise<Row[]> {
+  return prepareRowQuery(fields, buildQuery)(db);
 }

@@ -7,11 +7,16 @@ function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
+/** Codes are stored with full-width characters folded, and names as they were typed. */
+export function listWidthVariants(text: string): string[] {
+  return [...new Set([text, text.normalize('NFKC')])];
+}
+
 /** Matches rows in which any column contains `text` literally, ignoring case. */
 export function matchText(text: string | undefined, columns: Column[]): SQL | undefined {
   if (!text) return undefined;
-  const pattern = createContainsPattern(text);
-  return or(...columns.map((column) => ilike(column, pattern)));
+  const patterns = listWidthVariants(text).map(createContainsPattern);
+  return or(...columns.flatMap((column) => patterns.map((pattern) => ilike(column, pattern))));
 }
 
 export type SearchMatcher = (text: string, column: Column) => SQL | undefined;

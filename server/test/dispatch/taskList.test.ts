@@ -41,6 +41,7 @@ describe('the task list', () => {
     ['from=2027-03-10', ['EARLY-DONE', 'CANCELLED', 'LATE', 'TOMORROW']],
     ['status=completed', ['EARLY-DONE', 'OLD-DONE']],
     ['search=canal', ['OLD-DONE']],
+    ['search=ｃ７', ['TOMORROW']],
     ['search=7.', ['TOMORROW']],
   ])('pages through "%s"', async (query, expectedCodes) => {
     expect(await listCodes(await createCompanyWithTasks(), query)).toEqual(expectedCodes);

@@ -51,6 +51,7 @@ it.each([
   ['f-tr', 'F-TRIP'],
   ['8641', 'A-ONLINE'],
   ['ruiz', 'D-15-DAYS'],
+  ['８６４１', 'A-ONLINE'],
 ])('lists and counts the matches of search=%s', async (search, plate) => {
   expect(await listVehicles(`search=${search}`)).toMatchObject({
     items: [{ plate }],

@@ -68,14 +68,14 @@ export async function appendEntry(
   );
 }
 
-interface TopUpStep extends Pick<NewEntry, 'userId' | 'fromDesk' | 'at'> {
+interface TopUpEntry extends Pick<NewEntry, 'userId' | 'fromDesk' | 'at'> {
   companyId: string;
   orderId: string;
   text: string;
 }
 
 /** Shows a step of a top-up order in the company's chat. It notifies nobody and awaits no reply. */
-export async function appendTopUpEntry(tx: Transaction, step: TopUpStep): Promise<void> {
+export async function appendTopUpEntry(tx: Transaction, step: TopUpEntry): Promise<void> {
   const { companyId, orderId, ...entry } = step;
   await appendEntry(tx, await lockConversation(tx, companyId, step.at), {
     ...entry,

@@ -1,6 +1,6 @@
 import { startOfSecond } from 'date-fns';
 import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import { cachePreparedQuery, getSingleRow, type Transaction } from '../../db/client.ts';
+import { getSingleRow, queryBuilder, type Transaction } from '../../db/client.ts';
 import {
   IS_OPEN_TRIP,
   tasks,
@@ -10,6 +10,7 @@ import {
 } from '../../db/schema/dispatch.ts';
 import { positions } from '../../db/schema/positions.ts';
 import { plants, projects } from '../../db/schema/sites.ts';
+import { prepareRowQuery } from '../../db/selectRows.ts';
 import { groupBy } from '../../lib/groupBy.ts';
 import { publishTripEvents } from './events.ts';
 import { findGeofenceTransitions, type Fix, type PlantLocation } from './geofenceRules.ts';
@@ -28,24 +29,26 @@ const RETURN_PLANTS = sql<PlantLocation[]>`coalesce((
   from ${plants} where ${plants.companyId} = ${trips.companyId} and ${trips.status} = 'unloaded'
 ), '[]')`;
 
-const getCandidateQuery = cachePreparedQuery((db) =>
-  db
-    .select({
-      trip: { id: trips.id, vehicleId: trips.vehicleId, ...STAGE_COLUMNS },
-      site: SITE_COLUMNS,
-      plants: RETURN_PLANTS,
-    })
-    .from(trips)
-    .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
-    .where(
-      and(
-        sql`${trips.vehicleId} = any(${sql.placeholder('vehicleIds')}::uuid[])`,
-        IS_OPEN_TRIP,
-        AWAITS_GEOFENCE,
+const findCandidates = prepareRowQuery(
+  {
+    trip: { id: trips.id, vehicleId: trips.vehicleId, ...STAGE_COLUMNS },
+    site: SITE_COLUMNS,
+    plants: RETURN_PLANTS,
+  },
+  (selection) =>
+    queryBuilder
+      .select(selection)
+      .from(trips)
+      .innerJoin(tasks, eq(tasks.id, trips.taskId))
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .where(
+        and(
+          sql`${trips.vehicleId} = any(${sql.placeholder('vehicleIds')}::uuid[])`,
+          IS_OPEN_TRIP,
+          AWAITS_GEOFENCE,
+        ),
       ),
-    )
-    .prepare('find_geofence_candidates'),
+  'find_geofence_candidates',
 );
 
 export interface VehicleFix extends Fix {
@@ -63,7 +66,7 @@ export async function applyGeofences(
 ): Promise<void> {
   if (fixes.length === 0) return;
   const fixesByVehicle = groupBy(fixes, (fix) => fix.vehicleId);
-  const candidates = await getCandidateQuery(tx).execute({
+  const candidates = await findCandidates(tx, {
     vehicleIds: [...fixesByVehicle.keys()],
   });
 

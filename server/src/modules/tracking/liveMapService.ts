@@ -7,9 +7,10 @@ import { plants, projects } from '../../db/schema/sites.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { selectRows } from '../../db/selectRows.ts';
 import type { Company } from '../auth/schemas.ts';
+import { OPEN_TASK_STATUSES } from '../dispatch/tasks/taskRules.ts';
 import { findOpenTrips, type OpenTrip } from '../dispatch/trips/openTripQueries.ts';
 import { getEstimatedArrival } from '../dispatch/trips/stageRules.ts';
-import { findVehicles } from '../vehicles/vehicleQueries.ts';
+import { findActiveVehicles } from '../vehicles/vehicleQueries.ts';
 import type { LiveMap, LiveTrip } from './schemas.ts';
 
 function toLiveTrip(trip: OpenTrip): LiveTrip {
@@ -30,7 +31,7 @@ function findActiveSites(db: Queryable, companyId: string): Promise<LiveMap['sit
     db
       .select({ id: tasks.projectId })
       .from(tasks)
-      .where(and(eq(tasks.companyId, companyId), inArray(tasks.status, ['planned', 'active']))),
+      .where(and(eq(tasks.companyId, companyId), inArray(tasks.status, OPEN_TASK_STATUSES))),
     db
       .select({ id: tasks.projectId })
       .from(vehicles)
@@ -49,7 +50,7 @@ export async function getLiveMap(
   company: Company,
 ): Promise<LiveMap> {
   const [activeVehicles, openTrips, companyPlants, sites] = await Promise.all([
-    findVehicles(db, company, getNow(), { where: eq(vehicles.active, true) }),
+    findActiveVehicles(db, company, getNow()),
     findOpenTrips(db, company.id),
     db.select().from(plants).where(eq(plants.companyId, company.id)).orderBy(plants.name),
     findActiveSites(db, company.id),

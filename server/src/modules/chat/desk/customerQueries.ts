@@ -11,7 +11,7 @@ import type { Page } from '../../../lib/pagination.ts';
 import { requireFound } from '../../../lib/refusal.ts';
 import { matchText } from '../../../lib/search.ts';
 import { getCompanyScope } from '../../users/userQueries.ts';
-import { findVehicles } from '../../vehicles/vehicleQueries.ts';
+import { findActiveVehicles } from '../../vehicles/vehicleQueries.ts';
 import { IS_SUBMITTED_TOP_UP } from './inboxQueries.ts';
 import type { Customer, CustomerSummary, DeskListQuery, Rating } from './schemas.ts';
 
@@ -91,7 +91,7 @@ export async function getCustomerSummary(
     'customer',
   );
   const [fleet, submittedTopUpCount, managers] = await Promise.all([
-    findVehicles(db, customer, getNow(), { where: IS_ACTIVE_VEHICLE }),
+    findActiveVehicles(db, customer, getNow()),
     db.$count(topUpOrders, and(eq(topUpOrders.companyId, companyId), IS_SUBMITTED_TOP_UP)),
     db
       .select()

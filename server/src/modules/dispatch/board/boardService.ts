@@ -3,11 +3,10 @@ import type { ServerContext } from '../../../context.ts';
 import { getSingleRow } from '../../../db/client.ts';
 import { trips } from '../../../db/schema/dispatch.ts';
 import { plants } from '../../../db/schema/sites.ts';
-import { vehicles } from '../../../db/schema/vehicles.ts';
 import type { Company } from '../../auth/schemas.ts';
 import type { CompanyActor } from '../../auth/sessionService.ts';
 import type { Vehicle } from '../../vehicles/schemas.ts';
-import { findVehicles } from '../../vehicles/vehicleQueries.ts';
+import { findActiveVehicles } from '../../vehicles/vehicleQueries.ts';
 import { isBackWithoutUnloaded, type PlantLocation } from '../geofenceRules.ts';
 import { findTasksNeedingVehicle } from '../tasks/taskListService.ts';
 import { getTask } from '../tasks/taskQueries.ts';
@@ -23,7 +22,6 @@ import type { Board, BoardVehicle, Suggestions } from './schemas.ts';
 import { rankVehicles } from './suggestionRules.ts';
 
 const MAX_TRIPS_TO_REVIEW = 20;
-const ACTIVE_VEHICLES = { where: eq(vehicles.active, true) };
 
 interface BoardFacts {
   company: Company;
@@ -77,7 +75,7 @@ export async function getBoard({ db, getNow }: ServerContext, actor: CompanyActo
   // The slowest query goes first, so that PostgreSQL runs it while the other rows are decoded.
   const [openTasks, fleet, openTrips, companyPlants, tripsToReview] = await Promise.all([
     findTasksNeedingVehicle(db, company, now),
-    findVehicles(db, company, now, ACTIVE_VEHICLES),
+    findActiveVehicles(db, company, now),
     findOpenTrips(db, company.id),
     db.select().from(plants).where(eq(plants.companyId, company.id)).orderBy(plants.name),
     findTrips(db, actor, now, {
@@ -101,7 +99,7 @@ export async function suggestVehicles(
 ): Promise<Suggestions> {
   const { plantId, toSendM3 } = await getTask(db, company.id, taskId);
   const [fleet, taskPlants] = await Promise.all([
-    findVehicles(db, company, getNow(), ACTIVE_VEHICLES),
+    findActiveVehicles(db, company, getNow()),
     db.select().from(plants).where(eq(plants.id, plantId)),
   ]);
   return rankVehicles(fleet, { plant: getSingleRow(taskPlants), toSendM3, loadM3 });

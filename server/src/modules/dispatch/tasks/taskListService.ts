@@ -1,4 +1,18 @@
-import { and, asc, count, desc, eq, gte, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  lt,
+  ne,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context.ts';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
@@ -13,6 +27,7 @@ import {
 import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
 import {
+  listWidthVariants,
   matchLowerCaseText,
   matchPagedText,
   matchReferences,
@@ -23,7 +38,13 @@ import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import { addVolumes } from '../volumeRules.ts';
 import type { DayVolumes, Task, TaskFilter, TaskListQuery, TaskTotals } from './schemas.ts';
-import { findTasks, HAS_UNSENT_VOLUME, sumTaskVolumes, type TaskVolumes } from './taskQueries.ts';
+import {
+  findTasks,
+  HAS_UNSENT_VOLUME,
+  prepareTaskQuery,
+  sumTaskVolumes,
+  type TaskVolumes,
+} from './taskQueries.ts';
 import { mergeGrades, OPEN_TASK_STATUSES, sortByUrgency } from './taskRules.ts';
 
 const TODAY_STATUS_ORDER: TaskStatus[] = ['active', 'planned', 'completed', 'cancelled'];
@@ -52,7 +73,7 @@ async function matchSearch(
       and(eq(projects.companyId, companyId), matchText(search, [projects.name, projects.customer])),
     );
   return or(
-    matchTaskText(search, tasks.searchText),
+    ...listWidthVariants(search).map((text) => matchTaskText(text, tasks.searchText)),
     matchReferences(tasks.projectId, matchingProjects),
   );
 }
@@ -171,9 +192,12 @@ export async function getTodayVolumes(
   };
 }
 
-/** Tasks with volume to send that are active, or required by the end of tomorrow. */
-function matchNeedingVehicle({ timeZone }: Company, now: Date): SQL | undefined {
-  const horizon = getStartOfDate(addCalendarDays(getLocalDate(now, timeZone), 2), timeZone);
+function getEndOfTomorrow({ timeZone }: Company, now: Date): Date {
+  return getStartOfDate(addCalendarDays(getLocalDate(now, timeZone), 2), timeZone);
+}
+
+/** Tasks with volume to send that are active, or required before `horizon`. */
+function matchNeedingVehicle(horizon: Date | Placeholder): SQL | undefined {
   return and(
     inArray(tasks.status, OPEN_TASK_STATUSES),
     or(eq(tasks.status, 'active'), lt(tasks.requiredAt, horizon)),
@@ -186,8 +210,14 @@ export async function countTasksNeedingVehicle(
   company: Company,
   now: Date,
 ): Promise<number> {
-  return countTasks(await sumTaskVolumes(db, company.id, matchNeedingVehicle(company, now)));
+  const where = matchNeedingVehicle(getEndOfTomorrow(company, now));
+  return countTasks(await sumTaskVolumes(db, company.id, where));
 }
+
+const findBoardTasks = prepareTaskQuery({
+  where: matchNeedingVehicle(sql.placeholder('horizon')),
+  orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
+});
 
 /** Most urgent first. */
 export async function findTasksNeedingVehicle(
@@ -195,9 +225,6 @@ export async function findTasksNeedingVehicle(
   company: Company,
   now: Date,
 ): Promise<Task[]> {
-  const openTasks = await findTasks(db, company.id, {
-    where: matchNeedingVehicle(company, now),
-    orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
-  });
-  return sortByUrgency(openTasks, now);
+  const horizon = getEndOfTomorrow(company, now);
+  return sortByUrgency(await findBoardTasks(db, { companyId: company.id, horizon }), now);
 }

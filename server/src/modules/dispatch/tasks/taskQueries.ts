@@ -1,10 +1,9 @@
 import { and, count, eq, getTableColumns, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { getSingleRow, type Queryable } from '../../../db/client.ts';
+import { getSingleRow, queryBuilder, type Queryable } from '../../../db/client.ts';
 import { isOneOf } from '../../../db/columns.ts';
 import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
 import { plants, projects } from '../../../db/schema/sites.ts';
-import { selectRows } from '../../../db/selectRows.ts';
+import { prepareRowQuery } from '../../../db/selectRows.ts';
 import { countWhere } from '../../../db/statements.ts';
 import { requireFound } from '../../../lib/refusal.ts';
 import { selectTravelMs } from '../travelTimeQueries.ts';
@@ -22,7 +21,7 @@ function sumLoads(condition: SQL): SQL<number> {
   return sql`coalesce(sum(${trips.loadM3}) filter (where ${condition}), 0)`.mapWith(Number);
 }
 
-const tripTotals = new QueryBuilder({ casing: 'snake_case' })
+const tripTotals = queryBuilder
   .select({
     sentM3: sumLoads(sql`true`).as('sent_m3'),
     producedM3: sumLoads(IS_PRODUCED).as('produced_m3'),
@@ -66,6 +65,11 @@ interface TaskSelection {
   orderBy?: SQL[];
 }
 
+type TaskQuery = (
+  db: Queryable,
+  placeholderValues: { companyId: string; [name: string]: unknown },
+) => Promise<Task[]>;
+
 export async function getTripTotals(db: Queryable, taskId: string): Promise<TripTotals> {
   return getSingleRow(
     await db
@@ -96,31 +100,37 @@ export function sumTaskVolumes(
     .groupBy(tasks.status);
 }
 
-/** Reads a company's tasks with everything derived from them, in one query. */
-export async function findTasks(
-  db: Queryable,
-  companyId: string,
-  { where, orderBy = [] }: TaskSelection,
-): Promise<Task[]> {
+/** The query reads a company's tasks with everything derived from them. */
+export function prepareTaskQuery({ where, orderBy = [] }: TaskSelection): TaskQuery {
   const fields = {
     task: TASK_COLUMNS,
     names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
     totals: TRIP_TOTAL_COLUMNS,
     travelMs: selectTravelMs(IS_UNSTARTED),
   };
-  const rows = await selectRows(db, fields, (selection) =>
-    db
+  const findRows = prepareRowQuery(fields, (selection) =>
+    queryBuilder
       .select(selection)
       .from(tasks)
       .innerJoin(projects, eq(projects.id, tasks.projectId))
       .innerJoin(plants, eq(plants.id, tasks.plantId))
       .crossJoinLateral(tripTotals)
-      .where(and(eq(tasks.companyId, companyId), where))
+      .where(and(eq(tasks.companyId, sql.placeholder('companyId')), where))
       .orderBy(...orderBy),
   );
-  return rows.map(({ task, names, totals, travelMs }) =>
-    Object.assign(task, names, totals, deriveTaskFields(task, totals, travelMs)),
-  );
+
+  return async (db, placeholderValues) =>
+    (await findRows(db, placeholderValues)).map(({ task, names, totals, travelMs }) =>
+      Object.assign(task, names, totals, deriveTaskFields(task, totals, travelMs)),
+    );
+}
+
+export function findTasks(
+  db: Queryable,
+  companyId: string,
+  selection: TaskSelection,
+): Promise<Task[]> {
+  return prepareTaskQuery(selection)(db, { companyId });
 }
 
 export async function getTask(db: Queryable, companyId: string, taskId: string): Promise<Task> {
