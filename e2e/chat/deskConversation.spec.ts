@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createAccount } from '../support/accounts';
 import { getButton } from '../support/appActions';
 import {
-  chooseMenuAction,
   expect,
   getComposer,
   getMessage,
+  handOverConversation,
   sendText,
   test,
 } from '../support/chatActions';
@@ -24,7 +24,7 @@ test('the header sums up the company, and a reply takes the conversation', async
 
   await sendText(desk, 'Good morning');
 
-  await expect(desk.getByText(/^Assigned to you/)).toBeVisible();
+  await expect(desk.getByText(/^With you/)).toBeVisible();
 });
 
 test('a conversation is taken, and handed over to a colleague', async ({ chat }) => {
@@ -35,12 +35,8 @@ test('a conversation is taken, and handed over to a colleague', async ({ chat })
   await getButton(desk, 'Take').click();
   await expect(colleagueDesk.getByText(/^Nadia took this conversation/)).toBeVisible();
 
-  await chooseMenuAction(desk, 'Hand over');
-  const search = desk.getByRole('dialog').getByRole('searchbox');
-  await expect(desk.getByRole('dialog', { name: 'Hand over' })).toBeVisible();
-  if (await search.isVisible()) await search.fill(colleague.user.name);
-  await desk.getByRole('radio', { name: colleague.user.name }).click();
-  await expect(colleagueDesk.getByText(/^Assigned to you/)).toBeVisible();
+  await handOverConversation(desk, colleague.user.name);
+  await expect(colleagueDesk.getByText(/^With you/)).toBeVisible();
 });
 
 test('the customer rates a resolution, and the desk sees the comment', async ({ chat }) => {

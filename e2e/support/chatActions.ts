@@ -114,6 +114,16 @@ export async function chooseMenuAction(page: Page, action: string): Promise<void
   await getButton(page.getByRole('dialog'), action).click();
 }
 
+/** The sheet has a search field only once other tests have added enough desk accounts. */
+export async function handOverConversation(page: Page, colleagueName: string): Promise<void> {
+  await chooseMenuAction(page, 'Hand over');
+  const sheet = page.getByRole('dialog', { name: 'Hand over' });
+  await expect(sheet).toBeVisible();
+  const search = sheet.getByRole('searchbox');
+  if (await search.isVisible()) await search.fill(colleagueName);
+  await sheet.getByRole('radio', { name: colleagueName }).click();
+}
+
 /** Picks `count` images from the library, and returns the preview. */
 export async function pickPhotos(page: Page, count: number): Promise<Locator> {
   const buffer = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 200 } });

@@ -49,7 +49,8 @@ export type ParamsByRoute = {
 
   DeskInbox: undefined;
   DeskConversation: { companyId: string; sequence?: number };
-  DeskTopUps: undefined;
+  /** `company` limits the list to its orders. */
+  DeskTopUps: { company: { id: string; name: string } } | undefined;
   Prices: undefined;
   DeskCustomers: undefined;
   CustomerDetail: { companyId: string };

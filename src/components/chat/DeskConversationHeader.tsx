@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/session';
 import { useConversationCommands } from '../../hooks/chat/useConversationCommands';
 import { useCustomerSummary } from '../../hooks/desk/useCustomers';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
@@ -24,7 +25,7 @@ interface DeskConversationHeaderProps {
 function describeAssignment({ status, assignee }: Conversation, userId: string): string {
   if (status === 'resolved') return 'Resolved';
   if (!assignee) return 'Unassigned';
-  return `Assigned to ${assignee.id === userId ? 'you' : getFirstName(assignee.name)}`;
+  return `With ${assignee.id === userId ? 'you' : getFirstName(assignee.name)}`;
 }
 
 export function DeskConversationHeader({
@@ -35,6 +36,7 @@ export function DeskConversationHeader({
   const navigation = useNavigation();
   const { user } = useAccount();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
   const now = useNow(15_000);
   const { data: summary } = useCustomerSummary(companyId);
   const commands = useConversationCommands(companyId, conversation);
@@ -65,6 +67,23 @@ export function DeskConversationHeader({
     conversation && describeAssignment(conversation, user.id),
     summary && `${formatTime(now, summary.timeZone)} their time`,
   ];
+  const mainButton = conversation && (
+    <Button
+      {...mainAction}
+      variant="secondary"
+      size="small"
+      isLoading={commands.isPending}
+      isDisabled={!isOnline}
+    />
+  );
+  const menuButton = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label="More actions"
+      variant="plain"
+      onPress={() => setOpenSheet('menu')}
+    />
+  );
 
   return (
     <ScreenHeader
@@ -74,26 +93,12 @@ export function DeskConversationHeader({
           {subtitleParts.filter(Boolean).join(' · ')}
         </AppText>
       }
-      actions={
-        conversation && (
-          <Button
-            {...mainAction}
-            variant="secondary"
-            size="small"
-            isLoading={commands.isPending}
-            isDisabled={!isOnline}
-          />
-        )
-      }
+      // On a narrow screen the buttons swap rows, which leaves the company's name more room.
+      actions={isNarrow ? menuButton : mainButton}
     >
-      <View style={styles.summary}>
+      <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
         <View style={styles.pills}>{summary && <CustomerStatusPills summary={summary} />}</View>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="More actions"
-          variant="plain"
-          onPress={() => setOpenSheet('menu')}
-        />
+        {isNarrow ? mainButton : menuButton}
       </View>
       <ActionSheet
         isVisible={openSheet === 'menu'}
@@ -135,17 +140,11 @@ export function DeskConversationHeader({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    gap: spacing.xs,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.lg,
   },
-  pills: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    gap: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  narrowSummary: { gap: spacing.sm, marginTop: 0, marginBottom: 0 },
+  pills: { flex: 1 },
 });

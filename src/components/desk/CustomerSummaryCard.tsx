@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,17 +6,30 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { CustomerSummary } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
+import { formatCount } from '../../utils/numberFormat';
 import { getTimeZoneCity } from '../../utils/timeZone';
-import { DetailRow, Figure, RowGroup } from '../ui';
+import { DetailRow, Figure, MenuRow, RowGroup } from '../ui';
 
 export function CustomerSummaryCard({ summary }: { summary: CustomerSummary }): ReactElement {
-  const { timeZone, vehicleCount, offlineVehicleCount, expiredVehicleCount, submittedTopUpCount } =
-    summary;
+  const navigation = useNavigation();
+  const {
+    id,
+    name,
+    timeZone,
+    vehicleCount,
+    offlineVehicleCount,
+    expiredVehicleCount,
+    submittedTopUpCount,
+  } = summary;
   const now = useNow(15_000);
   return (
     <RowGroup>
       <View style={styles.figures}>
-        <Figure label="Trucks" value={vehicleCount} style={styles.figure} />
+        <Figure
+          label={vehicleCount === 1 ? 'Truck' : 'Trucks'}
+          value={vehicleCount}
+          style={styles.figure}
+        />
         <Figure
           label="Offline"
           value={offlineVehicleCount}
@@ -34,7 +48,12 @@ export function CustomerSummaryCard({ summary }: { summary: CustomerSummary }): 
         value={`${formatTime(now, timeZone)} · ${getTimeZoneCity(timeZone)}`}
       />
       {submittedTopUpCount > 0 && (
-        <DetailRow label="Top-ups to confirm" value={submittedTopUpCount} tone="amber" />
+        <MenuRow
+          icon="wallet-outline"
+          tone="amber"
+          label={`${formatCount(submittedTopUpCount, 'top-up')} to confirm`}
+          onPress={() => navigation.navigate('DeskTopUps', { company: { id, name } })}
+        />
       )}
     </RowGroup>
   );

@@ -22,7 +22,7 @@ export function usePricing(): UseQueryResult<{ pricing: Pricing; currencies: Cur
       ]);
       return { pricing, currencies: items };
     },
-    meta: { persist: false },
+    meta: { topics: ['topups'], persist: false },
   });
 }
 

@@ -18,6 +18,7 @@ import {
   fetchTopUpQuote,
   rejectTopUpOrder,
   submitTopUpOrder,
+  type TopUpCountFilter,
   type TopUpFilter,
 } from '../../services/resources/topUpsApi';
 import type { NewTopUpOrderInput, TopUpCounts, TopUpOrder, TopUpQuote } from '../../types/api';
@@ -39,13 +40,13 @@ export function useTopUpOrders(filter: TopUpFilter): UseInfiniteQueryResult<TopU
   });
 }
 
-export function useTopUpCounts(search?: string): UseQueryResult<TopUpCounts> {
+export function useTopUpCounts(filter: TopUpCountFilter = {}): UseQueryResult<TopUpCounts> {
   const client = useApiClient();
   return useScreenQuery({
-    queryKey: ['topups', 'counts', search],
-    queryFn: () => fetchTopUpCounts(client, search),
+    queryKey: ['topups', 'counts', filter],
+    queryFn: () => fetchTopUpCounts(client, filter),
     placeholderData: keepPreviousData,
-    meta: { topics: ['topups'], persist: !search },
+    meta: { topics: ['topups'], persist: !filter.search },
   });
 }
 

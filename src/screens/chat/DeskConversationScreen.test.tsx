@@ -14,7 +14,7 @@ import { setOnline } from '../../../dev/testing/testServices';
 import { fillFields, pressButton, pressByRole } from '../../../dev/testing/userActions';
 import { DeskConversationScreen } from './DeskConversationScreen';
 
-const customer = buildCustomerSummary();
+const customer = buildCustomerSummary({ submittedTopUpCount: 2 });
 
 async function renderConversation({ isAssigned = false } = {}) {
   const savedReplies = [buildSavedReply({ shortcut: 'restart', text: 'It costs $1 or $&.' })];
@@ -37,6 +37,16 @@ it('sends a reply to the open company', async () => {
 
   expect(api.getRequests('POST', '/service/messages')).toMatchObject([
     { query: { companyId: customer.id }, body: { text: 'An answer', isPrivate: false } },
+  ]);
+});
+
+it('opens the company’s top-ups from their count', async () => {
+  const { navigations } = await renderConversation();
+
+  await pressButton('2 top-ups to confirm');
+
+  expect(navigations).toMatchObject([
+    { name: 'DeskTopUps', params: { company: { id: customer.id } } },
   ]);
 });
 

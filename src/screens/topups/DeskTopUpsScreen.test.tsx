@@ -13,14 +13,23 @@ const order = buildTopUpOrder();
 const PAYMENT_PATH = `/topups/${order.id}/confirm-payment`;
 const REJECTION_PATH = `/topups/${order.id}/reject`;
 
-async function renderQueue() {
+async function renderQueue({
+  params = undefined as object | undefined,
+  defaultPackagePrice = 20 as number | null,
+} = {}) {
   const api = new FakeApi();
   const queue = [order];
   addCollectionRoutes(api, '/topups', queue, buildTopUpOrder);
   api.on('GET', '/topups/counts', () => ({ submitted: queue.length, applied: 0, rejected: 0 }));
+  api.on('GET', '/desk/pricing', () => ({ currency: 'USD', defaultPackagePrice }));
+  api.on('GET', '/desk/currencies', () => ({ items: [] }));
   api.on('POST', PAYMENT_PATH, () => queue.pop());
   api.on('POST', REJECTION_PATH, () => queue.pop());
-  const rendered = await renderScreen(DeskTopUpsScreen, { api, account: buildAccount('desk') });
+  const rendered = await renderScreen(DeskTopUpsScreen, {
+    api,
+    params,
+    account: buildAccount('desk'),
+  });
   await screen.findByText('$240.00');
   return { ...rendered, queue };
 }
@@ -42,6 +51,24 @@ test('removes a paid order from the queue', async () => {
   await pressButton('Mark paid');
 
   expect(await screen.findByText('No payments to confirm')).toBeOnTheScreen();
+});
+
+test('offers to set prices in an empty queue without a default price', async () => {
+  const { api, queue, navigations } = await renderQueue({ defaultPackagePrice: null });
+  queue.pop();
+  await act(async () => api.emit({ topic: 'topups' }));
+
+  await pressButton('Set prices');
+
+  expect(navigations).toMatchObject([{ name: 'Prices' }]);
+});
+
+test('lists and counts the orders of the company that it was opened for', async () => {
+  const { api } = await renderQueue({ params: { company: { id: 'c1', name: 'Summit' } } });
+
+  for (const path of ['/topups', '/topups/counts']) {
+    expect(api.getRequests('GET', path)).toMatchObject([{ query: { companyId: 'c1' } }]);
+  }
 });
 
 test('shows why a payment was refused', async () => {

@@ -5,6 +5,7 @@ import { OrderCard } from '../../components/topups/OrderCard';
 import { OrderStatusChips, type ListedStatus } from '../../components/topups/OrderStatusChips';
 import { RejectionSheet } from '../../components/topups/RejectionSheet';
 import { IconButton, ListScaffold } from '../../components/ui';
+import { usePricing } from '../../hooks/topups/usePricing';
 import { useTopUpCounts, useTopUpOrders } from '../../hooks/topups/useTopUps';
 import { useSearch } from '../../hooks/useSearch';
 import type { TopUpOrder } from '../../types/api';
@@ -28,24 +29,29 @@ const emptyStates = {
   },
 } as const;
 
-export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): ReactElement {
+export function DeskTopUpsScreen({ navigation, route }: ScreenProps<'DeskTopUps'>): ReactElement {
   const [status, setStatus] = useState<ListedStatus>('submitted');
   const [orderToReject, setOrderToReject] = useState<TopUpOrder>();
   const { search, term } = useSearch('Reference, customer or plate');
-  const query = useTopUpOrders({ status, search: term });
-  const counts = useTopUpCounts(term).data;
+  const company = route.params?.company;
+  const filter = { companyId: company?.id, search: term };
+  const query = useTopUpOrders({ ...filter, status });
+  const counts = useTopUpCounts(filter).data;
+  const hasDefaultPrice = usePricing().data?.pricing.defaultPackagePrice !== null;
+  // An applied order shows that this desk prices each customer separately.
+  const isPriceMissing = !hasDefaultPrice && counts?.applied === 0;
+  const openPrices = (): void => navigation.navigate('Prices');
+  const missingPriceState = {
+    ...emptyStates.submitted,
+    hint: 'Customers can order once you set a default price, or one of their own.',
+    action: { label: 'Set prices', onPress: openPrices },
+  };
 
   return (
     <ListScaffold
       title="Top-ups"
-      subtitle={status === 'submitted' ? 'Oldest first' : 'Newest first'}
-      headerActions={
-        <IconButton
-          icon="pricetag-outline"
-          label="Prices"
-          onPress={() => navigation.navigate('Prices')}
-        />
-      }
+      subtitle={company?.name ?? (status === 'submitted' ? 'Oldest first' : 'Newest first')}
+      headerActions={<IconButton icon="pricetag-outline" label="Prices" onPress={openPrices} />}
       search={search}
       filters={<OrderStatusChips counts={counts} status={status} onChange={setStatus} />}
       query={query}
@@ -67,7 +73,7 @@ export function DeskTopUpsScreen({ navigation }: ScreenProps<'DeskTopUps'>): Rea
           }
         />
       )}
-      empty={emptyStates[status]}
+      empty={isPriceMissing && status === 'submitted' ? missingPriceState : emptyStates[status]}
     >
       <RejectionSheet order={orderToReject} onClose={() => setOrderToReject(undefined)} />
     </ListScaffold>

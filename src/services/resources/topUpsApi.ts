@@ -8,10 +8,14 @@ import type {
 } from '../../types/api';
 import type { ApiClient } from '../api/apiClient';
 
-export interface TopUpFilter {
+export interface TopUpCountFilter {
+  companyId?: string;
+  search?: string;
+}
+
+export interface TopUpFilter extends TopUpCountFilter {
   status?: TopUpStatus;
   vehicleId?: string;
-  search?: string;
   limit?: number;
 }
 
@@ -23,8 +27,11 @@ export function fetchTopUpOrders(
   return client.get('/topups', { ...filter, cursor });
 }
 
-export function fetchTopUpCounts(client: ApiClient, search?: string): Promise<TopUpCounts> {
-  return client.get('/topups/counts', { search });
+export function fetchTopUpCounts(
+  client: ApiClient,
+  filter: TopUpCountFilter,
+): Promise<TopUpCounts> {
+  return client.get('/topups/counts', { ...filter });
 }
 
 export function fetchTopUpOrder(client: ApiClient, orderId: string): Promise<TopUpOrder> {
