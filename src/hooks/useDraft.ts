@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useSession } from '../context/session';
 
-interface DraftState<Draft> {
+export interface DraftState<Draft> {
   draft: Draft;
   setDraft: (draft: Draft) => void;
   /** Reads the stored value, which can be newer than `draft` after an `await`. */

@@ -19,6 +19,7 @@ interface DeskData {
   accounts?: User[];
   savedReplies?: SavedReply[];
   settings?: DeskSettings;
+  overview?: Partial<DeskOverview>;
 }
 
 const OVERVIEW: DeskOverview = {
@@ -35,6 +36,7 @@ export function createDeskApi({
   accounts = [],
   savedReplies = [],
   settings = { timeZone: 'UTC', openingHours: [] },
+  overview,
 }: DeskData = {}): FakeApi {
   const api = createMasterDataApi();
   addCollectionRoutes(api, '/desk/companies', customers, buildCustomerSummary);
@@ -43,7 +45,7 @@ export function createDeskApi({
   addCollectionRoutes(api, '/desk/saved-replies', savedReplies, buildSavedReply);
   api.on('DELETE', '/desk/saved-replies/:id', () => new FakeReply(204));
   api.on('PUT', '/desk/:resource/:id/password', () => new FakeReply(204));
-  api.on('GET', '/desk/overview', () => OVERVIEW);
+  api.on('GET', '/desk/overview', () => ({ ...OVERVIEW, ...overview }));
   api.on('GET', '/desk/inbox', () => ({ items: conversations, nextCursor: null }));
   api.on('GET', '/desk/settings', () => settings);
   api.on('PUT', '/desk/settings', ({ body }) => body);

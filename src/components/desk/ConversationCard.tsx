@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../context/session';
+import { useMessageDraft } from '../../hooks/chat/useMessageDraft';
+import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { InboxItem } from '../../types/api';
 import { describeMessage } from '../../utils/chat/messagePreview';
+import { isUndelivered } from '../../utils/chat/unsentMessage';
 import { describeAuthor, describeWait, formatActivityTime } from '../../utils/desk/inboxFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { getFirstName } from '../../utils/people/personName';
@@ -25,6 +29,11 @@ export function ConversationCard({
   const { companyName, status, assignee, waitingSince, lastMessage, unreadCount } = conversation;
   const { user } = useAccount();
   const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const hasDraft = useMessageDraft(conversation.companyId).draft.text.trim() !== '';
+  const hasUndeliveredMessage = useUnsentMessages(conversation.companyId).some((message) =>
+    isUndelivered(message, isOnline),
+  );
   const isMine = assignee?.id === user.id;
   return (
     <DeskListCard
@@ -33,6 +42,7 @@ export function ConversationCard({
       onPress={onPress}
       pills={
         <>
+          {hasUndeliveredMessage && <StatusPill icon="alert-circle" label="Not sent" tone="red" />}
           {waitingSince && <StatusPill icon="time" {...describeWait(waitingSince, now)} />}
           {status === 'resolved' && <StatusPill icon="checkmark" label="Resolved" tone="green" />}
           {assignee && (
@@ -43,6 +53,7 @@ export function ConversationCard({
           )}
           {!assignee && status === 'open' && <StatusPill label="Unassigned" />}
           {conversation.hasSubmittedTopUp && <StatusPill label="Top-up" tone="green" />}
+          {hasDraft && <StatusPill icon="pencil" label="Draft" tone="violet" />}
         </>
       }
     >

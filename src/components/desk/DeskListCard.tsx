@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import { AppText, Avatar, Card, Icon } from '../ui';
 
@@ -24,9 +25,10 @@ export function DeskListCard({
   onPress,
   children,
 }: DeskListCardProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Avatar name={name} />
+      {!isNarrow && <Avatar name={name} />}
       <View style={styles.content}>
         <View style={styles.row}>
           <AppText variant="cardTitle" weight="bold" numberOfLines={1} style={styles.title}>

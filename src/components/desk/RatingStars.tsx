@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { tones } from '../../theme';
+import { colors } from '../../theme';
 import { Icon } from '../ui';
 
 export const RATING_SCORES = [1, 2, 3, 4, 5];
@@ -25,7 +25,7 @@ export function RatingStars({
           key={score}
           name={score <= rating ? 'star' : 'star-outline'}
           size={size}
-          color={tones.amber.text}
+          color={colors.star}
         />
       ))}
     </View>

@@ -3,13 +3,16 @@ import { useRef } from 'react';
 import { useSnackbar } from '../../components/ui';
 import { useSession } from '../../context/session';
 import type { ConversationId, DraftPhoto, MessageDraft } from '../../types/chat';
-import { isBlankDraft, MAX_MESSAGE_LENGTH, removeSentContent } from '../../utils/chat/messageDraft';
-import { useDraft } from '../useDraft';
+import {
+  EMPTY_DRAFT,
+  isBlankDraft,
+  MAX_MESSAGE_LENGTH,
+  removeSentContent,
+} from '../../utils/chat/messageDraft';
 import { useDraftPhotoPicker, useDraftPhotos, type DraftPhotoPicker } from './useDraftPhotos';
+import { useMessageDraft } from './useMessageDraft';
 import { usePublishTyping } from './useTyping';
-import { getConversationStorageKey, useQueueMessage } from './useUnsentMessages';
-
-const EMPTY_DRAFT: MessageDraft = { text: '', isPrivate: false };
+import { useQueueMessage } from './useUnsentMessages';
 
 export interface ComposerState {
   draft: MessageDraft;
@@ -27,10 +30,7 @@ export function useComposer(companyId: ConversationId, onSend: () => void): Comp
   const snackbar = useSnackbar();
   const queueMessage = useQueueMessage(companyId);
   const publishTyping = usePublishTyping(companyId);
-  const { draft, setDraft, getDraft, clearDraft } = useDraft(
-    getConversationStorageKey(companyId),
-    EMPTY_DRAFT,
-  );
+  const { draft, setDraft, getDraft, clearDraft } = useMessageDraft(companyId);
   const photos = useDraftPhotos(companyId);
   const photoPicker = useDraftPhotoPicker(companyId);
   const isSending = useRef(false);

@@ -75,6 +75,16 @@ export function DeskInboxScreen({ navigation }: ScreenProps<'DeskInbox'>): React
   const [selectedTab, setSelectedTab] = useState(OPEN_TAB);
   const inbox = useInbox(selectedTab.filter);
   const { data: overview, refetch: refetchOverview } = useDeskOverview();
+  const firstUseState: EmptyStateProps = {
+    icon: 'business-outline',
+    title: 'Add your first customer',
+    hint: 'Their messages and top-ups arrive here. Prices and opening hours are in Settings.',
+    action: {
+      icon: 'add',
+      label: 'New customer',
+      onPress: () => navigation.navigate('CustomerCreate'),
+    },
+  };
 
   const header = (
     <DashboardHeader
@@ -132,7 +142,7 @@ export function DeskInboxScreen({ navigation }: ScreenProps<'DeskInbox'>): React
           }
         />
       )}
-      empty={selectedTab.empty}
+      empty={overview?.customerCount === 0 ? firstUseState : selectedTab.empty}
     />
   );
 }

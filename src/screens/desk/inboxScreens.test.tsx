@@ -6,6 +6,7 @@ import { buildAccount } from '../../../dev/testing/factories/accounts';
 import { buildInboxItem, buildMessagePreview } from '../../../dev/testing/factories/desk';
 import { renderScreen } from '../../../dev/testing/renderWithProviders';
 import { fillFields, pressButton, pressByRole } from '../../../dev/testing/userActions';
+import { messageOutboxKind } from '../../services/chat/messageOutboxKind';
 import type { InboxItem } from '../../types/api';
 import { DeskInboxScreen } from './DeskInboxScreen';
 import { DeskSearchScreen } from './DeskSearchScreen';
@@ -64,6 +65,34 @@ describe('the inbox', () => {
     act(() => api.emit({ topic: 'chat' }));
 
     expect(await screen.findByText('Summit Concrete')).toBeOnTheScreen();
+  });
+
+  test('leads a desk without customers to its first one', async () => {
+    const api = createDeskApi({ overview: { customerCount: 0 } });
+    const { navigations } = await renderScreen(DeskInboxScreen, { api, account });
+
+    await pressButton('New customer');
+
+    expect(navigations).toMatchObject([{ name: 'CustomerCreate' }]);
+  });
+
+  test('marks a conversation that has a draft', async () => {
+    const { session } = await renderInbox([buildInboxItem({ companyId: 'c1' })]);
+    await screen.findByText('Summit Concrete');
+
+    act(() => session.drafts.set('chat/c1', { text: 'Half a reply', isPrivate: false }));
+
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
+  });
+
+  test('marks a conversation whose reply was refused', async () => {
+    const { api, session } = await renderInbox([buildInboxItem({ companyId: 'c1' })]);
+    api.on('POST', '/service/messages', () => replyWithError(413, 'too_large', 'Too large.'));
+    const payload = { companyId: 'c1', text: 'A reply', isPrivate: false };
+
+    await act(() => session.outbox.enqueue(messageOutboxKind, { queueKey: 'chat/c1', payload }));
+
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
   });
 
   test('keeps Settings reachable when loading fails', async () => {

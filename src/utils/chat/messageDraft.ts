@@ -4,6 +4,7 @@ import { describeMessage } from './messagePreview';
 
 export const MAX_MESSAGE_LENGTH = 4_000;
 export const MAX_PHOTO_COUNT = 6;
+export const EMPTY_DRAFT: MessageDraft = { text: '', isPrivate: false };
 const MAX_SUMMARY_LENGTH = 160;
 
 export function createQuote(message: ServiceMessage | MessagePreview): Quote {

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import { colors, spacing } from '../../../theme';
 import type { UnsentMessage } from '../../../types/chat';
+import { isUndelivered } from '../../../utils/chat/unsentMessage';
 import { formatTime } from '../../../utils/dateFormat';
 import { AppText, Button, Icon, useConfirm, useSnackbar } from '../../ui';
 import { RecordSummary } from '../records/RecordSummary';
@@ -69,9 +70,8 @@ export const UnsentRow = memo(function UnsentRow({
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
   const copyText = useCopyText();
-  const { payload, photo, status } = message;
-  const isSending = status === 'sending';
-  const isFailed = !isSending && (!isOnline || message.error !== undefined);
+  const { payload, photo } = message;
+  const isFailed = isUndelivered(message, isOnline);
 
   return (
     <View style={styles.row}>
