@@ -37,6 +37,19 @@ test('the thread opens at the unread divider, and only what is on screen is read
   await expect.poll(() => chat.customer.getUnreadCount()).toBe(0);
 });
 
+test('a short thread that opens at the divider is scrolled to its very end', async ({ chat }) => {
+  await chat.desk.send('Welcome');
+
+  const customer = await chat.openCustomer();
+
+  await expect(customer.getByText('1 new reply', { exact: true }).last()).toBeInViewport();
+  const getDistanceToEnd = () =>
+    customer
+      .getByTestId('thread')
+      .evaluate((list) => list.scrollHeight - list.clientHeight - list.scrollTop);
+  await expect.poll(getDistanceToEnd).toBeLessThan(1);
+});
+
 test('a desk account that is new to a long thread opens it at the unanswered messages', async ({
   chat,
 }) => {

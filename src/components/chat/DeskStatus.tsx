@@ -17,7 +17,7 @@ export function DeskStatus({ availability }: { availability: DeskAvailability })
     <View style={styles.row}>
       {isConnected && availability.isOnline && <View style={styles.dot} />}
       <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
-        {isConnected ? description : 'Messages send when you reconnect'}
+        {isConnected ? description : 'Messages send once online'}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAccount } from '../../context/session';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/people/personName';
 import { EmptyState, MenuRow, RowGroup } from '../ui';
@@ -13,6 +14,7 @@ export function EmptyThread({
   onAttach: (source: AttachmentSource) => void;
 }): ReactElement {
   const { user } = useAccount();
+  const isNarrow = useIsNarrowScreen();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {user.role === 'desk' ? (
@@ -24,6 +26,7 @@ export function EmptyThread({
       ) : (
         <>
           <EmptyState
+            isCompact={isNarrow}
             icon="headset"
             title={`Hi ${getFirstName(user.name)}, how can we help?`}
             hint="Ask about trackers, tanks, top-ups or the app. Your managers and dispatchers share this conversation."

@@ -8,6 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { ServiceMessage } from '../../types/api';
 import type { ConversationId } from '../../types/chat';
+import { createQuote } from '../../utils/chat/messageDraft';
 import { formatDateTime } from '../../utils/dateFormat';
 import { ActionSheet, OFFLINE_REASON } from '../ui';
 
@@ -36,7 +37,7 @@ export function MessageMenu({
     runAction({
       confirmation: {
         title: 'Remove this message?',
-        message: 'Its text and photo are erased for everyone. This can’t be undone.',
+        message: 'It is erased for everyone. This can’t be undone.',
         confirmLabel: 'Remove',
         isDestructive: true,
       },
@@ -47,7 +48,10 @@ export function MessageMenu({
     <ActionSheet
       isVisible={message !== undefined}
       title={isOwn ? 'Your message' : (message?.userName ?? '')}
-      subtitle={message && formatDateTime(message.at, timeZone)}
+      // The sheet often covers the message, so it repeats the beginning.
+      subtitle={
+        message && `${formatDateTime(message.at, timeZone)}\n${createQuote(message).summary}`
+      }
       onClose={onClose}
       actions={
         message

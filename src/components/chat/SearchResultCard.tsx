@@ -5,44 +5,46 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { spacing } from '../../theme';
 import type { ServiceMessage } from '../../types/api';
 import { formatDateTime } from '../../utils/dateFormat';
+import { getFirstName } from '../../utils/people/personName';
 import { AppText, Avatar, Card, StatusPill } from '../ui';
 import { HighlightedText } from './HighlightedText';
 
 interface SearchResultCardProps {
   result: ServiceMessage;
   term: string;
-  title: string;
+  /** Heads the card in place of the author, in a search of several conversations. */
+  companyName?: string;
   onPress: () => void;
 }
 
 export function SearchResultCard({
   result,
   term,
-  title,
+  companyName,
   onPress,
 }: SearchResultCardProps): ReactElement {
-  const timeZone = useTimeZone();
+  const title = companyName ?? result.userName;
+  const time = formatDateTime(result.at, useTimeZone());
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Avatar name={result.userName} size={36} />
+      <Avatar name={title} size={36} />
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText variant="label" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="small" color="muted">
-            {formatDateTime(result.at, timeZone)}
-          </AppText>
+          {result.isPrivate && <StatusPill label="Note" tone="amber" icon="lock-closed" />}
         </View>
         <HighlightedText
           text={result.text}
           term={term}
           isExcerpt
           variant="bodySmall"
-          color="muted"
           numberOfLines={2}
         />
-        {result.isPrivate && <StatusPill label="Note" tone="amber" icon="lock-closed" />}
+        <AppText variant="small" color="muted" numberOfLines={1}>
+          {companyName ? `${getFirstName(result.userName)} · ${time}` : time}
+        </AppText>
       </View>
     </Card>
   );

@@ -26,12 +26,7 @@ function SearchResults({
           data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <SearchResultCard
-              result={item}
-              term={term}
-              title={item.userName}
-              onPress={() => onSelect(item.sequence)}
-            />
+            <SearchResultCard result={item} term={term} onPress={() => onSelect(item.sequence)} />
           )}
           onEndReached={() => loadNextPage(query)}
           ListEmptyComponent={

@@ -124,6 +124,7 @@ export function Thread({
           reference={reference}
           segment={segment}
           onSend={() => {
+            threadWindow.setDivider(undefined);
             if (!isAtEnd) threadWindow.showEnd();
           }}
         />

@@ -70,11 +70,16 @@ export function useThreadScroll({
   const lastOffset = useRef<number>(undefined);
   const isMotionReduced = useReducedMotion();
 
+  const scrollToEnd = (isAnimated: boolean): void =>
+    ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
+
   const requestMeasurement = useThrottledCallback(() => {
     if (!ref.current) return;
     const viewport = measureViewport(ref.current, rows, lastOffset.current !== undefined);
-    hasSettled.current = true;
     if (viewport.isAtEnd && !hasNewer) isFollowingEnd.current = true;
+    // An anchor near the end leaves the list up to `END_TOLERANCE_PX` short of it.
+    if (!hasSettled.current && isFollowingEnd.current) scrollToEnd(false);
+    hasSettled.current = true;
     onMeasure({ ...viewport, isAtEnd: isFollowingEnd.current });
   }, MEASURE_DELAY_MS);
   useEffect(requestMeasurement, [requestMeasurement, rows, refreshedAtMs]);
@@ -84,8 +89,7 @@ export function useThreadScroll({
   }, [hasNewer]);
 
   const followEnd = (isAnimated: boolean): void => {
-    if (isFollowingEnd.current)
-      ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
+    if (isFollowingEnd.current) scrollToEnd(isAnimated);
     requestMeasurement();
   };
 

@@ -92,6 +92,17 @@ it('moves to the end of a long backlog that holds nothing unread', async () => {
   expect(screen.queryByText('Message 1')).toBeNull();
 });
 
+it('removes the unread divider once the user replies', async () => {
+  const setup = setUpChat();
+  setup.chat.conversation.unreadCount = 1;
+  await renderChat({}, setup);
+  expect(screen.getByText('1 new reply')).toBeOnTheScreen();
+
+  await sendText('Thank you');
+
+  expect(screen.queryByText('1 new reply')).toBeNull();
+});
+
 it('keeps the thread readable offline', async () => {
   const { dependencies } = await renderChat();
 
@@ -169,6 +180,15 @@ it('explains a refused camera permission in the photo preview', async () => {
   await pressButton('Take another photo');
 
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+});
+
+it('previews the photo that was just added', async () => {
+  await renderChat();
+  await pressButton('Take a photo');
+
+  await pressButton('Take another photo');
+
+  expect(screen.getByRole('radio', { name: 'Photo 2' })).toBeChecked();
 });
 
 it('shares the full photo from the viewer', async () => {

@@ -23,7 +23,7 @@ export function DeskSearchScreen({ navigation }: ScreenProps<'DeskSearch'>): Rea
       <SearchResultCard
         result={result}
         term={term}
-        title={result.companyName}
+        companyName={result.companyName}
         onPress={() =>
           navigation.navigate('DeskConversation', { companyId, sequence: result.sequence })
         }

@@ -40,13 +40,15 @@ export class DraftPhotoStore {
     );
   }
 
-  /** Rejects if a photo could not be copied. Those before it are kept. */
+  /** Adds all of `photos` at once, or rejects if one could not be copied. */
   async addPhotos(draftKey: string, photos: LocalPhoto[]): Promise<void> {
-    for (const photo of photos) {
-      const id = randomUUID();
-      const uri = await this.copies.saveCopy(id, photo.uri);
-      await this.savePhotos([...this.photos.get(), { ...photo, id, draftKey, uri }]);
-    }
+    const addedPhotos = await Promise.all(
+      photos.map(async (photo) => {
+        const id = randomUUID();
+        return { ...photo, id, draftKey, uri: await this.copies.saveCopy(id, photo.uri) };
+      }),
+    );
+    if (addedPhotos.length > 0) await this.savePhotos([...this.photos.get(), ...addedPhotos]);
   }
 
   async removePhotos(photos: DraftPhoto[]): Promise<void> {

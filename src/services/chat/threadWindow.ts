@@ -46,7 +46,7 @@ export class ThreadWindow {
     if (segment && hasNewer) await this.loadPage('newer', { since: segment.through });
   }
 
-  setDivider(divider: UnreadDivider): void {
+  setDivider(divider: UnreadDivider | undefined): void {
     this.update({ divider });
   }
 

@@ -145,12 +145,14 @@ export function Composer({
               style={styles.spinner}
             />
           ) : (
-            <IconButton
-              icon="camera-outline"
-              label="Take a photo"
-              variant="muted"
-              onPress={() => addAttachment('camera')}
-            />
+            draft.text === '' && (
+              <IconButton
+                icon="camera-outline"
+                label="Take a photo"
+                variant="muted"
+                onPress={() => addAttachment('camera')}
+              />
+            )
           )
         }
       />

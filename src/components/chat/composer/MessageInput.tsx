@@ -38,7 +38,9 @@ export function MessageInput({
       )}
       <View style={styles.row}>
         {leading}
-        <View style={[styles.field, isPrivate && styles.noteField]}>
+        <View
+          style={[styles.field, isPrivate && styles.noteField, !trailing && styles.textOnlyField]}
+        >
           <AppTextInput
             ref={ref}
             multiline
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     boxShadow: `inset 0 0 0 1px ${colors.border}`,
     backgroundColor: colors.field,
   },
+  textOnlyField: { paddingRight: spacing.lg },
   noteField: {
     boxShadow: `inset 0 0 0 1px ${colors.noteBorder}`,
     backgroundColor: tones.amber.tint,
@@ -85,8 +88,10 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'center',
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    // The margin keeps scrolled text off the field's border.
+    marginVertical: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
   },
   noteButton: { backgroundColor: tones.amber.text },
 });

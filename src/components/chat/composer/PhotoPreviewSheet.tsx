@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ComposerState } from '../../../hooks/chat/useComposer';
 import { colors, radii, spacing } from '../../../theme';
+import type { PhotoOrigin } from '../../../types/dependencies';
 import { MAX_PHOTO_COUNT } from '../../../utils/chat/messageDraft';
 import { formatCount } from '../../../utils/numberFormat';
 import { IconButton, Sheet, Touchable, useConfirm } from '../../ui';
@@ -15,8 +16,12 @@ const THUMBNAIL_SIZE = 52;
 function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement {
   const { photos, removePhotos } = composer;
   const { addPhotos, isPicking } = composer.photoPicker;
-  const [selectedUri, setSelectedUri] = useState<string>();
-  const selectedPhoto = photos.find(({ uri }) => uri === selectedUri) ?? photos[0];
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const selectedPhoto = photos[selectedIndex] ?? photos.at(-1);
+  const addAndSelectPhotos = (origin: PhotoOrigin): void => {
+    setSelectedIndex(photos.length);
+    void addPhotos(origin);
+  };
   return (
     <>
       <View style={styles.preview}>
@@ -43,11 +48,11 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
       >
         {photos.map((photo, index) => (
           <Touchable
-            key={photo.uri}
+            key={photo.id}
             role="radio"
             aria-checked={photo === selectedPhoto}
             aria-label={`Photo ${index + 1}`}
-            onPress={() => setSelectedUri(photo.uri)}
+            onPress={() => setSelectedIndex(index)}
             style={[styles.thumbnail, photo === selectedPhoto && styles.selected]}
           >
             <Image source={photo.uri} accessibilityLabel="" style={styles.thumbnailImage} />
@@ -59,13 +64,13 @@ function PhotoSelection({ composer }: { composer: ComposerState }): ReactElement
               icon="images-outline"
               label="Add photos"
               isDisabled={isPicking}
-              onPress={() => void addPhotos('library')}
+              onPress={() => addAndSelectPhotos('library')}
             />
             <IconButton
               icon="camera-outline"
               label="Take another photo"
               isDisabled={isPicking}
-              onPress={() => void addPhotos('camera')}
+              onPress={() => addAndSelectPhotos('camera')}
             />
           </>
         )}

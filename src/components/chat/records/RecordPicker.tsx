@@ -76,6 +76,7 @@ function ChoiceList<Item extends { id: string }>({
               isCompact
               icon={icon}
               title={search ? 'No matches' : `No ${label.toLowerCase()}s yet`}
+              hint={search ? 'Try a shorter search.' : 'You can still write about it in a message.'}
             />
           }
           onEndReached={() => loadNextPage(query)}
