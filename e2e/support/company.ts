@@ -20,9 +20,12 @@ export interface TestCompany extends Company {
   ) => Promise<TestAccount>;
 }
 
-/** Creates a company in the UTC time zone, with a unique name, one manager and one plant. */
 export async function createCompany(): Promise<TestCompany> {
-  const manager = await createAccount('manager', 'Maria Santos');
+  return setUpCompany(await createAccount('manager', 'Maria Santos'));
+}
+
+/** Gives `manager` a company in the UTC time zone, with a unique name and one plant. */
+export async function setUpCompany(manager: TestAccount): Promise<TestCompany> {
   await manager.api.post('/company', {
     name: `Harbor ${randomUUID().slice(0, 6)}`,
     timeZone: 'UTC',
