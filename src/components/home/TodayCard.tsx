@@ -60,7 +60,7 @@ export function TodayCard({ summary: { date, tasks } }: { summary: HomeSummary }
 const styles = StyleSheet.create({
   card: { gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  title: { flex: 1, marginRight: spacing.sm },
+  title: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   figure: { flexGrow: 1 },
 });

@@ -77,7 +77,7 @@ export function ReportTable({ view }: { view: ReportView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 11 },
+  row: { gap: spacing.xxs, paddingVertical: 11 },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   name: { flex: 1 },
   cell: { fontVariant: ['tabular-nums'] },

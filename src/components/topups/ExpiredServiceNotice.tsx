@@ -14,7 +14,7 @@ export function ExpiredServiceNotice({ vehicleId }: { vehicleId: string }): Reac
   function getRemedy(): { message: string; action?: ButtonAction } {
     if (orderId) {
       return {
-        message: 'This truck can’t take new trips until its top-up is paid.',
+        message: 'No new trips until its top-up is paid.',
         action: {
           label: 'View the order',
           onPress: () => navigation.navigate('TopUpDetail', { orderId }),

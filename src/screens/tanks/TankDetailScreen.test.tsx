@@ -59,6 +59,16 @@ test('lists a refill after it is recorded', async () => {
   expect(await screen.findByText('+20.5 t')).toBeOnTheScreen();
 });
 
+test('dismisses the confirmation of a refill when the next sheet opens', async () => {
+  await renderTank();
+  await submitRefill('20');
+  await screen.findByText('Refill of 20 t recorded');
+
+  await pressButton('Calibrate');
+
+  expect(screen.queryByText('Refill of 20 t recorded')).toBeNull();
+});
+
 test('retries a failed refill with the same id', async () => {
   const { api } = await renderTank();
   api.on('POST', '/tanks/:id/refills', () =>

@@ -14,8 +14,6 @@ interface FilterChipProps {
   tone?: Tone;
   /** Shows a caret, for a chip that opens a list of options. */
   hasMenu?: boolean;
-  /** For a chip that jumps to a position instead of selecting a filter. */
-  isShortcut?: boolean;
   'aria-label'?: string;
 }
 
@@ -26,18 +24,16 @@ export function FilterChip({
   isSelected = false,
   tone,
   hasMenu,
-  isShortcut,
   'aria-label': accessibleName,
 }: FilterChipProps): ReactElement {
   const { text: toneColor, tint } = tones[tone ?? 'grey'];
   const selectedColor = tone ? toneColor : colors.primary;
   const color = isSelected ? colors.onPrimary : toneColor;
   const text = count === undefined ? label : `${label} ${count}`;
-  const isButton = hasMenu || isShortcut;
   return (
     <Touchable
-      role={isButton ? 'button' : 'radio'}
-      aria-checked={isButton ? undefined : isSelected}
+      role={hasMenu ? 'button' : 'radio'}
+      aria-checked={hasMenu ? undefined : isSelected}
       aria-label={accessibleName ?? text}
       onPress={() => onPress()}
       style={styles.target}

@@ -16,6 +16,8 @@ interface RowProps {
   tone?: Tone;
   /** Disables the row and replaces its description. */
   disabledReason?: string | null;
+  /** Sets the label like those of the form fields around it. */
+  isFormField?: boolean;
 }
 
 export interface MenuRowProps extends RowProps {
@@ -41,6 +43,7 @@ function RowContent({
   icon,
   tone,
   disabledReason,
+  isFormField,
   isDestructive,
 }: RowProps & { isDestructive?: boolean }): ReactElement {
   const enabledTone = isDestructive ? 'red' : tone;
@@ -51,7 +54,8 @@ function RowContent({
       <TitleBlock
         title={label}
         subtitle={disabledReason ?? description}
-        weight="regular"
+        variant={isFormField ? 'label' : 'cardTitle'}
+        weight={isFormField ? undefined : 'regular'}
         color={disabledReason ? 'muted' : enabledColor}
       />
     </>

@@ -9,13 +9,20 @@ interface TitleBlockProps {
   subtitle?: string | null;
   color?: ColorName;
   weight?: FontWeight;
+  variant?: 'cardTitle' | 'label';
 }
 
 /** A title over a muted line. It takes the free width of a row. */
-export function TitleBlock({ title, subtitle, color, weight }: TitleBlockProps): ReactElement {
+export function TitleBlock({
+  title,
+  subtitle,
+  color,
+  weight,
+  variant = 'cardTitle',
+}: TitleBlockProps): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText variant="cardTitle" color={color} weight={weight} numberOfLines={2}>
+      <AppText variant={variant} color={color} weight={weight} numberOfLines={2}>
         {title}
       </AppText>
       {subtitle ? (

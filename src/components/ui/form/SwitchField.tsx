@@ -12,6 +12,7 @@ export function SwitchField({
   return (
     <SwitchRow
       {...rowProps}
+      isFormField
       description={field.error ?? rowProps.description}
       value={field.value}
       onChange={field.onChange}

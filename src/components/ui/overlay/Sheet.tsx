@@ -139,16 +139,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
-  dragArea: { paddingBottom: spacing.md },
+  dragArea: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    marginRight: -spacing.md,
+    // The subtitle overlaps the close button's lower edge, and must not take its taps.
+    zIndex: 1,
     paddingTop: spacing.xs,
   },
   title: { flex: 1, paddingVertical: spacing.sm },
-  subtitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.xl },
+  subtitle: { marginTop: -spacing.sm },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

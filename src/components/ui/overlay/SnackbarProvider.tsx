@@ -75,8 +75,19 @@ function SnackbarView({ kind, text }: SnackbarMessage): ReactElement {
   );
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+interface SnackbarProviderProps {
+  /** An overlay that opens dismisses a confirmation, which would cover its content. */
+  overlayCount: number;
+  children: ReactNode;
+}
+
+export function SnackbarProvider({ overlayCount, children }: SnackbarProviderProps): ReactElement {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [previousOverlayCount, setPreviousOverlayCount] = useState(overlayCount);
+  if (overlayCount !== previousOverlayCount) {
+    setPreviousOverlayCount(overlayCount);
+    if (overlayCount > previousOverlayCount && message?.kind === 'success') setMessage(null);
+  }
   const snackbar = useMemo<Snackbar>(
     () => ({
       showSuccess: (text) => setMessage({ kind: 'success', text }),

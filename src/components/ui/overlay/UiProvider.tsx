@@ -19,7 +19,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   return (
     <PortalProvider shouldAddRootHost={false}>
       <OverlayStackContext value={overlayStack}>
-        <SnackbarProvider>
+        <SnackbarProvider overlayCount={overlayIds.length}>
           <ConfirmProvider>
             <View aria-hidden={topOverlayId !== undefined} collapsable={false} style={styles.app}>
               {children}
