@@ -4,7 +4,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TripStage } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
-import { TRIP_STAGES, tripStatusStyles } from '../../utils/trips/tripStatus';
+import { isDelivered, TRIP_STAGES, tripStatusStyles } from '../../utils/trips/tripStatus';
 import { StageTimeline, type TimelineStep } from '../trips/StageTimeline';
 import { useConfirm } from '../ui';
 
@@ -24,9 +24,13 @@ export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): React
       .filter((earlierStage) => !hasPassedStage(progress, earlierStage))
       .map((skippedStage) => tripStatusStyles[skippedStage].label);
     const skippedText = skippedLabels.join(', ').replace(/, (?=\w+$)/, ' or ');
+    const deliveryText =
+      isDelivered(stage) && !isDelivered(progress.status)
+        ? ' The load will count as delivered.'
+        : '';
     const isConfirmed = await confirm({
       title: `Skip to ${label}?`,
-      message: `No time will be recorded for ${skippedText}.`,
+      message: `No time will be recorded for ${skippedText}.${deliveryText}`,
       confirmLabel: `Mark ${label.toLowerCase()}`,
     });
     if (isConfirmed) onSkip(stage);

@@ -41,6 +41,17 @@ it('skips to a later stage after a confirmation', async () => {
   expect(getBodies('POST', '/stages')).toEqual([{ status: 'arrived' }]);
 });
 
+it('warns that skipping to Returned counts the load as delivered', async () => {
+  await renderTrip({ loadM3: 12 });
+  await pressButton('Skip to Returned');
+  expect(await screen.findByText(/the 12 m³ will count as delivered/)).toBeOnTheScreen();
+});
+
+it('says that a loaded trip is still not seen by its driver', async () => {
+  await renderTrip({ status: 'loaded', seenAt: null });
+  expect(screen.getByText('Not seen by driver')).toBeVisible();
+});
+
 it('records no stage when the confirmation is declined', async () => {
   const getBodies = await renderTrip();
   await pressButton('Mark loaded');

@@ -14,7 +14,8 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Trip, TripStage } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { tripStatusStyles } from '../../utils/trips/tripStatus';
+import { formatVolume } from '../../utils/numberFormat';
+import { isDelivered, tripStatusStyles } from '../../utils/trips/tripStatus';
 
 function NotSeenNotice({ phone }: { phone: string | null }): ReactElement {
   const callPhone = useCallPhone();
@@ -40,6 +41,14 @@ function getHeading(
     : { title: site.name, subtitle: [vehicle.plate, task.pourPart].filter(Boolean).join(' · ') };
 }
 
+function describeAdvance({ driver, loadM3, status }: Trip, stage: TripStage): string {
+  const delivery =
+    isDelivered(stage) && !isDelivered(status)
+      ? `, and the ${formatVolume(loadM3)} will count as delivered`
+      : '';
+  return `This records it now, on behalf of ${driver.name}${delivery}. It can’t be undone.`;
+}
+
 /** Dispatchers can act on the trip. Its driver sees it read-only. */
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
   const { tripId } = route.params;
@@ -48,11 +57,8 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
   const isOnline = useIsOnline();
   const { advanceTrip, isAdvancing } = useAdvanceTrip(tripId, query.data?.vehicle.plate ?? '');
 
-  const markStage = ({ driver }: Trip, stage: TripStage): void =>
-    void advanceTrip(
-      stage,
-      `This records it now, on behalf of ${driver.name}. It can’t be undone.`,
-    );
+  const markStage = (trip: Trip, stage: TripStage): void =>
+    void advanceTrip(stage, describeAdvance(trip, stage));
 
   const renderFooter = (trip: Trip): ReactNode => {
     const { nextStage } = trip;
@@ -79,7 +85,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
           {canDispatch && trip.refusedUnloadedAt && (
             <DeliveryReviewCard trip={trip} unloadedAt={trip.refusedUnloadedAt} />
           )}
-          {canDispatch && trip.status === 'assigned' && trip.seenAt === null && (
+          {canDispatch && ['assigned', 'loaded'].includes(trip.status) && trip.seenAt === null && (
             <NotSeenNotice phone={trip.driver.phone} />
           )}
           {trip.cancelReason ? (

@@ -178,6 +178,14 @@ test('a later stage can be picked from the list', async () => {
   expect(getReports()).toMatchObject([{ status: 'arrived' }]);
 });
 
+test('skipping to Returned warns that the load counts as delivered', async () => {
+  await renderTrip();
+
+  await pressButton('Skip to Returned');
+
+  expect(screen.getByText(/The load will count as delivered/)).toBeOnTheScreen();
+});
+
 test('a new trip opens while the last one’s Returned is still queued', async () => {
   const { api, trip, publishTrips } = await renderTrip({
     status: 'unloaded',

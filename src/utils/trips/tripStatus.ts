@@ -35,12 +35,17 @@ export function countReachedStages(status: TripStatus): number {
   return TRIP_STAGES.findIndex((stage) => stage === status) + 1;
 }
 
+/** Whether a trip in `status` counts as delivered. */
+export function isDelivered(status: TripStatus): boolean {
+  return countReachedStages(status) >= countReachedStages('unloaded');
+}
+
 /** The age of the concrete while it is still on the truck; null before and after. */
 export function getAgeOnBoard({
   status,
   concreteAge,
 }: Pick<Trip, 'status' | 'concreteAge'>): ConcreteAge | null {
-  return countReachedStages(status) < countReachedStages('unloaded') ? concreteAge : null;
+  return isDelivered(status) ? null : concreteAge;
 }
 
 /** The day on which the trip was assigned, such as "Yesterday". */
