@@ -65,7 +65,7 @@ test('a dispatcher runs a day from an empty board, and every screen counts alike
     await expect(getButton(page, 'Waiting 2')).toBeVisible();
 
     await tapButton(page, 'Back');
-    await expect(page.getByText('2 waiting (1 offline) · 1 task needs a truck')).toBeVisible();
+    await expect(page.getByText('2 waiting (1 offline)')).toBeVisible();
     await tapButton(page, /^Live map/);
     await expect(page.getByRole('radio', { name: 'Waiting 2' })).toBeVisible();
     await expect(page.getByRole('radio', { name: 'Offline 1' })).toBeVisible();
@@ -122,6 +122,7 @@ test('a driver goes from no truck through a changed, a delivered and a cancelled
     await expect(getButton(page, 'Loaded')).toBeVisible();
     await api.post(`/trips/${trip.id}/cancel`, { reason: 'Site not ready' });
     await expect(page.getByText('Reason: Site not ready')).toBeVisible();
+    await expect(page.getByText('Trip cancelled')).toBeVisible();
     await tapButton(page, 'See all');
     await expect(getButton(page, /^Riverside Tower/)).toHaveText([/Cancelled/, /Returned/]);
   });

@@ -42,7 +42,7 @@ const ROUTE_CASES: Record<string, [expectedText: string, params?: object]> = {
   Tasks: ['Riverside Tower'],
   TaskDetail: ['HR-2207', { taskId: id }],
   TaskEdit: ['Slump', { taskId: id }],
-  TripDetail: ['Ken Ito', { tripId: id }],
+  TripDetail: ['Slump', { tripId: id }],
   DispatchBoard: ['Canal Road Bridge'],
   LiveMap: ['Call driver', { vehicleId: id }],
   VehicleTrack: ['No signal', { vehicleId: id }],

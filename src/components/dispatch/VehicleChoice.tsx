@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TripOptions } from '../../hooks/dispatch/useBoard';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { VehicleCandidate } from '../../types/api';
@@ -9,9 +10,6 @@ import { formatShortDuration, getElapsedMinutes } from '../../utils/dateFormat';
 import { formatDistance, formatVolume } from '../../utils/numberFormat';
 import { unavailableReasonStyles } from '../../utils/vehicles/vehicleStatus';
 import { AppText, Button, Card, IconCircle, OptionSheet, StatusPill, type Option } from '../ui';
-
-/** In a narrower window, the icon would squeeze the plate and the reason. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface VehicleChoiceProps extends TripOptions {
   vehicle: VehicleCandidate;
@@ -56,7 +54,7 @@ export function VehicleChoice({
   ...tripOptions
 }: VehicleChoiceProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const now = useNow(30_000);
   const candidates = listCandidates(tripOptions.suggestions);
   const suggestedId = tripOptions.suggestions.items[0]?.id;
@@ -76,7 +74,7 @@ export function VehicleChoice({
   return (
     <>
       <Card isSelected style={styles.card}>
-        {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
+        {!isNarrow && (
           <IconCircle icon="mixer-truck" tone={vehicle.unavailableReason ? 'grey' : 'green'} />
         )}
         <View style={styles.text}>

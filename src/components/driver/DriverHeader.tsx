@@ -68,7 +68,12 @@ export function TripHeader({ progress }: { progress: TripProgress }): ReactEleme
   const { vehicle, site, task, loadM3 } = progress.trip;
   const dueText = describeRequiredTime(progress.trip, timeZone, now);
   const load = formatVolume(loadM3);
-  const facts = [!hasTiles && `${load} ${task.grade}`, task.pourPart, dueText, task.pump && 'Pump'];
+  const facts = [
+    !hasTiles && `${load} ${task.grade}`,
+    task.pourPart,
+    dueText,
+    hasTiles && task.pump && 'Pump',
+  ];
   const stats = [
     { value: load, label: 'Load' },
     { value: task.grade, label: 'Grade' },

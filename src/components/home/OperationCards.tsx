@@ -7,18 +7,23 @@ import { preventLineBreaks } from '../../utils/textFormat';
 import { describeSignals } from '../../utils/tracking/liveMap';
 import { ActionCard, Notice } from '../ui';
 
+function describeBoard({ vehicleCounts, tasksNeedingVehicleCount }: HomeSummary): string {
+  const { waiting, waitingOffline } = vehicleCounts;
+  const demand = `${formatCount(tasksNeedingVehicleCount, 'task needs', 'tasks need')} a truck`;
+  return waitingOffline > 0
+    ? `${waiting} waiting (${waitingOffline} offline)\n${demand}`
+    : `${waiting} waiting · ${preventLineBreaks(demand)}`;
+}
+
 export function OperationCards({ summary }: { summary: HomeSummary }): ReactElement {
   const navigation = useNavigation();
-  const { waiting, waitingOffline, expiring } = summary.vehicleCounts;
-  const supply = `${waiting} waiting${waitingOffline > 0 ? ` (${waitingOffline} offline)` : ''}`;
-  const taskCount = formatCount(summary.tasksNeedingVehicleCount, 'task needs', 'tasks need');
-  const demand = preventLineBreaks(`${taskCount} a truck`);
+  const { expiring } = summary.vehicleCounts;
   return (
     <>
       <ActionCard
         icon="git-compare"
         title="Dispatch board"
-        subtitle={`${supply} · ${demand}`}
+        subtitle={describeBoard(summary)}
         onPress={() => navigation.navigate('DispatchBoard')}
       />
       <ActionCard

@@ -97,23 +97,23 @@ export function LiveVehiclePanel({ vehicle, now, onClose }: LiveVehiclePanelProp
           )}
           <Icon name="chevron-forward" size={18} color={colors.faint} />
         </Card>
-
-        <ButtonRow>
-          {phone ? (
-            <Button
-              label="Call driver"
-              icon="call"
-              variant="secondary"
-              onPress={() => callPhone(phone)}
-            />
-          ) : null}
-          <Button
-            label="Track"
-            icon="play"
-            onPress={() => navigation.navigate('VehicleTrack', { vehicleId })}
-          />
-        </ButtonRow>
       </ScrollView>
+
+      <ButtonRow>
+        {phone ? (
+          <Button
+            label="Call driver"
+            icon="call"
+            variant="secondary"
+            onPress={() => callPhone(phone)}
+          />
+        ) : null}
+        <Button
+          label="Track"
+          icon="play"
+          onPress={() => navigation.navigate('VehicleTrack', { vehicleId })}
+        />
+      </ButtonRow>
     </MapPanel>
   );
 }

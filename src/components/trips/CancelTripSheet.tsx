@@ -55,7 +55,7 @@ export function CancelTripSheet({ trip, ...sheetProps }: CancelTripSheetProps): 
               />
             ))}
           </View>
-          <TextField name="reason" label="Reason" placeholder="Pick one above, or write it" />
+          <TextField name="reason" label="Reason" placeholder="Pick or write one" />
           <SwitchField
             name="deactivateVehicle"
             label={`Take ${trip.vehicle.plate} out of service`}

@@ -51,5 +51,11 @@ export function SignaturePhoto({ trip, photoUrl }: { trip: Trip; photoUrl: strin
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: colors.fill },
+  photo: {
+    aspectRatio: 4 / 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.fill,
+  },
 });

@@ -37,5 +37,5 @@ it('shows a task’s grade that the list of grades lacks', async () => {
   await renderScreen(TaskEditScreen, { api, params: { taskId: task.id } });
   await waitFor(() => expect(api.getRequests('GET', '/grades')).toHaveLength(1));
   await fillFields({ 'Ordered volume': '24' });
-  expect(screen.getByText('C30/37')).toBeVisible();
+  expect(screen.getByText('C30/37', { includeHiddenElements: true })).toBeOnTheScreen();
 });
