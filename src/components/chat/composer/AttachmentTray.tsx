@@ -45,5 +45,5 @@ export function AttachmentTray({ hasRecords, onSelect }: AttachmentTrayProps): R
 
 const styles = StyleSheet.create({
   tray: { flexDirection: 'row', paddingVertical: spacing.xs },
-  source: { width: `${100 / ALL_SOURCES.length}%`, alignItems: 'center', gap: spacing.xs },
+  source: { flex: 1, maxWidth: 76, alignItems: 'center', gap: spacing.xs },
 });
