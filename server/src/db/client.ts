@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import {
@@ -102,6 +103,15 @@ export function cachePreparedStatement<Row extends pg.QueryResultRow>(
 ): (db: Queryable) => PgPreparedQuery<PreparedQueryConfig & { execute: pg.QueryResult<Row> }> {
   const query = dialect.sqlToQuery(statement);
   return cachePreparedQuery((db) => db._.session.prepareQuery(query, undefined, name, false));
+}
+
+/**
+ * For a hot statement that is built for each call. Each connection keeps a plan for every distinct
+ * text, so the text must not vary with the data.
+ */
+export async function executePrepared(db: Queryable, statement: SQL): Promise<void> {
+  const query = dialect.sqlToQuery(statement);
+  await db._.session.prepareQuery(query, undefined, hash('sha1', query.sql), false).execute();
 }
 
 /** For statements that always return a row, such as an INSERT or an aggregate. */

@@ -6,6 +6,8 @@ export interface Coordinates {
 export const PLANT_RADIUS_M = 200;
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Rounded down, so that a distance estimated from latitudes never exceeds `getDistanceM`. */
+export const MIN_METRES_PER_LATITUDE_DEGREE = Math.floor(EARTH_RADIUS_M * RADIANS_PER_DEGREE);
 
 /** Great-circle distance by the haversine formula. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { generateSecret } from '../../src/lib/secrets.ts';
 import { createChat } from '../support/chat.ts';
+import { lockTable } from '../support/databaseLocks.ts';
 import { createDeskUser, generateCode } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -105,6 +106,22 @@ describe('desk accounts', () => {
     await desk.patch(`/desk/accounts/${otherDesk.id}`, { active: false });
 
     expect((await otherDesk.get('/desk/inbox')).status).toBe(401);
+    expect((await desk.getConversation()).assignee).toBeNull();
+  });
+
+  it('assigns nothing to a colleague who is deactivated during their reply', async () => {
+    const { manager, desk, otherDesk } = await createChat(server);
+    const { companyId } = await manager.sendMessage('Hello');
+    const lock = await lockTable(server.databaseUrl, 'service_messages');
+    const reply = otherDesk.post(`/service/messages?companyId=${companyId}`, {
+      id: randomUUID(),
+      text: 'Hi',
+    });
+    await lock.waitForBlockedQueries();
+    await desk.patch(`/desk/accounts/${otherDesk.id}`, { active: false });
+    await lock.release();
+
+    expect((await reply).body.code).toBe('assignee_inactive');
     expect((await desk.getConversation()).assignee).toBeNull();
   });
 

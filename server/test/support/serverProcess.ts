@@ -2,16 +2,19 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import packageJson from '../../package.json' with { type: 'json' };
 
 export const COMPILED_ENTRY = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
+const START_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1);
 
-/** Starts a server on loopback: by default the compiled one, for which `npm run build` must have run. */
+/** Starts a server on loopback: by default as `npm start` does, for which `npm run build` must have run. */
 export async function startServerProcess(
   databaseUrl: string,
   environment = {},
-  nodeArguments = [COMPILED_ENTRY],
+  nodeArguments = START_ARGUMENTS,
 ) {
   const child = spawn(process.execPath, nodeArguments, {
+    cwd: new URL('../..', import.meta.url),
     env: {
       DATABASE_URL: databaseUrl,
       PORT: '0',

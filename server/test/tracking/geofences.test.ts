@@ -59,6 +59,20 @@ describe('automatic arrival', () => {
     });
   });
 
+  it('happens for a batch that passes through the site', async () => {
+    const { recordStage, sendFixes, getTrip } = await createAssignedTrip();
+    await recordStage('departed', -30);
+
+    const distancesM = [-2_000, 0, 2_000];
+    await sendFixes(
+      ...distancesM.map((distanceM, index) =>
+        buildFix(index - 3, getPointNorthOf(SITE_COORDINATES, distanceM)),
+      ),
+    );
+
+    expect((await getTrip()).stageTimes.arrived).toBe(getTimeAt(-2));
+  });
+
   it('follows a phone fix too', async () => {
     const vehicleValues = { trackerId: null };
     const { recordStage, sendPhoneFixes, getTrip } = await createAssignedTrip({ vehicleValues });
@@ -101,6 +115,20 @@ describe('automatic return', () => {
     await sendFixes(buildFix(-5, site));
 
     expect((await getTrip()).status).toBe('unloading');
+  });
+
+  it.each([
+    [-201, 'unloaded'],
+    [-199, 'returned'],
+    [199, 'returned'],
+    [201, 'unloaded'],
+  ])('for a fix %d m north of the plant leaves the trip %s', async (distanceM, expectedStatus) => {
+    const { recordStage, sendFixes, getTrip } = await createAssignedTrip();
+    await recordStage('unloaded', -10);
+
+    await sendFixes(buildFix(-5, getPointNorthOf(PLANT_COORDINATES, distanceM)));
+
+    expect((await getTrip()).status).toBe(expectedStatus);
   });
 
   it('is dated by the parking fix when the queued Unloaded comes after it', async () => {

@@ -8,7 +8,7 @@ import { publishEvents } from '../../lib/events.ts';
 import type { Creation } from '../../lib/idempotency.ts';
 import { refuseByRule, requireFound } from '../../lib/refusal.ts';
 import { getAnsweredChanges } from './conversationRules.ts';
-import { IS_DESK_USER } from './desk/accountService.ts';
+import { lockAssignee } from './desk/accountService.ts';
 import {
   appendEntry,
   getConversationAudiences,
@@ -44,6 +44,7 @@ export function claimConversation(
   agent: Participant,
 ): Promise<void> {
   return runTransaction(db, async (tx) => {
+    await lockAssignee(tx, agent.userId);
     const conversation = await lockConversation(tx, agent.companyId, getNow());
     if (conversation.assigneeId === agent.userId) return;
     if (conversation.assigneeId !== null) {
@@ -62,17 +63,7 @@ export function assignConversation(
   assigneeId: string | null,
 ): Promise<void> {
   return runTransaction(db, async (tx) => {
-    if (assigneeId !== null) {
-      // The lock makes a concurrent deactivation wait, and then unassign this conversation too.
-      const rows = await tx
-        .select({ active: users.active })
-        .from(users)
-        .where(and(eq(users.id, assigneeId), IS_DESK_USER))
-        .for('share');
-      if (!requireFound(rows, 'desk account').active) {
-        throw refuseByRule('assignee_inactive', 'That account is deactivated. Choose a colleague.');
-      }
-    }
+    if (assigneeId !== null) await lockAssignee(tx, assigneeId);
     const conversation = await lockConversation(tx, agent.companyId, getNow());
     if (conversation.assigneeId === assigneeId) return;
     await appendAssignment(tx, conversation, getAuthorship(agent, getNow()), assigneeId);

@@ -1,5 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { cachePreparedQuery, getSingleRow, type Transaction } from '../../db/client.ts';
+import {
+  cachePreparedQuery,
+  executePrepared,
+  getSingleRow,
+  type Transaction,
+} from '../../db/client.ts';
 import { conversations, serviceMessages, type ConversationRow } from '../../db/schema/chat.ts';
 import {
   buildPublication,
@@ -63,7 +68,8 @@ export async function appendEntry(
   };
   const publication = buildPublication(sql.param(JSON.stringify(envelope)));
   // One round trip, since other senders wait for the lock.
-  await tx.execute(
+  await executePrepared(
+    tx,
     sql`with inserted as ${insertEntry}, updated as ${updateConversation} select ${publication}`,
   );
 }

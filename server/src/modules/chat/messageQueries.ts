@@ -152,31 +152,33 @@ export async function getEntryRow(
   return requireFound(rows, 'message');
 }
 
+/** A subquery hides the value from the planner, which then has no reason to plan each run anew. */
+function selectPlaceholder(name: string, type: 'uuid' | 'boolean' | 'integer'): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
 /** The page is chosen before the joins, so that one cached plan suits short and long conversations. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
 function preparePageQuery(name: string, isInRange: SQL, order: SQL) {
-  return cachePreparedQuery((db) => {
-    const pageIds = db
-      .select({ id: serviceMessages.id })
-      .from(serviceMessages)
-      .where(and(...getVisibilityConditions(SCOPE_PLACEHOLDERS), isInRange))
-      .orderBy(order)
-      .limit(sql.placeholder('limit'));
-    return selectMessageRows(db, [sql`${serviceMessages.id} = any(array${pageIds})`])
-      .orderBy(order)
-      .prepare(name);
-  });
+  const scope = {
+    companyId: selectPlaceholder('companyId', 'uuid'),
+    isDesk: selectPlaceholder('isDesk', 'boolean'),
+  };
+  const isOnPage = sql`${serviceMessages.id} = any(array(
+    select id from ${serviceMessages} where ${and(...getVisibilityConditions(scope), isInRange)}
+    order by ${order} limit ${selectPlaceholder('limit', 'integer')}))`;
+  return cachePreparedQuery((db) => selectMessageRows(db, [isOnPage]).orderBy(order).prepare(name));
 }
 
 const { sequence } = serviceMessages;
 const getNewerPageQuery = preparePageQuery(
   'list_newer_messages',
-  gt(sequence, sql.placeholder('since')),
+  gt(sequence, selectPlaceholder('since', 'integer')),
   asc(sequence),
 );
 const getOlderPageQuery = preparePageQuery(
   'list_older_messages',
-  lt(sequence, sql.placeholder('before')),
+  lt(sequence, selectPlaceholder('before', 'integer')),
   desc(sequence),
 );
 

@@ -8,6 +8,7 @@ import { encodePhoto } from '../../lib/photoEncoding.ts';
 import { deletePhoto, insertPhoto } from '../../lib/photos.ts';
 import { refuseAccess, refuseByRule } from '../../lib/refusal.ts';
 import { getMessageEffects } from './conversationRules.ts';
+import { lockAssignee } from './desk/accountService.ts';
 import { appendEntry, lockConversation } from './logService.ts';
 import { notifyOfMessage } from './messageNotifications.ts';
 import { findMessagesByIds, findOwnMessage, getEntryRow, HAS_CONTENT } from './messageQueries.ts';
@@ -54,6 +55,8 @@ export async function sendMessage(
     if (reference) await getRecordCard(tx, author, reference, context.getNow());
     const photoId = photo && (await insertPhoto(tx, photo));
 
+    // A public reply assigns an unassigned conversation to its author.
+    if (author.isDesk && !isPrivate) await lockAssignee(tx, author.userId);
     const conversation = await lockConversation(tx, author.companyId, context.getNow());
     const entry = {
       id,

@@ -1,4 +1,4 @@
-import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { cachePreparedQuery } from '../../db/client.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
@@ -51,7 +51,7 @@ export async function resolveReadScope(request: ChatRequest): Promise<ReadScope>
 }
 
 /** A `ReadScope`, or its placeholders in a prepared query. */
-type ScopeValues = ReadScope | Record<keyof ReadScope, Placeholder>;
+type ScopeValues = ReadScope | Record<keyof ReadScope, SQLWrapper>;
 
 /** Every read of the log on behalf of an account applies these conditions. They keep notes private. */
 export function getVisibilityConditions({ companyId, isDesk }: ScopeValues): SQL[] {

@@ -1,5 +1,5 @@
 import { startOfSecond } from 'date-fns';
-import { and, eq, gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { getSingleRow, queryBuilder, type Transaction } from '../../db/client.ts';
 import {
   IS_OPEN_TRIP,
@@ -11,6 +11,7 @@ import {
 import { positions } from '../../db/schema/positions.ts';
 import { plants, projects } from '../../db/schema/sites.ts';
 import { prepareRowQuery } from '../../db/selectRows.ts';
+import { MIN_METRES_PER_LATITUDE_DEGREE, PLANT_RADIUS_M } from '../../lib/geometry.ts';
 import { groupBy } from '../../lib/groupBy.ts';
 import { publishTripEvents } from './events.ts';
 import { findGeofenceTransitions, type Fix, type PlantLocation } from './geofenceRules.ts';
@@ -19,10 +20,27 @@ import { releaseVehicle, saveStage } from './trips/tripWrites.ts';
 
 const GEOFENCE_AUTHOR: StageAuthor = { source: 'geofence', userName: null };
 
-const AWAITS_GEOFENCE = or(
-  and(isNotNull(trips.departedAt), isNull(trips.arrivedAt)),
-  eq(trips.status, 'unloaded'),
+/** The latitudes between which each vehicle's fixes lie. */
+const FIX_SPANS = sql`unnest(
+  ${sql.placeholder('vehicleIds')}::uuid[],
+  ${sql.placeholder('minLats')}::float8[],
+  ${sql.placeholder('maxLats')}::float8[]
+) as span (vehicle_id, min_lat, max_lat)`;
+
+/** A coarse test, which spares the rules the many trips whose fixes are far from the geofence. */
+function isWithinSpan(lat: Column, radiusM: Column | number): SQL {
+  const distanceDeg = sql`greatest(span.min_lat - ${lat}, ${lat} - span.max_lat)`;
+  return sql`${distanceDeg} * ${MIN_METRES_PER_LATITUDE_DEGREE} <= ${radiusM}`;
+}
+
+const MAY_ARRIVE = and(
+  isNotNull(trips.departedAt),
+  isNull(trips.arrivedAt),
+  isWithinSpan(projects.siteLat, projects.siteRadiusM),
 );
+const MAY_RETURN = sql`${trips.status} = 'unloaded' and exists (
+  select from ${plants}
+  where ${plants.companyId} = ${trips.companyId} and ${isWithinSpan(plants.lat, PLANT_RADIUS_M)})`;
 
 const RETURN_PLANTS = sql<PlantLocation[]>`coalesce((
   select json_agg(json_build_object('id', ${plants.id}, 'lat', ${plants.lat}, 'lng', ${plants.lng}))
@@ -41,13 +59,8 @@ const findCandidates = prepareRowQuery(
       .from(trips)
       .innerJoin(tasks, eq(tasks.id, trips.taskId))
       .innerJoin(projects, eq(projects.id, tasks.projectId))
-      .where(
-        and(
-          sql`${trips.vehicleId} = any(${sql.placeholder('vehicleIds')}::uuid[])`,
-          IS_OPEN_TRIP,
-          AWAITS_GEOFENCE,
-        ),
-      ),
+      .innerJoin(FIX_SPANS, sql`span.vehicle_id = ${trips.vehicleId}`)
+      .where(and(IS_OPEN_TRIP, or(MAY_ARRIVE, MAY_RETURN))),
   'find_geofence_candidates',
 );
 
@@ -66,8 +79,13 @@ export async function applyGeofences(
 ): Promise<void> {
   if (fixes.length === 0) return;
   const fixesByVehicle = groupBy(fixes, (fix) => fix.vehicleId);
+  const fixGroups = [...fixesByVehicle.values()];
   const candidates = await findCandidates(tx, {
     vehicleIds: [...fixesByVehicle.keys()],
+    minLats: fixGroups.map((group) => group.reduce((min, { lat }) => Math.min(min, lat), Infinity)),
+    maxLats: fixGroups.map((group) =>
+      group.reduce((max, { lat }) => Math.max(max, lat), -Infinity),
+    ),
   });
 
   const changedTrips: TripRow[] = [];

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
-import type { Queryable } from '../../db/client.ts';
+import { executePrepared, type Queryable } from '../../db/client.ts';
 import {
   installations,
   mutedNotificationTypes,
@@ -39,7 +39,9 @@ export async function notifyUsers(
   content: NotificationContent,
 ): Promise<void> {
   const { type, title, body, subjectId, messageId = null, createdAt } = content;
-  await tx.execute(sql`
+  await executePrepared(
+    tx,
+    sql`
     with inserted as (
       insert into ${notifications} (user_id, type, title, body, subject_id, message_id, created_at)
       select ${users.id}, ${type}, ${title}, ${body}, ${subjectId}, ${messageId}, ${createdAt}
@@ -52,7 +54,8 @@ export async function notifyUsers(
       insert into ${pendingDeliveries} (installation_id, notification_id)
       select ${installations.id}, inserted.id from inserted join ${installations} using (user_id)
     )
-    select ${buildUserPublication('notifications', sql`user_id`)} from inserted`);
+    select ${buildUserPublication('notifications', sql`user_id`)} from inserted`,
+  );
 }
 
 /** Newest first. */

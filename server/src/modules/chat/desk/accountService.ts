@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../../context.ts';
-import { runTransaction, type Queryable } from '../../../db/client.ts';
+import { cachePreparedQuery, runTransaction, type Queryable } from '../../../db/client.ts';
 import { conversations } from '../../../db/schema/chat.ts';
 import { users } from '../../../db/schema/users.ts';
 import { createOnce, type Creation } from '../../../lib/idempotency.ts';
@@ -47,6 +47,23 @@ export function createAccount(
       await publishDeskChange(tx);
     },
   });
+}
+
+const getAssigneeLockQuery = cachePreparedQuery((db) =>
+  db
+    .select({ active: users.active })
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder('accountId')), IS_DESK_USER))
+    .for('share')
+    .prepare('lock_assignee'),
+);
+
+/** Taken before the conversation's lock. A concurrent deactivation waits, and then unassigns it too. */
+export async function lockAssignee(tx: Queryable, accountId: string): Promise<void> {
+  const rows = await getAssigneeLockQuery(tx).execute({ accountId });
+  if (!requireFound(rows, 'desk account').active) {
+    throw refuseByRule('assignee_inactive', 'That account is deactivated. Choose a colleague.');
+  }
 }
 
 /** Deactivation signs the account out and returns its conversations to Unassigned. */
