@@ -23,7 +23,12 @@ export function SignatureCard({ trip }: { trip: Trip }): ReactElement {
     <>
       <Card onPress={() => setIsChoosing(true)} style={styles.card}>
         {queuedEntry?.photo ? (
-          <Image aria-hidden alt="" source={queuedEntry.photo.uri} style={styles.thumbnail} />
+          <Image
+            aria-hidden
+            accessibilityLabel=""
+            source={queuedEntry.photo.uri}
+            style={styles.thumbnail}
+          />
         ) : (
           <IconCircle
             icon={isSent ? 'checkmark' : 'camera'}

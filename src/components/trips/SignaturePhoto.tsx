@@ -35,7 +35,7 @@ export function SignaturePhoto({ trip, photoUrl }: { trip: Trip; photoUrl: strin
       <Touchable aria-label="Signature photo" onPress={() => setIsViewerOpen(true)}>
         <Image
           source={thumbnail}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           onLoad={({ source }) => setPhotoSize(source)}
           onError={() => setHasFailed(true)}
