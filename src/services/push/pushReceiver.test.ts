@@ -123,6 +123,17 @@ test('shows only the latest of a backlog about one subject', async () => {
   expect(notifier.shownMessages).toEqual([messages[2]]);
 });
 
+test('replaces a trip’s assignment with its cancellation', async () => {
+  const { push, addMessage } = await startReceiving();
+  addMessage({ type: 'trip_assigned', subjectId: 'trip' });
+  await push.receive();
+  const cancellation = addMessage({ type: 'trip_cancelled', subjectId: 'trip' });
+
+  await push.receive();
+
+  expect(push.banners.get()).toEqual([cancellation]);
+});
+
 test('fetches every batch of a long backlog', async () => {
   const { push, addMessage } = await startReceiving({ batchSize: 2 });
   const messages = [addMessage(), addMessage(), addMessage()];
