@@ -64,8 +64,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 4_096,
-    // Half the time of the default level, for about a tenth more bytes.
-    zlibOptions: { level: 3 },
+    // Under half the time of the defaults, for about an eighth more bytes.
+    zlibOptions: { level: 1, chunkSize: 65_536 },
     globalDecompression: false,
   });
   await app.register(validationPlugin);

@@ -6,9 +6,9 @@ import { createDispatchFixture, getTimeAfter } from './dispatchFixture.ts';
 
 const server = setUpTestServer();
 
-async function addTravelHistory({ company, vehicle }, travelMinutes: number[]) {
-  const task = await company.createTask({ status: 'completed' });
-  const departedAt = addDays(START_TIME, -1);
+async function addTravelHistory({ company, vehicle }, travelMinutes: number[], ageDays = 1) {
+  const departedAt = addDays(START_TIME, -ageDays);
+  const task = await company.createTask({ status: 'completed', requiredAt: departedAt });
   for (const minutes of travelMinutes) {
     await company.createTrip(task, vehicle, {
       status: 'returned',
@@ -65,6 +65,14 @@ describe('the board’s vehicles', () => {
   it('arrive after the median travel time', async () => {
     const fixture = await createDispatchFixture(server);
     await addTravelHistory(fixture, [18, 20, 55]);
+    await fixture.startTrip({}, 'departed');
+    expect((await fixture.getBoard()).vehicles[0].trip.estimatedArrivalAt).toBe(getTimeAfter(20));
+  });
+
+  it('arrive by the ten latest trips of the route', async () => {
+    const fixture = await createDispatchFixture(server);
+    await addTravelHistory(fixture, Array(11).fill(50), 2);
+    await addTravelHistory(fixture, Array(6).fill(20), 1);
     await fixture.startTrip({}, 'departed');
     expect((await fixture.getBoard()).vehicles[0].trip.estimatedArrivalAt).toBe(getTimeAfter(20));
   });

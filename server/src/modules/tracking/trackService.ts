@@ -11,7 +11,7 @@ import type { Track } from './schemas.ts';
 /** A longer track is thinned evenly. Its ends, and the fixes on both sides of a gap, are kept too. */
 export const MAX_TRACK_POINT_COUNT = 2_000;
 
-const IN_TIME_ORDER = sql`over (order by ${positions.at})`;
+const IN_TIME_ORDER = sql`over (order by ${positions.at} rows unbounded preceding)`;
 const MAX_INTERVAL = sql`${OFFLINE_AFTER_MS} * interval '1 millisecond'`;
 const IS_AFTER_GAP = sql<boolean>`coalesce(${positions.at} - lag(${positions.at}) ${IN_TIME_ORDER} > ${MAX_INTERVAL}, false)`;
 const ENDS_SEGMENT = sql<boolean>`coalesce(lead(${positions.at}) ${IN_TIME_ORDER} - ${positions.at} > ${MAX_INTERVAL}, true)`;
@@ -23,13 +23,15 @@ export async function getTrack(
   hours: number,
 ): Promise<Track> {
   const now = getNow();
-  const { plate } = await requireVehicle(db, company, now, vehicleId);
-
   const isInPeriod = and(
     eq(positions.vehicleId, vehicleId),
     gte(positions.at, subHours(now, hours)),
   );
-  const stride = Math.ceil((await db.$count(positions, isInPeriod)) / MAX_TRACK_POINT_COUNT) || 1;
+  const [{ plate }, fixCount] = await Promise.all([
+    requireVehicle(db, company, now, vehicleId),
+    db.$count(positions, isInPeriod),
+  ]);
+  const stride = Math.ceil(fixCount / MAX_TRACK_POINT_COUNT) || 1;
 
   const fixes = db
     .select({
