@@ -91,7 +91,7 @@ export function TankForm({ tank }: { tank?: Tank }): ReactElement {
           label="Alarm below"
           suffix="%"
           isInteger
-          hint="People with the tank permission are notified once per drop."
+          hint="People with the tank permission are notified when the level falls below this."
         />
       </FormSection>
     </FormScaffold>

@@ -24,7 +24,7 @@ export function TankLevel({ tank, size, tone }: TankLevelProps): ReactElement {
   if (remainingT === null) {
     return (
       <AppText variant={variants.withoutLevel} color="muted">
-        Holds {formatTonnes(capacityT)}
+        Capacity {formatTonnes(capacityT)}
       </AppText>
     );
   }

@@ -35,6 +35,12 @@ test('shows the site, the material, the level and its age', async () => {
   );
 });
 
+test('shows the capacity of a tank without a reading', async () => {
+  await renderTanks([buildTank({ remainingT: null, remainingPct: null, lastReadingAt: null })]);
+
+  expect(await screen.findByText('Capacity 30 t')).toBeOnTheScreen();
+});
+
 test('opens a tank from its card', async () => {
   const tank = buildTank();
   const { navigations } = await renderTanks([tank]);
