@@ -19,7 +19,7 @@ function CountTile({ label, count, icon, tone, onPress }: CountTileProps): React
     <Card label={`${label}: ${count}`} onPress={onPress} style={styles.tile}>
       <IconCircle icon={icon} tone={tone} size={36} />
       <View>
-        <AppText variant="title" weight="extrabold">
+        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {count}
         </AppText>
         <AppText variant="small" color="muted">

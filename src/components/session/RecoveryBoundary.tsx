@@ -2,7 +2,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { useSessionState } from '../../hooks/session/useSessionState';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { EmptyState, Screen } from '../ui';
+import { EmptyState, Screen, ScreenScroll } from '../ui';
 
 function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const state = useSessionState();
@@ -16,13 +16,15 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement 
 
   return (
     <Screen>
-      <EmptyState
-        icon="construct"
-        tone="amber"
-        title="Something went wrong"
-        hint="Drumway couldn’t show this screen. Anything waiting to be sent is safe."
-        action={{ label: 'Reopen Drumway', icon: 'refresh', onPress: restartApp }}
-      />
+      <ScreenScroll>
+        <EmptyState
+          icon="construct"
+          tone="amber"
+          title="Something went wrong"
+          hint="Drumway couldn’t show this screen. Anything waiting to be sent is safe."
+          action={{ label: 'Reopen Drumway', icon: 'refresh', onPress: restartApp }}
+        />
+      </ScreenScroll>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { spacing } from '../../theme';
 import type { TopUpOrder } from '../../types/api';
 import { formatDay } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { topUpStatusStyles } from '../../utils/topups/topUpStatus';
 import { AppText, StatusPill, TitleBlock } from '../ui';
 
@@ -20,7 +21,10 @@ export function OrderSummary({ order, titleField }: OrderSummaryProps): ReactEle
   const timeZone = useTimeZone();
   const duration = formatCount(order.months, 'month');
   const headings = {
-    companyName: { title: order.companyName, subtitle: `${order.plate} · ${duration}` },
+    companyName: {
+      title: order.companyName,
+      subtitle: `${order.plate} · ${preventLineBreaks(duration)}`,
+    },
     plate: { title: order.plate, subtitle: duration },
     months: { title: duration },
   };

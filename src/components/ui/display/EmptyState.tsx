@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
   },
-  full: { flexGrow: 1, gap: spacing.xl, paddingBottom: spacing.xxl },
+  // The screen's own padding applies at the sides.
+  full: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: 0, paddingBottom: spacing.xxl },
   action: { minWidth: 160 },
-  text: { gap: 6, maxWidth: 320 },
+  text: { gap: 6, maxWidth: 350 },
 });

@@ -106,7 +106,7 @@ export function DashboardHeader({
         <View style={styles.row}>
           {avatarName && hasAvatarSpace ? <Avatar name={avatarName} size={48} isInverse /> : null}
           <View style={styles.text}>
-            <AppText variant="bodySmall" color="onPrimary" numberOfLines={1}>
+            <AppText variant="bodySmall" color="onPrimary" numberOfLines={2}>
               {overline}
             </AppText>
             {avatarName ? heading : null}

@@ -59,7 +59,7 @@ function ConfirmDialog({
             {message ? <AppText color="muted">{message}</AppText> : null}
           </ScrollView>
           <ButtonRow>
-            <Button label={cancelLabel} variant="secondary" tone="grey" onPress={handleCancel} />
+            <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
