@@ -29,13 +29,6 @@ export function defineSearchIndex(name: string, column: ExtraConfigColumn): Inde
   return index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
 }
 
-/** Serves the terms of `matchPagedText` that are too short for `defineSearchIndex`. */
-export function defineShortSearchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
-  return index(name)
-    .using('gin', sql`list_short_substrings(${column})`)
-    .with({ fastupdate: false });
-}
-
 /** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */
 export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
   return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;

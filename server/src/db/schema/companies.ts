@@ -1,13 +1,18 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../columns.ts';
 
-export const companies = pgTable('companies', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  timeZone: text().notNull(),
-  concreteAgeLimitMinutes: integer().notNull().default(90),
-  createdAt: defineInstant().notNull(),
-});
+export const companies = pgTable(
+  'companies',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    timeZone: text().notNull(),
+    concreteAgeLimitMinutes: integer().notNull().default(90),
+    createdAt: defineInstant().notNull(),
+  },
+  (table) => [index('companies_name_index').on(sql`lower(${table.name})`, table.id)],
+);
 
 export const ingestKeys = pgTable(
   'ingest_keys',

@@ -1,16 +1,25 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, like, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { matchPagedText } from '../../lib/search.ts';
+import { createContainsPattern } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
 import { foldSearchText } from './searchRules.ts';
 
 const sortKeySchema = z.tuple([z.int()]);
+
+const TRIGRAM_LENGTH = 3;
+
+function matchTerm(term: string): SQL {
+  const { searchText } = serviceMessages;
+  if ([...term].length >= TRIGRAM_LENGTH) return like(searchText, createContainsPattern(term));
+  // Both conditions are equivalent. An index serves the second, and the first spares a scan its cost.
+  return sql`strpos(${searchText}, ${term}) > 0 and list_short_substrings(${searchText}) @> array[${term}]`;
+}
 
 /** Finds literal substrings, newest first, in one conversation or, for the desk, in all. */
 export async function searchMessages(
@@ -28,7 +37,7 @@ export async function searchMessages(
     .where(
       and(
         ...getVisibilityConditions(scope),
-        matchPagedText(foldSearchText(query), serviceMessages.searchText),
+        matchTerm(foldSearchText(query)),
         lastSortValue === undefined ? undefined : lt(sortColumn, sql`${lastSortValue}::bigint`),
       ),
     )

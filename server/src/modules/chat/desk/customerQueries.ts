@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../../context.ts';
 import type { Database } from '../../../db/client.ts';
 import { serviceMessages } from '../../../db/schema/chat.ts';
@@ -16,7 +16,6 @@ import { IS_SUBMITTED_TOP_UP } from './inboxQueries.ts';
 import type { Customer, CustomerSummary, DeskListQuery, Rating } from './schemas.ts';
 
 const RECENT_RATING_COUNT = 5;
-const IS_ACTIVE_VEHICLE = eq(vehicles.active, true);
 
 async function findRecentRatings(
   db: Database,
@@ -46,29 +45,37 @@ async function findRecentRatings(
     .orderBy(desc(serviceMessages.sequence));
 }
 
+async function countActiveVehicles(
+  db: Database,
+  companyIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await db
+    .select({ companyId: vehicles.companyId, vehicleCount: count() })
+    .from(vehicles)
+    .where(and(inArray(vehicles.companyId, companyIds), eq(vehicles.active, true)))
+    .groupBy(vehicles.companyId);
+  return new Map(rows.map(({ companyId, vehicleCount }) => [companyId, vehicleCount]));
+}
+
 async function findCustomers(
   db: Database,
   where: SQL | undefined,
   limit: number,
 ): Promise<Customer[]> {
   const rows = await db
-    .select({
-      ...getTableColumns(companies),
-      vehicleCount: db.$count(
-        vehicles,
-        and(eq(vehicles.companyId, companies.id), IS_ACTIVE_VEHICLE),
-      ),
-    })
+    .select()
     .from(companies)
     .where(where)
     .orderBy(getNameOrder(companies))
     .limit(limit);
-  const ratings = await findRecentRatings(
-    db,
-    rows.map(({ id }) => id),
-  );
+  const companyIds = rows.map(({ id }) => id);
+  const [vehicleCounts, ratings] = await Promise.all([
+    countActiveVehicles(db, companyIds),
+    findRecentRatings(db, companyIds),
+  ]);
   return rows.map((row) => ({
     ...row,
+    vehicleCount: vehicleCounts.get(row.id) ?? 0,
     recentRatings: ratings.filter(({ companyId }) => companyId === row.id),
   }));
 }

@@ -6,6 +6,7 @@ import {
   eq,
   gte,
   inArray,
+  like,
   lt,
   ne,
   or,
@@ -27,12 +28,10 @@ import {
 import { buildPage, decodeCursor, type Page } from '../../../lib/pagination.ts';
 import { idSchema, instantSchema } from '../../../lib/schemas.ts';
 import {
+  createContainsPattern,
   listWidthVariants,
-  matchLowerCaseText,
-  matchPagedText,
   matchReferences,
   matchText,
-  type SearchMatcher,
 } from '../../../lib/search.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
@@ -64,7 +63,6 @@ async function matchSearch(
   db: Queryable,
   companyId: string,
   search: string,
-  matchTaskText: SearchMatcher,
 ): Promise<SQL | undefined> {
   const matchingProjects = await db
     .select({ id: projects.id })
@@ -73,7 +71,9 @@ async function matchSearch(
       and(eq(projects.companyId, companyId), matchText(search, [projects.name, projects.customer])),
     );
   return or(
-    ...listWidthVariants(search).map((text) => matchTaskText(text, tasks.searchText)),
+    ...listWidthVariants(search).map((text) =>
+      like(tasks.searchText, sql`lower(${createContainsPattern(text)})`),
+    ),
     matchReferences(tasks.projectId, matchingProjects),
   );
 }
@@ -82,7 +82,6 @@ async function matchFilter(
   { db, getNow }: ServerContext,
   company: Company,
   { today, from, to, status, projectId, search }: TaskFilter,
-  matchTaskText: SearchMatcher,
 ): Promise<SQL | undefined> {
   if (projectId !== undefined) await requireProject(db, company.id, projectId);
   const { timeZone } = company;
@@ -92,7 +91,7 @@ async function matchFilter(
     to ? lt(tasks.requiredAt, getStartOfDate(addCalendarDays(to, 1), timeZone)) : undefined,
     status && eq(tasks.status, status),
     projectId ? eq(tasks.projectId, projectId) : undefined,
-    search ? await matchSearch(db, company.id, search, matchTaskText) : undefined,
+    search ? await matchSearch(db, company.id, search) : undefined,
   );
 }
 
@@ -117,7 +116,7 @@ export async function listTasks(
   query: TaskListQuery,
 ): Promise<Page<Task>> {
   const { orderBy, afterCursor } = getListOrder(query);
-  const isListed = await matchFilter(context, company, query, matchPagedText);
+  const isListed = await matchFilter(context, company, query);
   // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
   const pageIds = context.db
     .select({ id: tasks.id })
@@ -141,7 +140,7 @@ export async function getTaskTotals(
   company: Company,
   filter: TaskFilter,
 ): Promise<TaskTotals> {
-  const isListed = await matchFilter(context, company, filter, matchLowerCaseText);
+  const isListed = await matchFilter(context, company, filter);
   const isSummed = filter.status === undefined ? ne(tasks.status, 'cancelled') : sql`true`;
   const rows = await context.db
     .select({
