@@ -19,7 +19,7 @@ test('the header sums up the company, and a reply takes the conversation', async
   await addVehicle(company, 'HR-1184');
   await chat.customer.send('Hello');
   const desk = await chat.openDesk();
-  await expect(desk.getByText(/^Unassigned · \d\d:\d\d their time$/)).toBeVisible();
+  await expect(desk.getByText(/^Unassigned · \d\d:\d\d\stheir\stime$/)).toBeVisible();
   await expect(desk.getByText('1 truck').filter({ visible: true })).toBeVisible();
 
   await sendText(desk, 'Good morning');

@@ -140,7 +140,7 @@ test('a search highlights its match, and opens it in context', async ({ chat }) 
   const desk = await chat.openDesk();
 
   await chooseMenuAction(desk, 'Search this conversation');
-  await desk.getByRole('searchbox', { name: 'Search this conversation' }).fill('上海');
+  await desk.getByRole('searchbox', { name: 'Search messages' }).fill('上海');
   await expect(desk.getByTestId('search-match')).toHaveText(['上海']);
   await desk.getByTestId('search-match').click();
 

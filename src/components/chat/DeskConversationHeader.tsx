@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import type { Conversation } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { getFirstName } from '../../utils/people/personName';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { CustomerStatusPills } from '../desk/CustomerStatusPills';
 import { ActionSheet, AppText, Button, IconButton, OFFLINE_REASON, ScreenHeader } from '../ui';
 import { HandoverSheet } from './HandoverSheet';
@@ -58,14 +59,14 @@ export function DeskConversationHeader({
   const reopenAction = {
     label: 'Reopen',
     icon: 'refresh',
-    tone: 'grey',
+    tone: 'blue',
     onPress: commands.reopenConversation,
   } as const;
   const openAction = conversation?.assignee ? resolveAction : claimAction;
   const mainAction = conversation?.status === 'resolved' ? reopenAction : openAction;
   const subtitleParts = [
     conversation && describeAssignment(conversation, user.id),
-    summary && `${formatTime(now, summary.timeZone)} their time`,
+    summary && preventLineBreaks(`${formatTime(now, summary.timeZone)} their time`),
   ];
   const mainButton = conversation && (
     <Button

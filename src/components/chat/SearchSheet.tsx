@@ -53,7 +53,7 @@ export function SearchSheet({
   onSelect,
   onClose,
 }: SearchProps & { isVisible: boolean; onClose: () => void }): ReactElement {
-  const { search, term } = useSearch('Search this conversation');
+  const { search, term } = useSearch('Search messages');
   const selectResult = (sequence: number): void => {
     onClose();
     onSelect(sequence);

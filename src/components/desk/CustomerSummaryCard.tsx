@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import type { CustomerSummary } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { getTimeZoneCity } from '../../utils/timeZone';
 import { DetailRow, Figure, MenuRow, RowGroup } from '../ui';
 
@@ -45,7 +46,7 @@ export function CustomerSummaryCard({ summary }: { summary: CustomerSummary }): 
       </View>
       <DetailRow
         label="Their time"
-        value={`${formatTime(now, timeZone)} · ${getTimeZoneCity(timeZone)}`}
+        value={`${formatTime(now, timeZone)} · ${preventLineBreaks(getTimeZoneCity(timeZone))}`}
       />
       {submittedTopUpCount > 0 && (
         <MenuRow

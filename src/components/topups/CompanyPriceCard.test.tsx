@@ -8,7 +8,7 @@ import { CompanyPriceCard } from './CompanyPriceCard';
 
 test.each([
   ['18', '$18.00 a truck · own price'],
-  ['', '$24.00 a truck · default price'],
+  ['', '$24.00 a truck · default'],
 ])('saving the price "%s" shows %s', async (text, expectedDescription) => {
   const price = { name: 'Harbor', currency: 'USD', packagePrice: 20, defaultPackagePrice: 24 };
   const api = new FakeApi();

@@ -13,7 +13,7 @@ const companyPriceSchema = object({ packagePrice: priceSchema });
 function describePrice({ packagePrice, defaultPackagePrice, currency }: CompanyPrice): string {
   if (packagePrice !== null) return `${formatMoney(packagePrice, currency)} a truck · own price`;
   if (defaultPackagePrice === null) return 'Not set, so this customer can’t top up';
-  return `${formatMoney(defaultPackagePrice, currency)} a truck · default price`;
+  return `${formatMoney(defaultPackagePrice, currency)} a truck · default`;
 }
 
 export function CompanyPriceCard({ companyId }: { companyId: string }): ReactElement {

@@ -27,7 +27,8 @@ export function DecisionButtons({ order, size, onReject }: DecisionButtonsProps)
         title: `Mark ${amount} as paid?`,
         message: [
           order.companyName,
-          `${order.plate} · ${order.reference}`,
+          order.plate,
+          `Reference ${order.reference}`,
           '',
           `The truck gets ${formatCount(order.months, 'month')} of service. This can’t be undone.`,
         ].join('\n'),

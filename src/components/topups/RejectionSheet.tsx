@@ -21,7 +21,7 @@ function RejectionPanel({
   return (
     <FormPanel
       title="Reject order"
-      subtitle={`${order.companyName} · ${order.plate} · ${formatMoney(order.amount, order.currency)}`}
+      subtitle={`${order.companyName}\n${order.plate} · ${formatMoney(order.amount, order.currency)}`}
       initialValues={{ reason: '' }}
       validationSchema={rejectionSchema}
       submitLabel="Reject order"

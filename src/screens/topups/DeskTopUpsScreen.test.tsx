@@ -34,13 +34,13 @@ async function renderQueue({
   return { ...rendered, queue };
 }
 
-test('names the amount, company and plate before a payment is sent', async () => {
+test('names the amount, company, plate and reference before a payment is sent', async () => {
   const { api } = await renderQueue();
 
   await pressButton('Mark paid TU-7K3M9X');
 
   expect(screen.getByText('Mark $240.00 as paid?')).toBeOnTheScreen();
-  expect(screen.getByText(/^Harbor Ready-Mix\sHR-2207/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Harbor Ready-Mix\sHR-2207\sReference TU-7K3M9X/)).toBeOnTheScreen();
   expect(api.getRequests('POST', PAYMENT_PATH)).toEqual([]);
 });
 

@@ -1,9 +1,10 @@
 import type { DeskAvailability } from '../../types/api';
 import { formatDay, formatDuration, formatTime } from '../dateFormat';
+import { preventLineBreaks } from '../textFormat';
 
 function formatReplyTime(seconds: number): string {
   const minutes = Math.max(1, Math.round(seconds / 60));
-  return formatDuration(minutes < 60 ? minutes : Math.round(minutes / 60) * 60);
+  return preventLineBreaks(formatDuration(minutes < 60 ? minutes : Math.round(minutes / 60) * 60));
 }
 
 /** "Online · replies in about 3 min" or "Away · back tomorrow at 07:00". */

@@ -3,6 +3,7 @@ import { Linking, StyleSheet, Text, type StyleProp, type TextStyle } from 'react
 
 import { tones } from '../../../theme';
 import { splitLinks } from '../../../utils/chat/textLinks';
+import { preventLineBreaks } from '../../../utils/textFormat';
 import { AppText, useSnackbar } from '../../ui';
 
 interface LinkedTextProps {
@@ -28,7 +29,7 @@ export function LinkedText({ text, isInverse, onLongPress, style }: LinkedTextPr
             onLongPress={onLongPress}
             style={[styles.link, !isInverse && styles.colored]}
           >
-            {partText}
+            {preventLineBreaks(partText)}
           </Text>
         ) : (
           partText
