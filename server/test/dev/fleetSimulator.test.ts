@@ -26,6 +26,23 @@ async function startSimulation(server) {
 
 const isAssignable = (vehicle) => vehicle.unavailableReason === null;
 
+describe('after the first step', () => {
+  const server = setUpTestServer();
+
+  it('has each moving truck at the end of its track', async () => {
+    const { dispatcher, advance } = await startSimulation(server);
+    const movingVehicles = (await advance(0)).vehicles.filter(
+      ({ status }) => status === 'en_route',
+    );
+
+    expect(movingVehicles).not.toHaveLength(0);
+    for (const { id, lastPosition } of movingVehicles) {
+      const { items } = (await dispatcher.get(`/vehicles/${id}/positions`)).body;
+      expect(items.at(-1)).toMatchObject({ lat: lastPosition.lat, lng: lastPosition.lng });
+    }
+  }, 120_000);
+});
+
 describe('after six hours without a user', () => {
   const server = setUpTestServer();
   let board;

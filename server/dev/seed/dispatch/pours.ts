@@ -30,7 +30,7 @@ export interface SeedScope {
   fleet: CrewedVehicle[];
 }
 
-export interface Pour {
+interface Pour {
   task: TaskRow;
   plant: PlantRow;
   site: Coordinates;

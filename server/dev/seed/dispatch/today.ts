@@ -3,57 +3,29 @@ import { eq } from 'drizzle-orm';
 import { trips } from '../../../src/db/schema/dispatch.ts';
 import { livePositions, vehicles } from '../../../src/db/schema/vehicles.ts';
 import { getLocalDate, getPeriodBounds } from '../../../src/lib/calendar.ts';
-import type { Coordinates } from '../../../src/lib/geometry.ts';
 import { insertPhoto } from '../../../src/lib/photos.ts';
-import { buildTrip, getStageMinutes, insertPour, type Pour, type SeedScope } from './pours.ts';
+import { buildTrip, getStageMinutes, insertPour, type SeedScope } from './pours.ts';
 import { drawSignature } from './signature.ts';
-import { OFFLINE_PLATE, TODAY_PLAN, type PlannedTrip } from './todayPlan.ts';
+import { OFFLINE_PLATE, TODAY_PLAN } from './todayPlan.ts';
 
-const PARKING_SPACING_DEGREES = 0.0001;
 const OFFLINE_MINUTES = 47;
 
-type Motion = Coordinates & { speedKmh: number };
-
-function getTripMotion({ plant, site, travelMinutes }: Pour, trip: PlannedTrip): Motion {
-  const travelledFraction = Math.min(0.9, trip.minutesAgo / travelMinutes);
-  const routeFraction = {
-    assigned: 0,
-    loaded: 0,
-    departed: travelledFraction,
-    arrived: 1,
-    unloading: 1,
-    unloaded: 1 - travelledFraction,
-    returned: 0,
-  }[trip.status];
-  return {
-    lat: plant.lat + (site.lat - plant.lat) * routeFraction,
-    lng: plant.lng + (site.lng - plant.lng) * routeFraction,
-    speedKmh: Number.isInteger(routeFraction) ? 0 : 38,
+/** The fleet simulator reports the positions of the other vehicles. */
+async function seedOfflinePosition({ tx, fleet, plants }: SeedScope, now: Date): Promise<void> {
+  const vehicle = fleet.find(({ plate, trackerId }) => plate === OFFLINE_PLATE && trackerId);
+  const plant = plants.find(({ id }) => id === vehicle?.plantId);
+  if (vehicle === undefined || plant === undefined) return;
+  const position = {
+    at: subMinutes(now, OFFLINE_MINUTES),
+    lat: plant.lat,
+    lng: plant.lng,
+    speedKmh: 0,
+    source: 'tracker' as const,
   };
-}
-
-/** A vehicle without a tracker gets no position, because nothing would keep it online. */
-async function seedLivePositions(
-  { tx, fleet, plants }: SeedScope,
-  motionByVehicleId: Map<string, Motion>,
-  now: Date,
-): Promise<void> {
-  for (const [index, vehicle] of fleet.entries()) {
-    const location =
-      motionByVehicleId.get(vehicle.id) ?? plants.find(({ id }) => id === vehicle.plantId);
-    if (vehicle.trackerId === null || location === undefined) continue;
-    const position = {
-      at: vehicle.plate === OFFLINE_PLATE ? subMinutes(now, OFFLINE_MINUTES) : now,
-      lat: location.lat,
-      lng: location.lng + (index % 12) * PARKING_SPACING_DEGREES,
-      speedKmh: motionByVehicleId.get(vehicle.id)?.speedKmh ?? 0,
-      source: 'tracker' as const,
-    };
-    await tx
-      .insert(livePositions)
-      .values({ vehicleId: vehicle.id, ...position })
-      .onConflictDoUpdate({ target: livePositions.vehicleId, set: position });
-  }
+  await tx
+    .insert(livePositions)
+    .values({ vehicleId: vehicle.id, ...position })
+    .onConflictDoUpdate({ target: livePositions.vehicleId, set: position });
 }
 
 /** Plays `TODAY_PLAN` around `now`, leaving out what has been renamed or deactivated since. */
@@ -61,7 +33,6 @@ export async function seedToday(scope: SeedScope, now: Date): Promise<void> {
   const { tx, company } = scope;
   const today = getLocalDate(now, company.timeZone);
   const { start, end } = getPeriodBounds(today, today, company.timeZone);
-  const motionByVehicleId = new Map<string, Motion>();
   await tx
     .update(vehicles)
     .set({ waitingSince: subMinutes(now, 5) })
@@ -93,7 +64,6 @@ export async function seedToday(scope: SeedScope, now: Date): Promise<void> {
         signaturePhotoId:
           status === 'unloaded' ? await insertPhoto(tx, await drawSignature()) : null,
       });
-      motionByVehicleId.set(vehicle.id, getTripMotion(pour, trip));
       if (status === 'returned' && vehicle.plate !== OFFLINE_PLATE) {
         await tx
           .update(vehicles)
@@ -102,5 +72,5 @@ export async function seedToday(scope: SeedScope, now: Date): Promise<void> {
       }
     }
   }
-  await seedLivePositions(scope, motionByVehicleId, now);
+  await seedOfflinePosition(scope, now);
 }

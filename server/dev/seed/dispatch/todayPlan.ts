@@ -4,7 +4,7 @@ import type { StageMinutes } from './pours.ts';
 
 export const OFFLINE_PLATE = 'HR-8834';
 
-export interface PlannedTrip {
+interface PlannedTrip {
   plate: string;
   status: keyof StageMinutes;
   /** The minutes since the trip reached `status`. */
