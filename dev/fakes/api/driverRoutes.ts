@@ -13,7 +13,7 @@ export interface DriverRecords {
 
 /** The driver starts with the vehicle HR-2207, which has no tracker. */
 export function addDriverRoutes(api: FakeApi, trips: Trip[] = []): DriverRecords {
-  const vehicle = { id: randomUUID(), plate: 'HR-2207', active: true };
+  const vehicle = { id: randomUUID(), plate: 'HR-2207', active: true, isServiceExpired: false };
   const records: DriverRecords = { trips, sharing: { vehicle, shouldReport: true } };
 
   function updateTrip(id: string | undefined, getChanges: (trip: Trip) => Partial<Trip>): unknown {

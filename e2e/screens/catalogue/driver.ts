@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { projectDirectory } from '../../support/environment';
+import { rewriteResponses } from '../interception';
 import { assignAccount, dropLongTimeouts, goOffline } from './steps';
 import type { Step } from './types';
 
@@ -17,6 +18,11 @@ const choosePhoto: Step = async (page) => {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
   await (await fileChooser).setFiles(PHOTO_PATH);
+};
+const expireService: Step = async (page) => {
+  await rewriteResponses(page, (key, value) => key === 'isServiceExpired' || value);
+  await page.reload();
+  await page.getByText('Truck needs a top-up').waitFor();
 };
 
 const UNLOADING = [goOffline, 'Skip to Unloading', 'Mark', passUndoDelay];
@@ -46,4 +52,5 @@ export const driverEntries = [
     { name: 'settings', steps: ['Settings'] },
   ]),
   ...assignAccount('incidentDriver', [{ name: 'trip-cancelled', steps: [] }]),
+  ...assignAccount('waitingDriver', [{ name: 'trip-service-expired', steps: [expireService] }]),
 ];

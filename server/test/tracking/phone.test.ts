@@ -57,10 +57,29 @@ describe('GET /positions/sharing', () => {
     const { vehicle } = await createTrackedVehicle(server, values);
 
     expect((await vehicle.driver.get('/positions/sharing')).body).toEqual({
-      vehicle: { id: vehicle.id, plate: vehicle.plate, active: vehicle.active },
+      vehicle: {
+        id: vehicle.id,
+        plate: vehicle.plate,
+        active: vehicle.active,
+        isServiceExpired: false,
+      },
       shouldReport,
     });
   });
+
+  it.each([
+    ['today', '2027-03-10', false],
+    ['yesterday', '2027-03-09', true],
+  ])(
+    'for a service expiry of %s (%s), isServiceExpired is %s',
+    async (_, serviceExpiry, isServiceExpired) => {
+      const { vehicle } = await createTrackedVehicle(server, { serviceExpiry });
+
+      const { body } = await vehicle.driver.get('/positions/sharing');
+
+      expect(body.vehicle).toMatchObject({ isServiceExpired });
+    },
+  );
 
   it('has no vehicle for a driver without one', async () => {
     const { company } = await createPhoneVehicle();

@@ -30,6 +30,13 @@ function describeWaiting(
       hint: 'You get trips again once it is back in service, or you have another truck.',
     };
   }
+  if (vehicle?.isServiceExpired) {
+    return {
+      tone: 'amber',
+      title: 'Truck needs a top-up',
+      hint: 'Its Drumway service has expired, so it can’t be given trips. Ask your manager to top it up.',
+    };
+  }
   return {
     tone: 'green',
     title: 'Waiting for a trip',

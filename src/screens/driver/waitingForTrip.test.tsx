@@ -8,7 +8,7 @@ import { renderScreen } from '../../../dev/testing/renderWithProviders';
 import { pressButton, pressByRole } from '../../../dev/testing/userActions';
 import { CurrentTripScreen } from './CurrentTripScreen';
 
-const VEHICLE = { id: 'vehicle-1', plate: 'HR-2207', active: true };
+const VEHICLE = { id: 'vehicle-1', plate: 'HR-2207', active: true, isServiceExpired: false };
 
 async function renderWaiting({
   sharing = { vehicle: VEHICLE, shouldReport: true },
@@ -29,6 +29,7 @@ test.each([
   ['Waiting for a trip', { vehicle: VEHICLE, shouldReport: true }],
   ['No truck yet', { vehicle: null, shouldReport: false }],
   ['Truck out of service', { vehicle: { ...VEHICLE, active: false }, shouldReport: false }],
+  ['Truck needs a top-up', { vehicle: { ...VEHICLE, isServiceExpired: true }, shouldReport: true }],
 ])('without a trip, the screen can read "%s"', async (title, sharing) => {
   await renderWaiting({ sharing });
 

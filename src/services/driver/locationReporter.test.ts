@@ -6,7 +6,12 @@ import { createTestServices, setOnline, startTestSession } from '../../../dev/te
 import { MAX_BATCH_COUNT, MAX_BATCH_FIX_COUNT } from './locationOutbox';
 import { FIX_TIMEOUT_MS } from './locationReporter';
 
-const OTHER_VEHICLE = { id: 'other-vehicle', plate: 'HR-0952', active: true };
+const OTHER_VEHICLE = {
+  id: 'other-vehicle',
+  plate: 'HR-0952',
+  active: true,
+  isServiceExpired: false,
+};
 
 const advanceTime = (durationMs = 500) => jest.advanceTimersByTimeAsync(durationMs);
 

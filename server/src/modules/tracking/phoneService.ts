@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../db/client.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
+import { getLocalDate } from '../../lib/calendar.ts';
 import { getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import type { CompanyActor } from '../auth/sessionService.ts';
@@ -31,13 +32,14 @@ export async function ingestPhoneBatch(
 }
 
 export async function getLocationSharing(
-  { db }: ServerContext,
-  { user }: CompanyActor,
+  { db, getNow }: ServerContext,
+  { company, user }: CompanyActor,
 ): Promise<LocationSharing> {
   const [vehicle] = await db.select().from(vehicles).where(eq(vehicles.driverId, user.id));
   if (vehicle === undefined) return { vehicle: null, shouldReport: false };
+  const today = getLocalDate(getNow(), company.timeZone);
   return {
-    vehicle,
+    vehicle: { ...vehicle, isServiceExpired: vehicle.serviceExpiry < today },
     shouldReport: vehicle.active && getPhoneDiscardReason(vehicle, user.id) === null,
   };
 }

@@ -51,7 +51,10 @@ export const ingestResultSchema = z
 
 export const locationSharingSchema = z
   .object({
-    vehicle: vehicleSchema.pick({ id: true, plate: true, active: true }).nullable(),
+    vehicle: vehicleSchema
+      .pick({ id: true, plate: true, active: true })
+      .extend({ isServiceExpired: z.boolean().describe('It cannot be assigned until a top-up') })
+      .nullable(),
     shouldReport: z.boolean().describe('The driver has an active vehicle without a tracker'),
   })
   .meta({ id: 'LocationSharing' });
