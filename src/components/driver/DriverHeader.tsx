@@ -14,6 +14,7 @@ import {
 import { getFirstStage, hasPassedStage, type TripProgress } from '../../utils/driver/tripProgress';
 import { formatGreeting } from '../../utils/greeting';
 import { formatVolume } from '../../utils/numberFormat';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { SettingsButton } from '../settings/SettingsButton';
 import { DashboardHeader, IconButton, type HeaderStat } from '../ui';
 
@@ -57,7 +58,7 @@ function getStageStat(progress: TripProgress, now: Date): HeaderStat {
 function describeRequiredTime({ task, stageTimes }: Trip, timeZone: string, now: Date): string {
   const isAssignedLater = new Date(stageTimes.assigned ?? now) > new Date(task.requiredAt);
   const time = formatDateTimeUnlessToday(task.requiredAt, timeZone, now);
-  return `${isAssignedLater ? 'pour from' : 'due'} ${time}`;
+  return preventLineBreaks(`${isAssignedLater ? 'pour from' : 'due'} ${time}`);
 }
 
 export function TripHeader({ progress }: { progress: TripProgress }): ReactElement {
@@ -68,12 +69,10 @@ export function TripHeader({ progress }: { progress: TripProgress }): ReactEleme
   const { vehicle, site, task, loadM3 } = progress.trip;
   const dueText = describeRequiredTime(progress.trip, timeZone, now);
   const load = formatVolume(loadM3);
-  const facts = [
-    !hasTiles && `${load} ${task.grade}`,
-    task.pourPart,
-    dueText,
-    hasTiles && task.pump && 'Pump',
-  ];
+  // Without tiles the subtitle can be truncated, so the pour part, which is repeated below, is last.
+  const facts = hasTiles
+    ? [task.pourPart, dueText, task.pump && 'Pump']
+    : [`${load} ${task.grade}`, dueText, task.pourPart];
   const stats = [
     { value: load, label: 'Load' },
     { value: task.grade, label: 'Grade' },

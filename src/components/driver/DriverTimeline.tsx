@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TripStage } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
@@ -16,6 +17,7 @@ interface DriverTimelineProps {
 export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): ReactElement {
   const timeZone = useTimeZone();
   const confirm = useConfirm();
+  const isNarrowScreen = useIsNarrowScreen();
   const { trip, stageTimes, queuedStages, nextStage } = progress;
 
   async function confirmSkip(stage: TripStage): Promise<void> {
@@ -39,7 +41,9 @@ export function DriverTimeline({ progress, onSkip }: DriverTimelineProps): React
   function buildStep(stage: TripStage): TimelineStep {
     const time = stageTimes[stage] && formatTime(stageTimes[stage], timeZone);
     if (queuedStages.includes(stage)) {
-      return { status: stage, state: 'queued', value: `${time} · waiting to send` };
+      return isNarrowScreen
+        ? { status: stage, state: 'queued', value: time, detail: 'Waiting to send' }
+        : { status: stage, state: 'queued', value: `${time} · waiting to send` };
     }
     if (time) {
       const source = trip.stageAuthors[stage]?.source;

@@ -8,6 +8,7 @@ import { colors, spacing } from '../../theme';
 import type { LiveTrip, LiveVehicle } from '../../types/api';
 import { formatTime } from '../../utils/dateFormat';
 import { formatVolume } from '../../utils/numberFormat';
+import { preventLineBreaks } from '../../utils/textFormat';
 import { describeLastFix } from '../../utils/tracking/liveMap';
 import { getOfflineAdvice, vehicleStatusStyles } from '../../utils/vehicles/vehicleStatus';
 import {
@@ -28,7 +29,8 @@ function describeLoad(trip: LiveTrip, now: Date, timeZone: string): string {
   const load = `${formatVolume(trip.loadM3)} ${trip.grade}`;
   if (trip.estimatedArrivalAt === null) return load;
   const verb = new Date(trip.estimatedArrivalAt) < now ? 'was due' : 'arrives about';
-  return `${load} · ${verb} ${formatTime(trip.estimatedArrivalAt, timeZone)}`;
+  const arrival = `${verb} ${formatTime(trip.estimatedArrivalAt, timeZone)}`;
+  return `${load} · ${preventLineBreaks(arrival)}`;
 }
 
 interface LiveVehiclePanelProps {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { addDriverRoutes } from '../../../dev/fakes/api/driverRoutes';
 import { FakeApi, replyWithError } from '../../../dev/fakes/api/fakeApi';
@@ -65,6 +66,29 @@ test.each([
   await renderTrip({ task, stageTimes: { assigned } });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('on a small phone', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() =>
+    Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568, fontScale: 1 } }),
+  );
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('the required time precedes the pour part', async () => {
+    const { trip } = await renderTrip();
+
+    expect(screen.getByText(new RegExp(`\\d:\\d\\d · ${trip.task.pourPart}$`))).toBeOnTheScreen();
+  });
+
+  test('a queued stage has its note on a separate line', async () => {
+    const { changeNetwork } = await renderTrip();
+    await changeNetwork(false);
+
+    await markStage('Loaded');
+
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  });
 });
 
 describe('marking a trip as seen', () => {
