@@ -1,7 +1,7 @@
 -- Every substring of one or two characters, which a trigram index cannot find.
--- Its cost makes the planner prefer the index, and must not make it start parallel workers.
+-- Restricted, because starting parallel workers takes longer than finding a page of matches.
 CREATE FUNCTION list_short_substrings(content text) RETURNS text[]
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL RESTRICTED COST 5000 AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL RESTRICTED AS $$
 DECLARE
 	characters text[] := string_to_array(content, NULL);
 BEGIN
@@ -13,6 +13,5 @@ END
 $$;--> statement-breakpoint
 CREATE INDEX "service_messages_short_search_index" ON "service_messages" USING gin (list_short_substrings("search_text")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "companies_name_index" ON "companies" USING btree (lower("name"),"id");--> statement-breakpoint
-CREATE INDEX "tasks_totals_index" ON "tasks" USING btree ("company_id","status","project_id","ordered_m3","search_text");--> statement-breakpoint
 -- The planner has no statistics for an expression index until its table is analysed.
 ANALYZE "service_messages";

@@ -76,14 +76,6 @@ export const tasks = pgTable(
     index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
     index('tasks_grade_index').on(table.companyId, table.grade),
     defineSearchIndex('tasks_search_index', table.searchText),
-    // Lets the totals of a long period read the index alone.
-    index('tasks_totals_index').on(
-      table.companyId,
-      table.status,
-      table.projectId,
-      table.orderedM3,
-      table.searchText,
-    ),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
     check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
   ],

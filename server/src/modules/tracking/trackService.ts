@@ -9,7 +9,7 @@ import { OFFLINE_AFTER_MS } from '../vehicles/vehicleRules.ts';
 import type { Track } from './schemas.ts';
 
 /** A longer track is thinned evenly. Its ends, and the fixes on both sides of a gap, are kept too. */
-export const MAX_TRACK_POINT_COUNT = 2_000;
+export const MAX_TRACK_POINT_COUNT = 1_500;
 
 const IN_TIME_ORDER = sql`over (order by ${positions.at} rows unbounded preceding)`;
 const MAX_INTERVAL = sql`${OFFLINE_AFTER_MS} * interval '1 millisecond'`;

@@ -1,6 +1,6 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { ServerContext } from '../../../context.ts';
-import { getSingleRow } from '../../../db/client.ts';
+import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { trips } from '../../../db/schema/dispatch.ts';
 import { plants } from '../../../db/schema/sites.ts';
 import type { Company } from '../../auth/schemas.ts';
@@ -27,6 +27,17 @@ interface BoardFacts {
   company: Company;
   companyPlants: PlantLocation[];
   now: Date;
+}
+
+/** There is rarely one, and counting costs a fraction of building and planning `findTrips`. */
+async function findTripsToReview(
+  db: Queryable,
+  actor: CompanyActor,
+  now: Date,
+): Promise<Board['tripsToReview']> {
+  const where = and(eq(trips.companyId, actor.company.id), isNotNull(trips.refusedUnloadedAt));
+  if ((await db.$count(trips, where)) === 0) return [];
+  return findTrips(db, actor, now, { where, limit: MAX_TRIPS_TO_REVIEW });
 }
 
 function toBoardTrip(
@@ -78,10 +89,7 @@ export async function getBoard({ db, getNow }: ServerContext, actor: CompanyActo
     findActiveVehicles(db, company, now),
     findOpenTrips(db, company.id),
     db.select().from(plants).where(eq(plants.companyId, company.id)).orderBy(plants.name),
-    findTrips(db, actor, now, {
-      where: isNotNull(trips.refusedUnloadedAt),
-      limit: MAX_TRIPS_TO_REVIEW,
-    }),
+    findTripsToReview(db, actor, now),
   ]);
 
   const facts = { company, companyPlants, now };
