@@ -33,7 +33,7 @@ describe('GET /vehicles/:id/positions', () => {
 
   it('thins a long track, keeping its ends and both sides of a gap', async () => {
     const { sendFixes, getTrack } = await createTrackedVehicle(server);
-    const batchStartMinutes = [-700, -650, -600, -550, -500, -450, -400, -100];
+    const batchStartMinutes = [-700, -650, -600, -550, -500, -100];
     for (const startMinutes of batchStartMinutes) {
       await sendFixes(
         ...Array.from({ length: 500 }, (_, index) => buildFix(startMinutes + index / 10)),
@@ -45,7 +45,7 @@ describe('GET /vehicles/:id/positions', () => {
     const gapIndex = track.findIndex((point) => point.isAfterGap);
     const keptPoints = [track[0], track[gapIndex - 1], track[gapIndex], track.at(-1)];
     expect(track).toHaveLength(MAX_TRACK_POINT_COUNT + 2);
-    expect(keptPoints.map((point) => point.at)).toEqual([-700, -350.1, -100, -50.1].map(getTimeAt));
+    expect(keptPoints.map((point) => point.at)).toEqual([-700, -450.1, -100, -50.1].map(getTimeAt));
   });
 
   it('answers 404 to another company', async () => {
