@@ -12,6 +12,10 @@ interface BoardAlertNoticeProps {
   onShowVehicle: (vehicleId: string) => void;
 }
 
+function describeAlert({ plate, problem }: BoardAlert): string {
+  return `${plate}: ${problem}`;
+}
+
 /** The most pressing alert, since the card that it concerns is usually scrolled out of view. */
 export function BoardAlertNotice({ board, onShowVehicle }: BoardAlertNoticeProps): ReactElement {
   const navigation = useNavigation();
@@ -31,7 +35,7 @@ export function BoardAlertNotice({ board, onShowVehicle }: BoardAlertNoticeProps
         <Notice
           isFullWidth
           tone={firstAlert.tone}
-          message={firstAlert.message}
+          message={describeAlert(firstAlert)}
           action={{
             label: 'tripId' in firstAlert.subject ? 'Review' : 'Show',
             onPress: () => openSubject(firstAlert),
@@ -42,7 +46,7 @@ export function BoardAlertNotice({ board, onShowVehicle }: BoardAlertNoticeProps
         <Notice
           isFullWidth
           tone={alerts.some(({ tone }) => tone === 'red') ? 'red' : 'amber'}
-          message={`${firstAlert.message} ${preventLineBreaks(`(+${otherAlerts.length} more)`)}`}
+          message={`${describeAlert(firstAlert)} ${preventLineBreaks(`(+${otherAlerts.length} more)`)}`}
           action={{ label: 'See all', onPress: () => setIsListOpen(true) }}
         />
       )}
@@ -53,7 +57,8 @@ export function BoardAlertNotice({ board, onShowVehicle }: BoardAlertNoticeProps
               key={index}
               icon="warning"
               tone={alert.tone}
-              label={alert.message}
+              label={alert.plate}
+              description={alert.problem}
               onPress={() => openSubject(alert)}
             />
           ))}

@@ -3,7 +3,8 @@ import type { Board } from '../../types/api';
 import { concreteAgeTones, getAgeOnBoard } from '../trips/tripStatus';
 
 export interface BoardAlert {
-  message: string;
+  plate: string;
+  problem: string;
   tone: Tone;
   subject: { vehicleId: string } | { tripId: string };
 }
@@ -17,7 +18,8 @@ function listAgeAlerts({ vehicles }: Board): BoardAlert[] {
     })
     .sort((first, second) => second.minutes - first.minutes)
     .map(({ id, plate, tone, minutes }) => ({
-      message: `${plate}: concrete is ${minutes} min old`,
+      plate,
+      problem: `concrete is ${minutes} min old`,
       tone,
       subject: { vehicleId: id },
     }));
@@ -26,14 +28,16 @@ function listAgeAlerts({ vehicles }: Board): BoardAlert[] {
 /** Questions that one tap settles come first, so that a lasting age warning cannot hide them. */
 export function listBoardAlerts(board: Board): BoardAlert[] {
   const reviewAlerts = board.tripsToReview.map(({ id, vehicle }): BoardAlert => ({
-    message: `${vehicle.plate} unloaded a cancelled trip`,
+    plate: vehicle.plate,
+    problem: 'unloaded a cancelled trip',
     tone: 'amber',
     subject: { tripId: id },
   }));
   const returnAlerts = board.vehicles
     .filter(({ trip }) => trip?.isBackWithoutUnloaded)
     .map(({ id, plate }): BoardAlert => ({
-      message: `${plate} is back, but not marked unloaded`,
+      plate,
+      problem: 'back, but not marked unloaded',
       tone: 'amber',
       subject: { vehicleId: id },
     }));
