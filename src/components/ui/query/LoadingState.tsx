@@ -1,12 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '../../../theme';
 import { Card } from '../display/Card';
-import { Notice } from '../display/Notice';
 import { screenStyles } from '../layout/ScreenScroll';
-
-const RETRY_DELAY_MS = 15_000;
+import { LoadingIndicator } from './LoadingIndicator';
 
 const placeholderHeights = {
   list: [104, 104, 104, 104, 104, 104],
@@ -27,34 +25,9 @@ function getBubbleStyle(index: number): ViewStyle {
 }
 
 export function LoadingState({ shape = 'list', onRetry }: LoadingStateProps): ReactElement {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (isSlow) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), RETRY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isSlow]);
-
-  const handleRetry = (): void => {
-    setIsSlow(false);
-    onRetry();
-  };
-
   return (
     <View style={[screenStyles.content, styles.container]}>
-      <ActivityIndicator
-        accessible
-        role="progressbar"
-        accessibilityLabel="Loading"
-        color={colors.primary}
-      />
-      {isSlow && (
-        <Notice
-          tone="amber"
-          icon="time"
-          message="This is taking longer than usual."
-          action={{ label: 'Retry', onPress: handleRetry }}
-        />
-      )}
+      <LoadingIndicator onRetry={onRetry} />
       {placeholderHeights[shape].map((height, index) => (
         <Card
           key={index}

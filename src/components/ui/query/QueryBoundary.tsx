@@ -1,4 +1,3 @@
-import { useQueryClient, type QueryFilters } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -8,6 +7,7 @@ import { ScreenScroll } from '../layout/ScreenScroll';
 import { LoadingState, type PlaceholderShape } from './LoadingState';
 import type { QueryState } from './queryState';
 import { StaleDataNotice } from './StaleDataNotice';
+import { useRetryLoad } from './useRetryLoad';
 
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
@@ -25,7 +25,7 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
   const isOnline = useIsOnline();
-  const queryClient = useQueryClient();
+  const retryLoad = useRetryLoad(query);
 
   if (query.data !== undefined) {
     return (
@@ -36,16 +36,7 @@ export function QueryBoundary<Data>({
     );
   }
 
-  const retryLoad = async (): Promise<void> => {
-    // refetch joins a first load that is still in flight, so the stalled loads are cancelled first.
-    const unloadedQueries: QueryFilters = {
-      type: 'active',
-      predicate: ({ state }) => state.data === undefined,
-    };
-    await queryClient.cancelQueries(unloadedQueries);
-    await Promise.all([query.refetch(), queryClient.refetchQueries(unloadedQueries)]);
-  };
-  const retryAction = { label: 'Retry', icon: 'refresh', onPress: () => void retryLoad() } as const;
+  const retryAction = { label: 'Retry', icon: 'refresh', onPress: retryLoad } as const;
 
   if (!isOnline) {
     return (
@@ -73,5 +64,5 @@ export function QueryBoundary<Data>({
       </ScreenScroll>
     );
   }
-  return <LoadingState shape={placeholder} onRetry={retryAction.onPress} />;
+  return <LoadingState shape={placeholder} onRetry={retryLoad} />;
 }
