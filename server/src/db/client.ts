@@ -26,7 +26,7 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 /** Outlasts the app's polling intervals: a new connection has no prepared statements and cold caches. */
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-const dialect = new PgDialect(DRIZZLE_OPTIONS);
+export const dialect = new PgDialect(DRIZZLE_OPTIONS);
 
 /** Builds selects that belong to no connection. */
 export const queryBuilder = new QueryBuilder(dialect);

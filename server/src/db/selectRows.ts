@@ -1,21 +1,21 @@
-import { getTableColumns, is, isSQLWrapper, sql, Table, type SQLWrapper } from 'drizzle-orm';
-import type { SelectedFields } from 'drizzle-orm/pg-core';
-import pg from 'pg';
-import { cachePreparedStatement, type Queryable } from './client.ts';
+import {
+  Column,
+  getTableColumns,
+  is,
+  isSQLWrapper,
+  sql,
+  Table,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { PreparedQueryConfig, SelectedFields } from 'drizzle-orm/pg-core';
+import { cachePreparedQuery, dialect, type Queryable } from './client.ts';
 
 type Values = Record<string, unknown>;
 /** Rebuilds a field or a group of fields from a row's cells, which are in select order. */
 type Reader = (cells: unknown[]) => unknown;
 type SelectBuilder<Fields, Row> = (selection: Fields) => SQLWrapper & { _: { result: Row[] } };
 
-const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
-
-/** The types that the driver returns as text. */
-const DECODER_BY_TYPE_ID: Partial<Record<number, (text: string) => unknown>> = {
-  [INT8]: Number,
-  [NUMERIC]: Number,
-  [TIMESTAMPTZ]: (text) => new Date(text),
-};
+const JSON_TIMESTAMP = /^\d{4}-\d\d-\d\dT[\d:.]+[+-]\d\d:\d\d$/;
 
 /** Adds each field of `group` to `aliasedFields`, and returns the reader that rebuilds the group. */
 function flattenGroup(group: object, aliasedFields: SelectedFields): Reader {
@@ -39,30 +39,25 @@ function flattenGroup(group: object, aliasedFields: SelectedFields): Reader {
   };
 }
 
-function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
-  const index = Object.keys(aliasedFields).length;
-  aliasedFields[`column_${index}`] = sql`${field}`.as(`column_${index}`);
-  return (cells) => cells[index];
+function decodeJsonValue(value: unknown): unknown {
+  return typeof value === 'string' && JSON_TIMESTAMP.test(value) ? new Date(value) : value;
 }
 
-function decodeCells(result: pg.QueryResult<Values>): unknown[][] {
-  const decoders = result.fields.map(({ dataTypeID }) => DECODER_BY_TYPE_ID[dataTypeID]);
-  return result.rows.map((driverRow) => {
-    const cells = Object.values(driverRow);
-    for (let index = 0; index < cells.length; index++) {
-      const decodeText = decoders[index];
-      const cell = cells[index];
-      if (decodeText !== undefined && typeof cell === 'string') cells[index] = decodeText(cell);
-    }
-    return cells;
-  });
+/** A column has a decoder. An expression travels as JSON, which keeps its type. */
+function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
+  const index = Object.keys(aliasedFields).length;
+  const isColumn = is(field, Column);
+  const decode = isColumn ? field.mapFromDriverValue.bind(field) : decodeJsonValue;
+  const expression = isColumn ? sql`${field}` : sql`to_json(${field})`;
+  aliasedFields[`column_${index}`] = expression.as(`column_${index}`);
+  return (cells) => (cells[index] === null ? null : decode(cells[index]));
 }
 
 /**
  * Builds, once, a select of hundreds of rows, where Drizzle's own mapping, which inspects the field
- * of every cell, takes longer than the query. Values are decoded by their PostgreSQL type, not by
- * `mapWith`, and a group whose values are all null, as after an unmatched left join, becomes null.
- * Without `name`, PostgreSQL plans each run for its parameters.
+ * of every cell, takes longer than the query. `mapWith` is not applied, and a group whose values
+ * are all null, as after an unmatched left join, becomes null. Without `name`, PostgreSQL plans
+ * each run for its parameters.
  */
 export function prepareRowQuery<Fields extends SelectedFields, Row>(
   fields: Fields,
@@ -71,12 +66,17 @@ export function prepareRowQuery<Fields extends SelectedFields, Row>(
 ): (db: Queryable, placeholderValues?: Values) => Promise<Row[]> {
   const aliasedFields: SelectedFields = {};
   const readRow = flattenGroup(fields, aliasedFields);
-  const getStatement = cachePreparedStatement<Values>(
-    name,
-    buildQuery(aliasedFields as Fields).getSQL(),
+  const query = dialect.sqlToQuery(buildQuery(aliasedFields as Fields).getSQL());
+  const getQuery = cachePreparedQuery((db) =>
+    db._.session.prepareQuery<PreparedQueryConfig & { execute: Row[] }>(
+      query,
+      undefined,
+      name,
+      true,
+      (rows) => rows.map(readRow) as Row[],
+    ),
   );
-  return async (db, placeholderValues) =>
-    decodeCells(await getStatement(db).execute(placeholderValues)).map(readRow) as Row[];
+  return (db, placeholderValues) => getQuery(db).execute(placeholderValues);
 }
 
 /** Runs a `prepareRowQuery` whose SQL differs from call to call. */

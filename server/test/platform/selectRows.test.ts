@@ -1,4 +1,4 @@
-import { count, eq } from 'drizzle-orm';
+import { count, eq, max, sum } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { users } from '../../src/db/schema/users.ts';
 import { livePositions, vehicles } from '../../src/db/schema/vehicles.ts';
@@ -33,13 +33,18 @@ it('returns the rows that Drizzle returns, for matched and unmatched left joins'
   expect(rows).toEqual(await buildQuery(fields));
 });
 
-it('decodes a count as a number', async () => {
+it('decodes the numbers and times of expressions', async () => {
   const company = await createCompany(server);
-  await company.createVehicle();
+  await company.createVehicle({ capacityM3: 7.5, waitingSince: server.now });
+  const fields = {
+    vehicleCount: count(),
+    capacityM3: sum(vehicles.capacityM3),
+    waitingSince: max(vehicles.waitingSince),
+  };
 
-  const rows = await selectRows(server.db, { vehicleCount: count() }, (selection) =>
+  const rows = await selectRows(server.db, fields, (selection) =>
     server.db.select(selection).from(vehicles).where(eq(vehicles.companyId, company.id)),
   );
 
-  expect(rows).toEqual([{ vehicleCount: 1 }]);
+  expect(rows).toEqual([{ vehicleCount: 1, capacityM3: 7.5, waitingSince: server.now }]);
 });

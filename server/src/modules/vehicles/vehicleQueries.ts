@@ -75,7 +75,7 @@ function toVehicle(joined: JoinedVehicle, ownerId: string, now: Date): Vehicle {
 }
 
 /** The query reads a company's vehicles in plate order, with everything derived from them. */
-function prepareVehicleQuery(filter: VehicleFilter): VehicleQuery {
+function prepareVehicleQuery(filter: VehicleFilter, name?: string): VehicleQuery {
   const fields = {
     vehicle: VEHICLE_COLUMNS,
     plantName: plants.name,
@@ -84,18 +84,22 @@ function prepareVehicleQuery(filter: VehicleFilter): VehicleQuery {
     lastPosition: POSITION_COLUMNS,
     openTrip: { id: trips.id, taskId: trips.taskId, status: trips.status },
   };
-  const findRows = prepareRowQuery(fields, (selection) => {
-    const query = queryBuilder
-      .select(selection)
-      .from(vehicles)
-      .innerJoin(plants, eq(plants.id, vehicles.plantId))
-      .leftJoin(users, eq(users.id, driverId))
-      .leftJoin(livePositions, eq(positionVehicleId, vehicles.id))
-      .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
-      .where(and(eq(companyId, sql.placeholder('companyId')), filter.where))
-      .orderBy(vehicles.plate);
-    return filter.limit === undefined ? query : query.limit(filter.limit);
-  });
+  const findRows = prepareRowQuery(
+    fields,
+    (selection) => {
+      const query = queryBuilder
+        .select(selection)
+        .from(vehicles)
+        .innerJoin(plants, eq(plants.id, vehicles.plantId))
+        .leftJoin(users, eq(users.id, driverId))
+        .leftJoin(livePositions, eq(positionVehicleId, vehicles.id))
+        .leftJoin(trips, and(eq(trips.vehicleId, vehicles.id), IS_OPEN_TRIP))
+        .where(and(eq(companyId, sql.placeholder('companyId')), filter.where))
+        .orderBy(vehicles.plate);
+      return filter.limit === undefined ? query : query.limit(filter.limit);
+    },
+    name,
+  );
 
   return async (db, company, now) => {
     const rows = await findRows(db, {
@@ -106,7 +110,10 @@ function prepareVehicleQuery(filter: VehicleFilter): VehicleQuery {
   };
 }
 
-export const findActiveVehicles = prepareVehicleQuery({ where: eq(vehicles.active, true) });
+export const findActiveVehicles = prepareVehicleQuery(
+  { where: eq(vehicles.active, true) },
+  'find_active_vehicles',
+);
 
 export function findVehicles(
   db: Queryable,

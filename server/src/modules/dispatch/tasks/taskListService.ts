@@ -213,10 +213,13 @@ export async function countTasksNeedingVehicle(
   return countTasks(await sumTaskVolumes(db, company.id, where));
 }
 
-const findBoardTasks = prepareTaskQuery({
-  where: matchNeedingVehicle(sql.placeholder('horizon')),
-  orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
-});
+const findBoardTasks = prepareTaskQuery(
+  {
+    where: matchNeedingVehicle(sql.placeholder('horizon')),
+    orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
+  },
+  'find_board_tasks',
+);
 
 /** Most urgent first. */
 export async function findTasksNeedingVehicle(

@@ -101,22 +101,25 @@ export function sumTaskVolumes(
 }
 
 /** The query reads a company's tasks with everything derived from them. */
-export function prepareTaskQuery({ where, orderBy = [] }: TaskSelection): TaskQuery {
+export function prepareTaskQuery({ where, orderBy = [] }: TaskSelection, name?: string): TaskQuery {
   const fields = {
     task: TASK_COLUMNS,
     names: { projectName: projects.name, customer: projects.customer, plantName: plants.name },
     totals: TRIP_TOTAL_COLUMNS,
     travelMs: selectTravelMs(IS_UNSTARTED),
   };
-  const findRows = prepareRowQuery(fields, (selection) =>
-    queryBuilder
-      .select(selection)
-      .from(tasks)
-      .innerJoin(projects, eq(projects.id, tasks.projectId))
-      .innerJoin(plants, eq(plants.id, tasks.plantId))
-      .crossJoinLateral(tripTotals)
-      .where(and(eq(tasks.companyId, sql.placeholder('companyId')), where))
-      .orderBy(...orderBy),
+  const findRows = prepareRowQuery(
+    fields,
+    (selection) =>
+      queryBuilder
+        .select(selection)
+        .from(tasks)
+        .innerJoin(projects, eq(projects.id, tasks.projectId))
+        .innerJoin(plants, eq(plants.id, tasks.plantId))
+        .crossJoinLateral(tripTotals)
+        .where(and(eq(tasks.companyId, sql.placeholder('companyId')), where))
+        .orderBy(...orderBy),
+    name,
   );
 
   return async (db, placeholderValues) =>

@@ -37,6 +37,7 @@ const findOpenTripRows = prepareRowQuery(
       .innerJoin(tasks, eq(tasks.id, trips.taskId))
       .innerJoin(projects, eq(projects.id, tasks.projectId))
       .where(and(eq(trips.companyId, sql.placeholder('companyId')), IS_OPEN_TRIP)),
+  'find_open_trips',
 );
 
 /** Reads the trips that the board and the live map show on a company's vehicles, by trip id. */
