@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -67,7 +67,7 @@ export function ThreadList({
   const { peerReadSequence = 0, unratedResolutionId } = conversation ?? {};
 
   const renderRow = useCallback(
-    ({ item: row }: { item: ThreadRow }): ReactElement => {
+    (row: ThreadRow): ReactElement => {
       switch (row.type) {
         case 'day':
           return <DaySeparator date={row.date} />;
@@ -93,13 +93,20 @@ export function ThreadList({
     },
     [highlightedSequence, peerReadSequence, unratedResolutionId],
   );
+  const lastIndex = rows.length - 1;
+  const renderItem = useCallback<ListRenderItem<ThreadRow>>(
+    ({ item, index }) => (
+      <View style={index === lastIndex && styles.lastRow}>{renderRow(item)}</View>
+    ),
+    [lastIndex, renderRow],
+  );
 
   return (
     <FlashList
       {...scrollProps}
       testID="thread"
       data={rows}
-      renderItem={renderRow}
+      renderItem={renderItem}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       initialScrollIndex={anchorIndex}
@@ -110,7 +117,11 @@ export function ThreadList({
       // The height is constant, so that the rows stay where they are when the indicator goes.
       ListHeaderComponent={<View style={styles.edge}>{hasOlder && <PageIndicator />}</View>}
       ListFooterComponent={
-        <View style={hasNewer ? styles.edge : styles.end}>{hasNewer && <PageIndicator />}</View>
+        hasNewer ? (
+          <View style={styles.edge}>
+            <PageIndicator />
+          </View>
+        ) : null
       }
     />
   );
@@ -118,5 +129,6 @@ export function ThreadList({
 
 const styles = StyleSheet.create({
   edge: { height: spacing.xxl, alignItems: 'center', justifyContent: 'center' },
-  end: { height: spacing.sm },
+  // Not a footer, which FlashList leaves out when it aligns a short list to the bottom.
+  lastRow: { paddingBottom: spacing.sm },
 });
