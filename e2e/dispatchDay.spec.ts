@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Trip } from '../src/types/api';
-import { getButton, submitLocation, tapButton } from './support/appActions';
+import { chooseNewProject, getButton, tapButton } from './support/appActions';
 import {
   addTask,
   addVehicle,
@@ -39,13 +39,7 @@ test('a dispatcher runs a day from an empty board, and every screen counts alike
     await tapButton(page, 'Save driver');
 
     await tapButton(page, 'New task');
-    await tapButton(page, /^Project:/);
-    await tapButton(page, 'New project');
-    await page.getByLabel('Project name').fill('Eastgate School');
-    await tapButton(page, /^Site location/);
-    await submitLocation(page, '51.95, 4.45');
-    await tapButton(page, 'Save project');
-    await expect(getButton(page, 'Project: Eastgate School')).toBeVisible();
+    await chooseNewProject(page, 'Eastgate School');
     await page.getByLabel('Grade', { exact: true }).selectOption('C30');
     await page.getByLabel('Ordered volume').fill('20');
     await tapButton(page, 'Save task');

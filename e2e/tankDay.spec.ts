@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { generateLogin, type Login } from './support/accounts';
-import { getButton, submitLocation, tapButton } from './support/appActions';
+import { chooseNewProject, getButton, tapButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { createSensor } from './support/tankSetup';
 
@@ -19,13 +19,7 @@ async function addTank(page: Page) {
   await tapButton(page, 'New tank');
   await page.getByLabel('Code').fill('MT-01');
   await page.getByLabel('Capacity').fill('30');
-  await tapButton(page, /^Project:/);
-  await tapButton(page, 'New project');
-  await page.getByLabel('Project name').fill('Eastgate School');
-  await tapButton(page, /^Site location/);
-  await submitLocation(page, '51.95, 4.45');
-  await tapButton(page, 'Save project');
-  await expect(getButton(page, 'Project: Eastgate School')).toBeVisible();
+  await chooseNewProject(page, 'Eastgate School');
   await page.getByLabel('Material').fill('M10 masonry mortar');
   await page.getByLabel('Sensor ID').fill('LC-1');
   await tapButton(page, 'Save tank');

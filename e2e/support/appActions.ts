@@ -47,3 +47,14 @@ export async function submitLocation(page: Page, text: string): Promise<void> {
   await page.getByLabel('Coordinates or map link').fill(text);
   await tapButton(page, 'Use this location');
 }
+
+/** Creates a project from a form's Project field, which then holds it. */
+export async function chooseNewProject(page: Page, name: string): Promise<void> {
+  await tapButton(page, /^Project:/);
+  await tapButton(page, 'New project');
+  await page.getByLabel('Project name').fill(name);
+  await tapButton(page, /^Site location/);
+  await submitLocation(page, '51.95, 4.45');
+  await tapButton(page, 'Save project');
+  await expect(getButton(page, `Project: ${name}`)).toBeVisible();
+}
