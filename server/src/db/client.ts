@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import {
@@ -25,6 +24,12 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 /** Outlasts the app's polling intervals: a new connection has no prepared statements and cold caches. */
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
+const PLANNER_OPTIONS = [
+  // Compiling a query takes PostgreSQL longer than running any of these.
+  '-c jit=off',
+  // The default assumes a spinning disk, and scans a whole table for a fortieth of its rows.
+  '-c random_page_cost=1.1',
+].join(' ');
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const dialect = new PgDialect(DRIZZLE_OPTIONS);
 
@@ -41,8 +46,7 @@ export function openDatabase(
   const pool = new pg.Pool({
     ...getConnectionOptions(config),
     max: config.DATABASE_POOL_SIZE,
-    // Compiling a query takes PostgreSQL longer than running any of these.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
@@ -103,15 +107,6 @@ export function cachePreparedStatement<Row extends pg.QueryResultRow>(
 ): (db: Queryable) => PgPreparedQuery<PreparedQueryConfig & { execute: pg.QueryResult<Row> }> {
   const query = dialect.sqlToQuery(statement);
   return cachePreparedQuery((db) => db._.session.prepareQuery(query, undefined, name, false));
-}
-
-/**
- * For a hot statement that is built for each call. Each connection keeps a plan for every distinct
- * text, so the text must not vary with the data.
- */
-export async function executePrepared(db: Queryable, statement: SQL): Promise<void> {
-  const query = dialect.sqlToQuery(statement);
-  await db._.session.prepareQuery(query, undefined, hash('sha1', query.sql), false).execute();
 }
 
 /** For statements that always return a row, such as an INSERT or an aggregate. */

@@ -1,7 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type Table } from 'drizzle-orm';
 import {
+  customType,
   index,
   numeric,
+  text,
   timestamp,
   type AnyPgColumn,
   type ExtraConfigColumn,
@@ -24,9 +26,37 @@ export function defineVolume(name: string, precision: number) {
   return numeric(name, { precision, scale: 1, mode: 'number' });
 }
 
-/** Serves LIKE and ILIKE with three or more characters. It has no pending list for a write to flush. */
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** The columns that `matchSearchColumns` reads. Stored, so that a scan computes nothing per row. */
+export function defineSearchColumns(...columnNames: string[]) {
+  const foldedText = sql.raw(`lower(${columnNames.join(' || chr(10) || ')})`);
+  return {
+    searchText: text().notNull().generatedAlwaysAs(foldedText),
+    // A migration defines the function.
+    shortSubstrings: tsvector()
+      .notNull()
+      .generatedAlwaysAs(sql`array_to_tsvector(list_short_substrings(${foldedText}))`),
+  };
+}
+
+export type SearchColumnName = keyof ReturnType<typeof defineSearchColumns>;
+
+/** Omits the search columns, which are larger than the rest of the row. */
+export function getDataColumns<SearchedTable extends Table>(
+  table: SearchedTable,
+): Omit<SearchedTable['_']['columns'], SearchColumnName> {
+  const { searchText, shortSubstrings, ...dataColumns } = getTableColumns(table);
+  return dataColumns;
+}
+
+/** Serves LIKE and ILIKE with a trigram. It has no pending list for a write to flush. */
 export function defineSearchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
   return index(name).using('gin', column.op('gin_trgm_ops')).with({ fastupdate: false });
+}
+
+export function defineShortSearchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
+  return index(name).using('gin', column).with({ fastupdate: false });
 }
 
 /** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */

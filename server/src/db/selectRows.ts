@@ -14,6 +14,7 @@ type Values = Record<string, unknown>;
 /** Rebuilds a field or a group of fields from a row's cells, which are in select order. */
 type Reader = (cells: unknown[]) => unknown;
 type SelectBuilder<Fields, Row> = (selection: Fields) => SQLWrapper & { _: { result: Row[] } };
+export type RowQuery<Row> = (db: Queryable, placeholderValues?: Values) => Promise<Row[]>;
 
 const JSON_TIMESTAMP = /^\d{4}-\d\d-\d\dT[\d:.]+[+-]\d\d:\d\d$/;
 
@@ -54,16 +55,16 @@ function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
 }
 
 /**
- * Builds, once, a select of hundreds of rows, where Drizzle's own mapping, which inspects the field
- * of every cell, takes longer than the query. `mapWith` is not applied, and a group whose values
- * are all null, as after an unmatched left join, becomes null. Without `name`, PostgreSQL plans
- * each run for its parameters.
+ * Builds, once, a select that is frequent or has hundreds of rows, where Drizzle's own mapping,
+ * which inspects the field of every cell, takes longer than the query. `mapWith` is not applied,
+ * and a group whose values are all null, as after an unmatched left join, becomes null. Without
+ * `name`, PostgreSQL plans each run for its parameters.
  */
 export function prepareRowQuery<Fields extends SelectedFields, Row>(
   fields: Fields,
   buildQuery: SelectBuilder<Fields, Row>,
   name = '',
-): (db: Queryable, placeholderValues?: Values) => Promise<Row[]> {
+): RowQuery<Row> {
   const aliasedFields: SelectedFields = {};
   const readRow = flattenGroup(fields, aliasedFields);
   const query = dialect.sqlToQuery(buildQuery(aliasedFields as Fields).getSQL());

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { runTransaction, type Database, type Transaction } from '../db/client.ts';
+import {
+  cachePreparedStatement,
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../db/client.ts';
 
 export interface Creation<Entity> {
   statusCode: 200 | 201;
@@ -13,6 +18,11 @@ interface CreationSteps<Entity> {
   insert: (tx: Transaction, id: string) => Promise<unknown>;
 }
 
+const getLockStatement = cachePreparedStatement(
+  'lock_client_id',
+  sql`select pg_advisory_xact_lock(hashtextextended(${sql.placeholder('clientId')}, 0))`,
+);
+
 /** Creates an entity in a transaction, or returns the one that an earlier request with this id created. */
 export function createOnce<Entity>(
   db: Database,
@@ -22,7 +32,7 @@ export function createOnce<Entity>(
   return runTransaction(db, async (tx) => {
     if (clientId !== undefined) {
       // A concurrent retry waits here, and then finds the committed entity.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${clientId}, 0))`);
+      await getLockStatement(tx).execute({ clientId });
       const existingEntity = await steps.find(tx, clientId);
       if (existingEntity !== undefined) return { statusCode: 200, entity: existingEntity };
     }

@@ -1,4 +1,19 @@
-import { ilike, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, ilike, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import type { SearchColumnName } from '../db/columns.ts';
+
+type SearchColumns = Record<SearchColumnName, Column>;
+
+/** A trigram index ignores punctuation, and needs a letter or digit between two other characters. */
+export function hasTrigram(term: string): boolean {
+  return /.[\p{L}\p{N}]./su.test(term);
+}
+
+/** The results of `list_short_substrings` that every text containing `term` has. */
+export function listShortSubstrings(term: string): string[] {
+  const characters = [...term];
+  if (characters.length === 1) return characters;
+  return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
+}
 
 /** A LIKE pattern in which the wildcards of `text` are literal. */
 export function createContainsPattern(text: string): string {
@@ -6,7 +21,7 @@ export function createContainsPattern(text: string): string {
 }
 
 /** Codes are stored with full-width characters folded, and names as they were typed. */
-export function listWidthVariants(text: string): string[] {
+function listWidthVariants(text: string): string[] {
   return [...new Set([text, text.normalize('NFKC')])];
 }
 
@@ -15,6 +30,25 @@ export function matchText(text: string | undefined, columns: Column[]): SQL | un
   if (!text) return undefined;
   const patterns = listWidthVariants(text).map(createContainsPattern);
   return or(...columns.flatMap((column) => patterns.map((pattern) => ilike(column, pattern))));
+}
+
+function quoteLexeme(text: string): string {
+  return `'${text.replace(/['\\]/g, '$&$&')}'`;
+}
+
+function matchSearchTerm(term: string, columns: SearchColumns): SQL | undefined {
+  const containsTerm = like(columns.searchText, sql`lower(${createContainsPattern(term)})`);
+  if (hasTrigram(term)) return containsTerm;
+
+  const lexemes = listShortSubstrings(term).map(quoteLexeme);
+  const hasSubstrings = sql`${columns.shortSubstrings} @@ lower(${lexemes.join(' & ')})::tsquery`;
+  // A redundant condition would make the planner underestimate the matches.
+  return lexemes.length === 1 ? hasSubstrings : and(hasSubstrings, containsTerm);
+}
+
+/** Like `matchText`, through an index, for a table with `defineSearchColumns`. */
+export function matchSearchColumns(text: string, columns: SearchColumns): SQL {
+  return sql`(${or(...listWidthVariants(text).map((term) => matchSearchTerm(term, columns)))})`;
 }
 
 /**

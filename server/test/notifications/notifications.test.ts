@@ -1,27 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/client.ts';
-import { users } from '../../src/db/schema/users.ts';
 import { authenticateToken, createSession } from '../../src/modules/auth/sessionService.ts';
 import * as deliveryService from '../../src/modules/notifications/deliveryService.ts';
-import {
-  deleteExpiredNotifications,
-  notifyUsers,
-} from '../../src/modules/notifications/notificationService.ts';
+import { deleteExpiredNotifications } from '../../src/modules/notifications/notificationService.ts';
+import { notifyUsers } from '../../src/modules/notifications/notificationStore.ts';
 import { createCompany, createDeskUser } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
 function notifyUser(user, title, db = server.db) {
-  return notifyUsers(db, [eq(users.id, user.id)], {
-    type: 'tank_alarm',
-    title,
-    body: '',
-    subjectId: randomUUID(),
-    createdAt: server.now,
-  });
+  return notifyUsers(
+    db,
+    { group: 'user', userId: user.id },
+    {
+      type: 'tank_alarm',
+      title,
+      body: '',
+      subjectId: randomUUID(),
+      createdAt: server.now,
+    },
+  );
 }
 
 async function registerInstallation(client, installationToken = randomUUID()) {

@@ -14,7 +14,7 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, defineSearchIndex, isOneOf } from '../columns.ts';
+import { defineInstant, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { users } from './users.ts';
@@ -93,11 +93,13 @@ export const serviceMessages = pgTable(
   (table) => [
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
-    defineSearchIndex('service_messages_search_index', table.searchText),
+    // Both keep a pending list, which `mergeSearchIndexes` empties.
+    index('service_messages_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
     // For terms that are too short for a trigram. A migration defines the function.
-    index('service_messages_short_search_index')
-      .using('gin', sql`list_short_substrings(${table.searchText})`)
-      .with({ fastupdate: false }),
+    index('service_messages_short_search_index').using(
+      'gin',
+      sql`list_short_substrings(${table.searchText})`,
+    ),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

@@ -12,7 +12,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, defineSearchIndex, defineVolume, isOneOf } from '../columns.ts';
+import {
+  defineInstant,
+  defineSearchColumns,
+  defineSearchIndex,
+  defineShortSearchIndex,
+  defineVolume,
+  getDataColumns,
+  isOneOf,
+  type SearchColumnName,
+} from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { plants, projects } from './sites.ts';
@@ -64,22 +73,29 @@ export const tasks = pgTable(
     loadIntervalMinutes: integer(),
     status: text({ enum: TASK_STATUSES }).notNull().default('planned'),
     createdAt: defineInstant().notNull(),
-    /** Stored, because ILIKE would fold the case of three columns in every row that it scans. */
-    searchText: text()
-      .notNull()
-      .generatedAlwaysAs(sql`lower(code || chr(10) || grade || chr(10) || pour_part)`),
+    ...defineSearchColumns('code', 'grade', 'pour_part'),
   },
   (table) => [
     unique('tasks_code_key').on(table.companyId, table.code),
-    index('tasks_required_at_index').on(table.companyId, table.requiredAt, table.id),
+    // The last two columns let a report read the index alone.
+    index('tasks_required_at_index').on(
+      table.companyId,
+      table.requiredAt,
+      table.id,
+      table.projectId,
+      table.grade,
+    ),
     index('tasks_status_index').on(table.companyId, table.status, table.requiredAt, table.id),
     index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
     index('tasks_grade_index').on(table.companyId, table.grade),
     defineSearchIndex('tasks_search_index', table.searchText),
+    defineShortSearchIndex('tasks_short_search_index', table.shortSubstrings),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),
     check('tasks_status_check', isOneOf(table.status, TASK_STATUSES)),
   ],
 );
+
+export const TASK_COLUMNS = getDataColumns(tasks);
 
 /** The last number that a task code with each prefix has used. */
 export const taskCodeCounters = pgTable(
@@ -163,5 +179,5 @@ export const trips = pgTable(
 /** Written with literals, so that the planner can match it to the partial indexes above. */
 export const IS_OPEN_TRIP = isOneOf(trips.status, OPEN_TRIP_STATUSES);
 
-export type TaskRow = Omit<typeof tasks.$inferSelect, 'searchText'>;
+export type TaskRow = Omit<typeof tasks.$inferSelect, SearchColumnName>;
 export type TripRow = typeof trips.$inferSelect;

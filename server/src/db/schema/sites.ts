@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { check, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineSearchIndex } from '../columns.ts';
+import {
+  defineSearchColumns,
+  defineSearchIndex,
+  defineShortSearchIndex,
+  getDataColumns,
+  type SearchColumnName,
+} from '../columns.ts';
 import { companies } from './companies.ts';
 
 export const plants = pgTable(
@@ -29,14 +35,17 @@ export const projects = pgTable(
     siteLat: doublePrecision().notNull(),
     siteLng: doublePrecision().notNull(),
     siteRadiusM: integer().notNull().default(200),
+    ...defineSearchColumns('name', 'customer'),
   },
   (table) => [
     index('projects_company_index').on(table.companyId, sql`lower(${table.name})`, table.id),
-    defineSearchIndex('projects_name_search_index', table.name),
-    defineSearchIndex('projects_customer_search_index', table.customer),
+    defineSearchIndex('projects_search_index', table.searchText),
+    defineShortSearchIndex('projects_short_search_index', table.shortSubstrings),
     check('projects_site_radius_check', sql`${table.siteRadiusM} > 0`),
   ],
 );
 
+export const PROJECT_COLUMNS = getDataColumns(projects);
+
 export type PlantRow = typeof plants.$inferSelect;
-export type ProjectRow = typeof projects.$inferSelect;
+export type ProjectRow = Omit<typeof projects.$inferSelect, SearchColumnName>;

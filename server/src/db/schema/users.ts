@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant, isOneOf } from '../columns.ts';
 import { companies } from './companies.ts';
@@ -32,6 +32,9 @@ export const users = pgTable(
     ),
   ],
 );
+
+/** The role implies a null `companyId`. Stating it lets a query use that column's index. */
+export const IS_DESK_USER = sql`(${isNull(users.companyId)} and ${eq(users.role, 'desk')})`;
 
 export const sessions = pgTable(
   'sessions',

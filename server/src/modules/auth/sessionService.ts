@@ -1,9 +1,15 @@
 import { addDays, subDays, subSeconds } from 'date-fns';
-import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
-import { cachePreparedQuery, runTransaction, type Queryable } from '../../db/client.ts';
+import {
+  cachePreparedQuery,
+  queryBuilder,
+  runTransaction,
+  type Queryable,
+} from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { sessions, users } from '../../db/schema/users.ts';
+import { prepareRowQuery } from '../../db/selectRows.ts';
 import { deleteInBatches } from '../../db/statements.ts';
 import { getUserAudience, publishEvents } from '../../lib/events.ts';
 import { refuseCredentials } from '../../lib/refusal.ts';
@@ -34,25 +40,29 @@ export async function createSession(db: Queryable, userId: string, now: Date): P
   return token;
 }
 
-const getSessionQuery = cachePreparedQuery((db) =>
-  db
-    .select({
-      sessionId: sessions.id,
-      lastUsedAt: sessions.lastUsedAt,
-      user: users,
-      company: companies,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
-        eq(users.active, true),
+const { passwordHash, phoneDigits, createdAt, ...ACCOUNT_COLUMNS } = getTableColumns(users);
+
+const findSessionRows = prepareRowQuery(
+  {
+    sessionId: sessions.id,
+    lastUsedAt: sessions.lastUsedAt,
+    user: ACCOUNT_COLUMNS,
+    company: companies,
+  },
+  (selection) =>
+    queryBuilder
+      .select(selection)
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(companies, eq(companies.id, users.companyId))
+      .where(
+        and(
+          eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+          gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
+          eq(users.active, true),
+        ),
       ),
-    )
-    .prepare('find_session'),
+  'find_session',
 );
 
 /** Looks a token up without counting that as its use. */
@@ -60,7 +70,7 @@ export async function findSession(
   { db, getNow }: ServerContext,
   token: string,
 ): Promise<Session | undefined> {
-  const [row] = await getSessionQuery(db).execute({
+  const [row] = await findSessionRows(db, {
     tokenHash: hashSecret(token),
     idleCutoff: subDays(getNow(), SESSION_IDLE_DAYS),
   });
@@ -73,11 +83,13 @@ export function getSessionExpiry({ lastUsedAt }: Session): Date {
   return addDays(lastUsedAt, SESSION_IDLE_DAYS);
 }
 
+// The request does not wait for the disk: if a crash loses the time, the next request records it.
 const getActivityUpdate = cachePreparedQuery((db) =>
   db
     .update(sessions)
     .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
     .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .returning({ commitMode: sql`set_config('synchronous_commit', 'off', true)` })
     .prepare('record_session_activity'),
 );
 

@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import {
   cachePreparedQuery,
-  executePrepared,
+  cachePreparedStatement,
   getSingleRow,
   type Transaction,
 } from '../../db/client.ts';
@@ -18,7 +19,7 @@ import { foldSearchText } from './searchRules.ts';
 
 export type NewEntry = Omit<
   typeof serviceMessages.$inferInsert,
-  'companyId' | 'sequence' | 'searchText'
+  'companyId' | 'sequence' | 'searchText' | 'isRemoved'
 >;
 
 export function getConversationAudiences(companyId: string, isPrivate = false): Audience[] {
@@ -46,6 +47,33 @@ export async function lockConversation(
   return getSingleRow(await getLockQuery(tx).execute({ companyId, now }));
 }
 
+// One round trip, since other senders wait for the lock. A field that `entry` omits is null.
+const getAppendStatement = cachePreparedStatement(
+  'append_entry',
+  sql`
+    with inserted as (
+      insert into ${serviceMessages} (
+        id, company_id, sequence, kind, user_id, from_desk, is_private, text, search_text, photo_id,
+        reply_to_id, reference_type, reference_id, target_id, assignee_id, rating,
+        reply_delay_seconds, at)
+      select * from json_to_record(${sql.placeholder('entry')}) as entry(
+        id uuid, "companyId" uuid, sequence integer, kind text, "userId" uuid, "fromDesk" boolean,
+        "isPrivate" boolean, text text, "searchText" text, "photoId" uuid, "replyToId" uuid,
+        "referenceType" text, "referenceId" uuid, "targetId" uuid, "assigneeId" uuid,
+        rating smallint, "replyDelaySeconds" integer, at timestamptz)
+    ), updated as (
+      update ${conversations} set
+        status = ${sql.placeholder('status')},
+        assignee_id = ${sql.placeholder('assigneeId')},
+        last_sequence = ${sql.placeholder('lastSequence')},
+        last_activity_at = ${sql.placeholder('lastActivityAt')},
+        answered_sequence = ${sql.placeholder('answeredSequence')},
+        waiting_since = ${sql.placeholder('waitingSince')}
+      where company_id = ${sql.placeholder('companyId')}
+    )
+    select ${buildPublication(sql.placeholder('envelope'))}`,
+);
+
 /** `conversation` must be the result of `lockConversation`, with no entry appended since. */
 export async function appendEntry(
   tx: Transaction,
@@ -54,24 +82,21 @@ export async function appendEntry(
   changes: ConversationChanges = {},
 ): Promise<void> {
   const { companyId } = conversation;
+  const { id = randomUUID(), isPrivate = false, text = '' } = entry;
   const sequence = getNextSequence(conversation);
-  const insertEntry = tx
-    .insert(serviceMessages)
-    .values({ ...entry, companyId, sequence, searchText: foldSearchText(entry.text ?? '') });
-  const updateConversation = tx
-    .update(conversations)
-    .set({ ...changes, lastSequence: sequence, lastActivityAt: entry.at })
-    .where(eq(conversations.companyId, companyId));
+  const searchText = foldSearchText(text);
   const envelope: EventEnvelope = {
     event: { topic: 'chat', id: companyId },
-    audiences: getConversationAudiences(companyId, entry.isPrivate),
+    audiences: getConversationAudiences(companyId, isPrivate),
   };
-  const publication = buildPublication(sql.param(JSON.stringify(envelope)));
-  // One round trip, since other senders wait for the lock.
-  await executePrepared(
-    tx,
-    sql`with inserted as ${insertEntry}, updated as ${updateConversation} select ${publication}`,
-  );
+  await getAppendStatement(tx).execute({
+    ...conversation,
+    ...changes,
+    lastSequence: sequence,
+    lastActivityAt: entry.at,
+    entry: JSON.stringify({ ...entry, id, companyId, sequence, isPrivate, text, searchText }),
+    envelope: JSON.stringify(envelope),
+  });
 }
 
 interface TopUpEntry extends Pick<NewEntry, 'userId' | 'fromDesk' | 'at'> {

@@ -1,9 +1,6 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import type { ConversationRow, ReferenceType } from '../../db/schema/chat.ts';
-import { users } from '../../db/schema/users.ts';
-import { notifyUsers } from '../notifications/notificationService.ts';
-import { IS_DESK_USER } from './desk/accountService.ts';
+import { notifyUsers, type Recipients } from '../notifications/notificationStore.ts';
 import type { NewEntry } from './logService.ts';
 import { PREVIEW_LENGTH } from './messageQueries.ts';
 import type { Participant } from './participant.ts';
@@ -24,14 +21,12 @@ function summarizeMessage({ text, photoId, referenceType }: NewEntry): string {
   return referenceType && !photoId ? REFERENCE_LABELS[referenceType] : 'Photo';
 }
 
-function getRecipientConditions(
+function getRecipients(
   author: Participant,
   { companyId, assigneeId }: ConversationRow,
-): [SQL, ...SQL[]] {
-  if (author.isDesk) {
-    return [eq(users.companyId, companyId), inArray(users.role, ['manager', 'dispatcher'])];
-  }
-  return assigneeId === null ? [IS_DESK_USER] : [eq(users.id, assigneeId)];
+): Recipients {
+  if (author.isDesk) return { group: 'office', companyId };
+  return assigneeId === null ? { group: 'desk' } : { group: 'user', userId: assigneeId };
 }
 
 /** Notifies the other side: the company's office users, or the assignee, or else the whole desk. */
@@ -41,7 +36,7 @@ export function notifyOfMessage(
   conversation: ConversationRow,
   message: NewEntry & { id: string },
 ): Promise<void> {
-  return notifyUsers(tx, getRecipientConditions(author, conversation), {
+  return notifyUsers(tx, getRecipients(author, conversation), {
     type: 'service_message',
     title: `${author.userName} · ${author.isDesk ? 'Service desk' : author.companyName}`,
     body: summarizeMessage(message),
@@ -57,11 +52,15 @@ export function notifyOfHandover(
   assigneeId: string,
   now: Date,
 ): Promise<void> {
-  return notifyUsers(tx, [eq(users.id, assigneeId)], {
-    type: 'service_message',
-    title: author.companyName,
-    body: `${author.userName} handed this conversation to you.`,
-    subjectId: author.companyId,
-    createdAt: now,
-  });
+  return notifyUsers(
+    tx,
+    { group: 'user', userId: assigneeId },
+    {
+      type: 'service_message',
+      title: author.companyName,
+      body: `${author.userName} handed this conversation to you.`,
+      subjectId: author.companyId,
+      createdAt: now,
+    },
+  );
 }

@@ -1,10 +1,11 @@
-import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, asc, desc, eq, getTableColumns, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { ServerContext } from '../../context.ts';
-import { cachePreparedQuery, type Queryable } from '../../db/client.ts';
+import { queryBuilder, type Queryable } from '../../db/client.ts';
 import { readCursors, serviceMessages, type ServiceMessageRow } from '../../db/schema/chat.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
+import { prepareRowQuery, type RowQuery } from '../../db/selectRows.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import { getVisibilityConditions, type Participant, type ReadScope } from './participant.ts';
 import { findRecordCards } from './recordCardQueries.ts';
@@ -19,8 +20,6 @@ import {
 export const PREVIEW_LENGTH = 160;
 /** The kinds of entry that can be quoted and previewed. */
 export const HAS_CONTENT = inArray(serviceMessages.kind, ['message', 'topup']);
-
-const assignees = alias(users, 'assignees');
 
 const IS_READ = sql<boolean>`not ${serviceMessages.isPrivate} and ${serviceMessages.sequence} <= (
   select coalesce(max(${readCursors.sequence}), 0) from ${readCursors}
@@ -54,46 +53,62 @@ export async function findPreviews(
   return new Map(previews.map((preview) => [preview.id, preview]));
 }
 
+// Subqueries, which run per entry. For a join, PostgreSQL may read every account or photo.
+const PHOTO_SIZE = sql<ServiceMessage['photoSize']>`(
+  select json_build_object('width', width, 'height', height) from ${photos} as photo
+  where photo.id = ${serviceMessages.photoId})`;
+const ASSIGNEE = sql<ServiceMessage['assignee']>`(
+  select json_build_object('id', id, 'name', name) from ${users} as assignee
+  where assignee.id = ${serviceMessages.assigneeId})`;
+
+const { searchText, insertionOrder, assigneeId, replyDelaySeconds, isCountable, ...ENTRY_COLUMNS } =
+  getTableColumns(serviceMessages);
+
+const MESSAGE_FIELDS = {
+  ...ENTRY_COLUMNS,
+  userName: users.name,
+  userRole: users.role,
+  photoSize: PHOTO_SIZE,
+  assignee: ASSIGNEE,
+  read: IS_READ,
+};
+
+type MessageRow = SelectResultFields<typeof MESSAGE_FIELDS>;
+
 /** `conditions` must apply `getVisibilityConditions`. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-function selectMessageRows(db: Queryable, conditions: SQL[]) {
-  return db
-    .select({
-      entry: serviceMessages,
-      userName: users.name,
-      userRole: users.role,
-      photoSize: { width: photos.width, height: photos.height },
-      assignee: { id: assignees.id, name: assignees.name },
-      read: IS_READ,
-    })
-    .from(serviceMessages)
-    .innerJoin(users, eq(users.id, serviceMessages.userId))
-    .leftJoin(photos, eq(photos.id, serviceMessages.photoId))
-    .leftJoin(assignees, eq(assignees.id, serviceMessages.assigneeId))
-    .where(and(...conditions));
+function prepareMessageQuery(
+  conditions: SQL[],
+  orderBy: SQL[],
+  name?: string,
+): RowQuery<MessageRow> {
+  return prepareRowQuery(
+    MESSAGE_FIELDS,
+    (selection) =>
+      queryBuilder
+        .select(selection)
+        .from(serviceMessages)
+        .innerJoin(users, eq(users.id, serviceMessages.userId))
+        .where(and(...conditions))
+        .orderBy(...orderBy),
+    name,
+  );
 }
 
 /** Adds each row's quote, record card and photo URLs. */
-async function toMessages(
-  db: Queryable,
-  rows: Awaited<ReturnType<typeof selectMessageRows>>,
-  now: Date,
-): Promise<ServiceMessage[]> {
-  const entries = rows.map(({ entry }) => entry);
+async function toMessages(db: Queryable, rows: MessageRow[], now: Date): Promise<ServiceMessage[]> {
   const quotes = await findPreviews(
     db,
-    entries.map(({ replyToId }) => replyToId),
+    rows.map(({ replyToId }) => replyToId),
   );
-  const cards = await findRecordCards(db, entries, now);
-  return rows.map(({ entry, ...joined }) => {
-    const photoUrl = entry.photoId && `/service/messages/${entry.id}/photo`;
+  const cards = await findRecordCards(db, rows, now);
+  return rows.map((row) => {
+    const photoUrl = row.photoId && `/service/messages/${row.id}/photo`;
     return {
-      ...entry,
-      ...joined,
       photoUrl,
       thumbnailUrl: photoUrl && `${photoUrl}?size=thumbnail`,
-      replyTo: quotes.get(entry.replyToId) ?? null,
-      reference: cards.get(entry.id) ?? null,
+      replyTo: quotes.get(row.replyToId) ?? null,
+      reference: cards.get(row.id) ?? null,
+      ...row,
     };
   });
 }
@@ -103,12 +118,14 @@ const SCOPE_PLACEHOLDERS = {
   isDesk: sql.placeholder('isDesk'),
 };
 
-const getOwnMessageQuery = cachePreparedQuery((db) =>
-  selectMessageRows(db, [
+const findOwnMessageRows = prepareMessageQuery(
+  [
     ...getVisibilityConditions(SCOPE_PLACEHOLDERS),
     eq(serviceMessages.id, sql.placeholder('id')),
     eq(serviceMessages.userId, sql.placeholder('userId')),
-  ]).prepare('find_own_message'),
+  ],
+  [],
+  'find_own_message',
 );
 
 export async function findOwnMessage(
@@ -117,11 +134,7 @@ export async function findOwnMessage(
   id: string,
   now: Date,
 ): Promise<ServiceMessage | undefined> {
-  const [message] = await toMessages(
-    db,
-    await getOwnMessageQuery(db).execute({ ...author, id }),
-    now,
-  );
+  const [message] = await toMessages(db, await findOwnMessageRows(db, { ...author, id }), now);
   return message;
 }
 
@@ -132,11 +145,11 @@ export async function findMessagesByIds(
   ids: string[],
   now: Date,
 ): Promise<ServiceMessage[]> {
-  const query = selectMessageRows(db, [
-    ...getVisibilityConditions(scope),
-    inArray(serviceMessages.id, ids),
-  ]);
-  return toMessages(db, await query.orderBy(desc(serviceMessages.insertionOrder)), now);
+  const findRows = prepareMessageQuery(
+    [...getVisibilityConditions(scope), inArray(serviceMessages.id, ids)],
+    [desc(insertionOrder)],
+  );
+  return toMessages(db, await findRows(db), now);
 }
 
 export async function getEntryRow(
@@ -158,8 +171,7 @@ function selectPlaceholder(name: string, type: 'uuid' | 'boolean' | 'integer'): 
 }
 
 /** The page is chosen before the joins, so that one cached plan suits short and long conversations. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-function preparePageQuery(name: string, isInRange: SQL, order: SQL) {
+function preparePageQuery(name: string, isInRange: SQL, order: SQL): RowQuery<MessageRow> {
   const scope = {
     companyId: selectPlaceholder('companyId', 'uuid'),
     isDesk: selectPlaceholder('isDesk', 'boolean'),
@@ -167,16 +179,16 @@ function preparePageQuery(name: string, isInRange: SQL, order: SQL) {
   const isOnPage = sql`${serviceMessages.id} = any(array(
     select id from ${serviceMessages} where ${and(...getVisibilityConditions(scope), isInRange)}
     order by ${order} limit ${selectPlaceholder('limit', 'integer')}))`;
-  return cachePreparedQuery((db) => selectMessageRows(db, [isOnPage]).orderBy(order).prepare(name));
+  return prepareMessageQuery([isOnPage], [order], name);
 }
 
 const { sequence } = serviceMessages;
-const getNewerPageQuery = preparePageQuery(
+const findNewerRows = preparePageQuery(
   'list_newer_messages',
   gt(sequence, selectPlaceholder('since', 'integer')),
   asc(sequence),
 );
-const getOlderPageQuery = preparePageQuery(
+const findOlderRows = preparePageQuery(
   'list_older_messages',
   lt(sequence, selectPlaceholder('before', 'integer')),
   desc(sequence),
@@ -188,8 +200,8 @@ export async function listMessages(
   { since, before = MAX_SEQUENCE, limit }: MessagePageQuery,
 ): Promise<MessagePage> {
   const isAscending = since !== undefined;
-  const query = isAscending ? getNewerPageQuery(db) : getOlderPageQuery(db);
-  const rows = await query.execute({ ...reader, since, before, limit: limit + 1 });
+  const findRows = isAscending ? findNewerRows : findOlderRows;
+  const rows = await findRows(db, { ...reader, since, before, limit: limit + 1 });
   const items = await toMessages(db, rows.slice(0, limit), getNow());
   return { items: isAscending ? items : items.reverse(), hasMore: rows.length > limit };
 }

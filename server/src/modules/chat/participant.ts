@@ -23,7 +23,7 @@ type ChatRequest = FastifyRequest<{ Querystring: { companyId?: string } }>;
 
 const getCompanyQuery = cachePreparedQuery((db) =>
   db
-    .select()
+    .select({ id: companies.id, name: companies.name })
     .from(companies)
     .where(eq(companies.id, sql.placeholder('companyId')))
     .prepare('find_company'),

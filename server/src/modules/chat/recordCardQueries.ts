@@ -60,7 +60,7 @@ const CARD_FINDERS: Record<ReferenceType, CardFinder> = {
 /** Returns the current card of each entry's record, by entry id, with one lookup per company and type. */
 export async function findRecordCards(
   db: Queryable,
-  entries: ServiceMessageRow[],
+  entries: Pick<ServiceMessageRow, 'id' | 'companyId' | 'referenceType' | 'referenceId'>[],
   now: Date,
 ): Promise<Map<string, RecordCard | undefined>> {
   const cardsByEntryId = new Map<string, RecordCard | undefined>();

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { createContainsPattern } from '../../lib/search.ts';
+import { createContainsPattern, hasTrigram, listShortSubstrings } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
@@ -12,13 +12,12 @@ import { foldSearchText } from './searchRules.ts';
 
 const sortKeySchema = z.tuple([z.int()]);
 
-const TRIGRAM_LENGTH = 3;
-
 function matchTerm(term: string): SQL {
   const { searchText } = serviceMessages;
-  if ([...term].length >= TRIGRAM_LENGTH) return like(searchText, createContainsPattern(term));
-  // Both conditions are equivalent. An index serves the second, and the first spares a scan its cost.
-  return sql`strpos(${searchText}, ${term}) > 0 and list_short_substrings(${searchText}) @> array[${term}]`;
+  if (hasTrigram(term)) return like(searchText, createContainsPattern(term));
+  // An index serves the second condition, and the first spares a scan its cost.
+  const substrings = sql.param(listShortSubstrings(term));
+  return sql`strpos(${searchText}, ${term}) > 0 and list_short_substrings(${searchText}) @> ${substrings}`;
 }
 
 /** Finds literal substrings, newest first, in one conversation or, for the desk, in all. */

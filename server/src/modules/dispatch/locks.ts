@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { getSingleRow, type Transaction } from '../../db/client.ts';
 import {
   IS_OPEN_TRIP,
+  TASK_COLUMNS,
   tasks,
   trips,
   type TaskRow,
@@ -27,7 +28,7 @@ export async function lockTask(
   taskId: string,
 ): Promise<TaskRow> {
   const rows = await tx
-    .select()
+    .select(TASK_COLUMNS)
     .from(tasks)
     .where(and(eq(tasks.id, taskId), eq(tasks.companyId, companyId)))
     .for('no key update');

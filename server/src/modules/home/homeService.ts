@@ -9,7 +9,7 @@ import { getLocalDate } from '../../lib/calendar.ts';
 import type { Company } from '../auth/schemas.ts';
 import type { CompanyActor } from '../auth/sessionService.ts';
 import { getUnreadCount } from '../chat/readCursorService.ts';
-import { countTasksNeedingVehicle, getTodayVolumes } from '../dispatch/tasks/taskListService.ts';
+import { countTasksNeedingVehicle, getTodayVolumes } from '../dispatch/tasks/workloadService.ts';
 import { countTanks } from '../tanks/tankQueries.ts';
 import { countVehicles } from '../vehicles/vehicleListQueries.ts';
 import type { HomeSummary } from './schemas.ts';

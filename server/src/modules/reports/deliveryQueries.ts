@@ -1,5 +1,7 @@
-import { and, count, desc, eq, gte, lt, sum, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../db/client.ts';
+import { addDays, subDays } from 'date-fns';
+import { and, between, count, desc, eq, gte, lt, sql, sum } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { queryBuilder, type Queryable } from '../../db/client.ts';
 import { tasks, trips } from '../../db/schema/dispatch.ts';
 import { projects } from '../../db/schema/sites.ts';
 import { selectRows } from '../../db/selectRows.ts';
@@ -10,16 +12,46 @@ interface Interval {
   end: Date;
 }
 
-const TOTALS = { deliveredM3: sum(trips.loadM3).mapWith(Number), tripCount: count() };
+/** Affects only speed: most tasks are delivered this close to their required time. */
+const TASK_MARGIN_DAYS = 2;
 
-function matchDeliveries(companyId: string, { start, end }: Interval): SQL | undefined {
-  return and(
-    eq(trips.companyId, companyId),
-    gte(trips.deliveredAt, start),
-    lt(trips.deliveredAt, end),
-    // Implied by the trip's company, but it lets the join skip the tasks of other companies.
-    eq(tasks.companyId, companyId),
-  );
+const periodTasks = alias(tasks, 'period_tasks');
+
+/**
+ * Groups deliveries by a field of their task. A join to all tasks would read the company's whole
+ * history, so it joins those required around `interval`, and looks the others up one by one.
+ */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function selectTotals(companyId: string, { start, end }: Interval, field: 'projectId' | 'grade') {
+  const lookup = sql`select ${tasks[field]} from ${tasks} where ${tasks.id} = ${trips.taskId}`;
+  return queryBuilder
+    .select({
+      key: sql<string>`coalesce(${periodTasks[field]}, (${lookup}))`.as('key'),
+      deliveredM3: sum(trips.loadM3).mapWith(Number).as('delivered_m3'),
+      tripCount: count().as('trip_count'),
+    })
+    .from(trips)
+    .leftJoin(
+      periodTasks,
+      and(
+        eq(periodTasks.id, trips.taskId),
+        eq(periodTasks.companyId, companyId),
+        between(
+          periodTasks.requiredAt,
+          subDays(start, TASK_MARGIN_DAYS),
+          addDays(end, TASK_MARGIN_DAYS),
+        ),
+      ),
+    )
+    .where(
+      and(
+        eq(trips.companyId, companyId),
+        gte(trips.deliveredAt, start),
+        lt(trips.deliveredAt, end),
+      ),
+    )
+    .groupBy(({ key }) => key)
+    .as('totals');
 }
 
 export function findProjectTotals(
@@ -28,32 +60,15 @@ export function findProjectTotals(
   interval: Interval,
 ): Promise<ProjectReport['items']> {
   // Grouped before the join, so that a project is looked up once and not for each of its trips.
-  const totals = db
-    .select({
-      projectId: tasks.projectId,
-      deliveredM3: TOTALS.deliveredM3.as('delivered_m3'),
-      tripCount: TOTALS.tripCount.as('trip_count'),
-    })
-    .from(trips)
-    .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .where(matchDeliveries(companyId, interval))
-    .groupBy(tasks.projectId)
-    .as('totals');
-
-  const { projectId, deliveredM3, tripCount } = totals;
-  const fields = {
-    projectId,
-    name: projects.name,
-    customer: projects.customer,
-    deliveredM3,
-    tripCount,
-  };
-  return selectRows(db, fields, (selection) =>
+  const totals = selectTotals(companyId, interval, 'projectId');
+  const { key, deliveredM3, tripCount } = totals;
+  const { id: projectId, name, customer } = projects;
+  return selectRows(db, { projectId, name, customer, deliveredM3, tripCount }, (selection) =>
     db
       .select(selection)
       .from(totals)
-      .innerJoin(projects, eq(projects.id, projectId))
-      .orderBy(desc(deliveredM3), projects.name),
+      .innerJoin(projects, eq(projectId, key))
+      .orderBy(desc(deliveredM3), name),
   );
 }
 
@@ -62,11 +77,10 @@ export function findGradeTotals(
   companyId: string,
   interval: Interval,
 ): Promise<GradeReport['items']> {
+  const totals = selectTotals(companyId, interval, 'grade');
+  const { key: grade, deliveredM3, tripCount } = totals;
   return db
-    .select({ grade: tasks.grade, ...TOTALS })
-    .from(trips)
-    .innerJoin(tasks, eq(tasks.id, trips.taskId))
-    .where(matchDeliveries(companyId, interval))
-    .groupBy(tasks.grade)
-    .orderBy(desc(TOTALS.deliveredM3), tasks.grade);
+    .select({ grade, deliveredM3, tripCount })
+    .from(totals)
+    .orderBy(desc(deliveredM3), grade);
 }

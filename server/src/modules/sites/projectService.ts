@@ -1,19 +1,19 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction, type Queryable } from '../../db/client.ts';
-import { projects, type ProjectRow } from '../../db/schema/sites.ts';
+import { PROJECT_COLUMNS, projects, type ProjectRow } from '../../db/schema/sites.ts';
 import { buildUpdate } from '../../db/statements.ts';
 import { createOnce, type Creation } from '../../lib/idempotency.ts';
 import { buildNamePage, getNameOrder, isAfterNameCursor } from '../../lib/nameOrder.ts';
 import type { Page } from '../../lib/pagination.ts';
 import { requireFound } from '../../lib/refusal.ts';
-import { matchText } from '../../lib/search.ts';
+import { matchSearchColumns } from '../../lib/search.ts';
 import type { NewProject, ProjectChanges, SiteQuery } from './schemas.ts';
 import { publishSiteChange } from './siteEvents.ts';
 
 function findProject(db: Queryable, companyId: string, id: string): Promise<ProjectRow[]> {
   return db
-    .select()
+    .select(PROJECT_COLUMNS)
     .from(projects)
     .where(and(eq(projects.companyId, companyId), eq(projects.id, id)));
 }
@@ -32,12 +32,12 @@ export async function listProjects(
   { search, limit, cursor }: SiteQuery,
 ): Promise<Page<ProjectRow>> {
   const rows = await db
-    .select()
+    .select(PROJECT_COLUMNS)
     .from(projects)
     .where(
       and(
         eq(projects.companyId, companyId),
-        matchText(search, [projects.name, projects.customer]),
+        search ? matchSearchColumns(search, projects) : undefined,
         isAfterNameCursor(projects, cursor),
       ),
     )

@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import type { TankRow } from '../../db/schema/tanks.ts';
-import { users } from '../../db/schema/users.ts';
-import { notifyUsers } from '../notifications/notificationService.ts';
+import { notifyUsers } from '../notifications/notificationStore.ts';
 import { requireProject } from '../sites/projectService.ts';
 import { evaluateAlarm, getRemainingPct, getRemainingT } from './levelRules.ts';
 
@@ -14,13 +12,17 @@ async function notifyOperators(
 ): Promise<void> {
   const project = await requireProject(tx, tank.companyId, tank.projectId);
   const remainingPct = getRemainingPct(remainingT, tank.capacityT);
-  await notifyUsers(tx, [eq(users.companyId, tank.companyId), eq(users.tankPermission, true)], {
-    type: 'tank_alarm',
-    title: `Tank ${tank.code} is low`,
-    body: `${remainingT.toFixed(1)} t left (${remainingPct}%) at ${project.name}.`,
-    subjectId: tank.id,
-    createdAt: now,
-  });
+  await notifyUsers(
+    tx,
+    { group: 'tankOperators', companyId: tank.companyId },
+    {
+      type: 'tank_alarm',
+      title: `Tank ${tank.code} is low`,
+      body: `${remainingT.toFixed(1)} t left (${remainingPct}%) at ${project.name}.`,
+      subjectId: tank.id,
+      createdAt: now,
+    },
+  );
 }
 
 /**

@@ -7,15 +7,24 @@ export const SENSOR_ERROR_WINDOW_MS = 30 * 60_000;
 type RawReading = Pick<TankReadingRow, 'at' | 'rawT' | 'sensorRevision'>;
 type Consumption = Pick<TankReadingRow, 'referenceT' | 'cumulativeConsumptionT'>;
 
+type Level = Pick<RawReading, 'rawT'>;
+
+function isJump(first: Level, second: Level, capacityT: number): boolean {
+  return Math.abs(toKilograms(first.rawT) - toKilograms(second.rawT)) > toKilograms(capacityT) / 10;
+}
+
+/** A sensor error ends with a jump, so readings that follow `previous` without one reveal none. */
+export function hasJump(previous: Level, readings: Level[], capacityT: number): boolean {
+  return readings.some((reading, index) =>
+    isJump(readings[index - 1] ?? previous, reading, capacityT),
+  );
+}
+
 /**
  * Finds runs of readings that lie more than 10% of the capacity away from both enclosing readings,
  * where those two agree within 10% and are within the window of each other.
  */
 function findSensorErrors(readings: RawReading[], capacityT: number): Set<RawReading> {
-  const maxDeviationKg = toKilograms(capacityT) / 10;
-  const isFar = (first: RawReading, second: RawReading): boolean =>
-    Math.abs(toKilograms(first.rawT) - toKilograms(second.rawT)) > maxDeviationKg;
-
   const sensorErrors = new Set<RawReading>();
   for (const [openingIndex, opening] of readings.entries()) {
     const run: RawReading[] = [];
@@ -23,8 +32,8 @@ function findSensorErrors(readings: RawReading[], capacityT: number): Set<RawRea
       const reading = readings[index];
       if (reading?.sensorRevision !== opening.sensorRevision) break;
       if (reading.at.getTime() - opening.at.getTime() > SENSOR_ERROR_WINDOW_MS) break;
-      if (!isFar(reading, opening)) {
-        if (run.every((enclosed) => isFar(enclosed, reading)))
+      if (!isJump(reading, opening, capacityT)) {
+        if (run.every((enclosed) => isJump(enclosed, reading, capacityT)))
           run.forEach((enclosed) => sensorErrors.add(enclosed));
         break;
       }
@@ -57,7 +66,8 @@ function hasConsumption(
 /**
  * Computes the reference level and cumulative consumption of each of `readings`, which continue
  * `precedingReadings`, and returns those whose values are new or changed. Both lists are in time
- * order, and `precedingReadings` must cover `SENSOR_ERROR_WINDOW_MS` before `readings`.
+ * order, and `precedingReadings` must cover `SENSOR_ERROR_WINDOW_MS` before `readings` if
+ * those have a jump.
  */
 export function accumulateConsumption<Reading extends RawReading & Partial<Consumption>>(
   precedingReadings: (RawReading & Consumption)[],

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction, type Queryable } from '../../db/client.ts';
 import { tanks, type TankRow } from '../../db/schema/tanks.ts';
@@ -21,13 +21,16 @@ async function advanceLevel(tx: Queryable, batch: TankBatch, now: Date): Promise
 }
 
 async function advanceLevels(tx: Queryable, batches: TankBatch[], now: Date): Promise<void> {
-  const advancedTanks: TankRow[] = [];
-  for (const batch of batches) advancedTanks.push(await advanceLevel(tx, batch, now));
+  const levels = [];
+  for (const batch of batches) {
+    const { id, lastReadingAt, lastRawT, alarm, isAlarmArmed } = await advanceLevel(tx, batch, now);
+    levels.push({ id, lastReadingAt, lastRawT, alarm, isAlarmArmed });
+  }
   await tx.execute(sql`
     update ${tanks} set
       last_reading_at = level."lastReadingAt", last_raw_t = level."lastRawT",
       alarm = level.alarm, is_alarm_armed = level."isAlarmArmed"
-    from json_to_recordset(${JSON.stringify(advancedTanks)}) as level(
+    from json_to_recordset(${JSON.stringify(levels)}) as level(
       id uuid, "lastReadingAt" timestamptz, "lastRawT" numeric, alarm boolean, "isAlarmArmed" boolean)
     where ${tanks.id} = level.id
   `);
@@ -40,7 +43,11 @@ export function ingestReadings(
 ): Promise<ReadingBatchResult> {
   return runTransaction(db, async (tx) => {
     const sensorIds = [...new Set(readings.map(({ sensorId }) => sensorId))];
-    const lockedTanks = await lockTanks(tx, companyId, inArray(tanks.sensorId, sensorIds));
+    const lockedTanks = await lockTanks(
+      tx,
+      companyId,
+      sql`${tanks.sensorId} = any(${sql.param(sensorIds)})`,
+    );
     const batchesBySensorId = new Map<string | null, TankBatch>(
       lockedTanks.map((tank) => [tank.sensorId, { tank, readings: [] }]),
     );

@@ -1,5 +1,5 @@
 import { subMilliseconds } from 'date-fns';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import {
   tankCalibrations,
@@ -10,7 +10,8 @@ import {
 } from '../../db/schema/tanks.ts';
 import { selectRows } from '../../db/selectRows.ts';
 import { groupBy } from '../../lib/groupBy.ts';
-import { accumulateConsumption, SENSOR_ERROR_WINDOW_MS } from './consumptionRules.ts';
+import { matchReferences } from '../../lib/search.ts';
+import { accumulateConsumption, hasJump, SENSOR_ERROR_WINDOW_MS } from './consumptionRules.ts';
 import { getRemainingT } from './levelRules.ts';
 import { mergeByTime, type SensorReading } from './readingRules.ts';
 
@@ -22,20 +23,30 @@ export interface TankBatch {
 
 type OffsetChange = Pick<typeof tankCalibrations.$inferSelect, 'tankId' | 'at' | 'newOffsetT'>;
 
-/** A new reading can turn the readings of one window before it into sensor errors, or back. */
-function getLastUnaffectedTime({ readings }: TankBatch): Date {
-  return subMilliseconds(
-    Math.min(...readings.map(({ at }) => at.getTime())),
-    SENSOR_ERROR_WINDOW_MS,
-  );
+interface AffectedBatch extends TankBatch {
+  /** The stored readings up to this time keep their consumption. */
+  lastUnaffectedTime: Date;
+  /** The stored readings from this time on decide the consumption of the others. */
+  windowStart: Date;
 }
 
-/** Reads the affected readings, the window before them, and the one reading before that window. */
-function findStoredReadings(tx: Queryable, batches: TankBatch[]): Promise<TankReadingRow[]> {
+/** A late reading or a jump can turn the readings of one window before it into sensor errors, or back. */
+function addAffectedRange(batch: TankBatch): AffectedBatch {
+  const { lastReadingAt, lastRawT, capacityT } = batch.tank;
+  const firstTimeMs = Math.min(...batch.readings.map(({ at }) => at.getTime()));
+  const isNewest = lastReadingAt !== null && firstTimeMs > lastReadingAt.getTime();
+  if (isNewest && lastRawT !== null && !hasJump({ rawT: lastRawT }, batch.readings, capacityT)) {
+    return { lastUnaffectedTime: lastReadingAt, windowStart: lastReadingAt, ...batch };
+  }
+  const lastUnaffectedTime = subMilliseconds(firstTimeMs, SENSOR_ERROR_WINDOW_MS);
+  const windowStart = subMilliseconds(lastUnaffectedTime, SENSOR_ERROR_WINDOW_MS);
+  return { lastUnaffectedTime, windowStart, ...batch };
+}
+
+/** Reads each tank from its last reading at or before `windowStart`. */
+function findStoredReadings(tx: Queryable, batches: AffectedBatch[]): Promise<TankReadingRow[]> {
   const tankIds = sql.param(batches.map(({ tank }) => tank.id));
-  const windowStarts = sql.param(
-    batches.map((batch) => subMilliseconds(getLastUnaffectedTime(batch), SENSOR_ERROR_WINDOW_MS)),
-  );
+  const windowStarts = sql.param(batches.map(({ windowStart }) => windowStart));
   const storedReadings = tx
     .select()
     .from(tankReadings)
@@ -76,16 +87,16 @@ function findOffsetChanges(tx: Queryable, batches: TankBatch[]): Promise<OffsetC
     .from(tankCalibrations)
     .innerJoin(tanks, and(eq(tanks.id, tankId), eq(tanks.sensorRevision, sensorRevision)))
     .where(
-      inArray(
+      matchReferences(
         tankId,
-        batches.map(({ tank }) => tank.id),
+        batches.map(({ tank }) => tank),
       ),
     )
     .orderBy(desc(at));
 }
 
 function buildChangedRows(
-  batch: TankBatch,
+  batch: AffectedBatch,
   storedRows: TankReadingRow[],
   offsetChanges: OffsetChange[],
 ): TankReadingRow[] {
@@ -100,7 +111,7 @@ function buildChangedRows(
       remainingT: getRemainingT(rawT, { offsetT, capacityT }),
     };
   });
-  const lastUnaffectedTime = getLastUnaffectedTime(batch);
+  const { lastUnaffectedTime } = batch;
   const precedingRows = mergeByTime(storedRows.filter((row) => row.at <= lastUnaffectedTime));
   const affectedRows = storedRows.filter((row) => row.at > lastUnaffectedTime);
   return accumulateConsumption(
@@ -111,7 +122,8 @@ function buildChangedRows(
 }
 
 /** Stores the readings, and recomputes the consumption of every stored reading that they affect. */
-export async function storeReadings(tx: Queryable, batches: TankBatch[]): Promise<void> {
+export async function storeReadings(tx: Queryable, tankBatches: TankBatch[]): Promise<void> {
+  const batches = tankBatches.map(addAffectedRange);
   const storedRows = groupBy(await findStoredReadings(tx, batches), (row) => row.tankId);
   const offsetChanges = groupBy(await findOffsetChanges(tx, batches), (row) => row.tankId);
   const changedRows = batches.flatMap((batch) =>

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { getSingleRow, type Queryable } from '../../db/client.ts';
 import { projects } from '../../db/schema/sites.ts';
 import { tankRefills, tanks, type TankRow } from '../../db/schema/tanks.ts';
+import { selectRows } from '../../db/selectRows.ts';
 import { countWhere } from '../../db/statements.ts';
 import { buildPage, decodeCursor } from '../../lib/pagination.ts';
 import { requireFound } from '../../lib/refusal.ts';
@@ -66,12 +67,14 @@ export async function getTank(
 
 /** Locks in id order, so that concurrent batches cannot deadlock. */
 export function lockTanks(tx: Queryable, companyId: string, where: SQL): Promise<TankRow[]> {
-  return tx
-    .select()
-    .from(tanks)
-    .where(and(eq(tanks.companyId, companyId), where))
-    .orderBy(tanks.id)
-    .for('no key update');
+  return selectRows(tx, getTableColumns(tanks), (selection) =>
+    tx
+      .select(selection)
+      .from(tanks)
+      .where(and(eq(tanks.companyId, companyId), where))
+      .orderBy(tanks.id)
+      .for('no key update'),
+  );
 }
 
 export async function lockTank(tx: Queryable, companyId: string, tankId: string): Promise<TankRow> {

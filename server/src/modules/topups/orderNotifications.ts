@@ -1,11 +1,9 @@
 import { format, parseISO } from 'date-fns';
-import { eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { users } from '../../db/schema/users.ts';
 import { DESK_AUDIENCE, getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { appendTopUpEntry } from '../chat/logService.ts';
-import { notifyUsers } from '../notifications/notificationService.ts';
+import { notifyUsers, type Recipients } from '../notifications/notificationStore.ts';
 import type { TopUpOrder } from './schemas.ts';
 
 function describeStep(order: TopUpOrder): { title: string; body: string } {
@@ -38,9 +36,9 @@ export async function publishOrderStep(
 ): Promise<void> {
   const { title, body } = describeStep(order);
   const isSubmission = order.status === 'submitted';
-  const recipientConditions: [SQL, ...SQL[]] = isSubmission
-    ? [eq(users.role, 'desk')]
-    : [eq(users.role, 'manager'), eq(users.companyId, order.companyId)];
+  const recipients: Recipients = isSubmission
+    ? { group: 'desk' }
+    : { group: 'managers', companyId: order.companyId };
 
   await appendTopUpEntry(tx, {
     companyId: order.companyId,
@@ -50,7 +48,7 @@ export async function publishOrderStep(
     text: body,
     at: now,
   });
-  await notifyUsers(tx, recipientConditions, {
+  await notifyUsers(tx, recipients, {
     type: isSubmission ? 'topup_submitted' : 'topup_decided',
     title,
     body,

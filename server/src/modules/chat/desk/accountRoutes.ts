@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { users } from '../../../db/schema/users.ts';
+import { IS_DESK_USER, users } from '../../../db/schema/users.ts';
 import { idParamsSchema, noContentSchema } from '../../../lib/schemas.ts';
 import { getActor } from '../../../plugins/authentication.ts';
 import { userSchema } from '../../auth/schemas.ts';
@@ -9,7 +9,6 @@ import { resetPassword } from '../../users/passwordService.ts';
 import { newAccountSchema, passwordResetSchema } from '../../users/schemas.ts';
 import {
   createAccount,
-  IS_DESK_USER,
   IS_PENDING_MANAGER,
   listAccounts,
   setDeskAccountActive,

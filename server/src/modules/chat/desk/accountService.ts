@@ -2,7 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../../context.ts';
 import { cachePreparedQuery, runTransaction, type Queryable } from '../../../db/client.ts';
 import { conversations } from '../../../db/schema/chat.ts';
-import { users } from '../../../db/schema/users.ts';
+import { IS_DESK_USER, users } from '../../../db/schema/users.ts';
 import { createOnce, type Creation } from '../../../lib/idempotency.ts';
 import { buildNamePage, isAfterNameCursor } from '../../../lib/nameOrder.ts';
 import type { Page } from '../../../lib/pagination.ts';
@@ -16,8 +16,6 @@ import type { NewAccount } from '../../users/schemas.ts';
 import { findUsers } from '../../users/userQueries.ts';
 import type { DeskListQuery } from './schemas.ts';
 
-/** The role implies a null `companyId`. Stating it lets a query use that column's index. */
-export const IS_DESK_USER = sql`(${isNull(users.companyId)} and ${eq(users.role, 'desk')})`;
 /** A first manager who has not set up a company yet. */
 export const IS_PENDING_MANAGER = sql`(${isNull(users.companyId)} and ${eq(users.role, 'manager')})`;
 

@@ -2,9 +2,8 @@ import { subDays, subMinutes } from 'date-fns';
 import { and, desc, eq, exists, gte, isNotNull, sql } from 'drizzle-orm';
 import { getSingleRow, type Queryable } from '../../../db/client.ts';
 import { serviceMessages } from '../../../db/schema/chat.ts';
-import { sessions, users } from '../../../db/schema/users.ts';
+import { IS_DESK_USER, sessions, users } from '../../../db/schema/users.ts';
 import type { DeskAvailability } from '../schemas.ts';
-import { IS_DESK_USER } from './accountService.ts';
 import { getNextOpening } from './openingHoursRules.ts';
 import { getDeskSettings } from './settingsService.ts';
 

@@ -8,7 +8,7 @@ import type { CompanyActor } from '../../auth/sessionService.ts';
 import type { Vehicle } from '../../vehicles/schemas.ts';
 import { findActiveVehicles } from '../../vehicles/vehicleQueries.ts';
 import { isBackWithoutUnloaded, type PlantLocation } from '../geofenceRules.ts';
-import { findTasksNeedingVehicle } from '../tasks/taskListService.ts';
+import { findTasksNeedingVehicle } from '../tasks/workloadService.ts';
 import { getTask } from '../tasks/taskQueries.ts';
 import { findOpenTrips, type OpenTrip } from '../trips/openTripQueries.ts';
 import {

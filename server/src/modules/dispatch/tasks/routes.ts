@@ -7,7 +7,7 @@ import {
   newTaskSchema,
   taskChangesSchema,
   taskCompletionSchema,
-  taskFilterSchema,
+  taskTotalsQuerySchema,
   taskListQuerySchema,
   taskSchema,
   taskTotalsSchema,
@@ -41,7 +41,7 @@ export const taskRoutes: FastifyPluginAsyncZod = async (app) => {
       config,
       schema: {
         operationId: 'getTaskTotals',
-        querystring: taskFilterSchema,
+        querystring: taskTotalsQuerySchema,
         response: { 200: taskTotalsSchema },
       },
     },

@@ -81,10 +81,23 @@ export const taskFilterSchema = z.object({
 
 export const taskListQuerySchema = taskFilterSchema.extend(pageQuerySchema.shape);
 
+export const taskTotalsQuerySchema = taskFilterSchema.extend({
+  maxCount: z.coerce
+    .number()
+    .pipe(createIntegerSchema(1, 1_000_000))
+    .optional()
+    .describe('Stops counting after this many tasks, which bounds the time taken'),
+});
+
 export const taskTotalsSchema = z
   .object({
-    taskCount: z.number(),
-    orderedM3: z.number().describe('Without cancelled tasks, unless the filter asks for them'),
+    taskCount: z.number().describe('At most `maxCount`'),
+    orderedM3: z
+      .number()
+      .nullable()
+      .describe(
+        'Without cancelled tasks, unless the filter asks for them. Null if more than `maxCount` tasks match',
+      ),
   })
   .meta({ id: 'TaskTotals' });
 
@@ -108,5 +121,6 @@ export type TaskChanges = z.infer<typeof taskChangesSchema>;
 export type TaskCompletion = z.infer<typeof taskCompletionSchema>;
 export type TaskFilter = z.infer<typeof taskFilterSchema>;
 export type TaskListQuery = z.infer<typeof taskListQuerySchema>;
+export type TaskTotalsQuery = z.infer<typeof taskTotalsQuerySchema>;
 export type TaskTotals = z.infer<typeof taskTotalsSchema>;
 export type DayVolumes = z.infer<typeof dayVolumesSchema>;

@@ -1,7 +1,7 @@
-import { and, count, eq, getTableColumns, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, ne, sql, sum, type SQL } from 'drizzle-orm';
 import { getSingleRow, queryBuilder, type Queryable } from '../../../db/client.ts';
 import { isOneOf } from '../../../db/columns.ts';
-import { IS_OPEN_TRIP, tasks, trips } from '../../../db/schema/dispatch.ts';
+import { IS_OPEN_TRIP, TASK_COLUMNS, tasks, trips } from '../../../db/schema/dispatch.ts';
 import { plants, projects } from '../../../db/schema/sites.ts';
 import { prepareRowQuery } from '../../../db/selectRows.ts';
 import { countWhere } from '../../../db/statements.ts';
@@ -10,8 +10,6 @@ import { selectTravelMs } from '../travelTimeQueries.ts';
 import { listStagesFrom } from '../trips/stageRules.ts';
 import type { Task } from './schemas.ts';
 import { deriveTaskFields, OPEN_TASK_STATUSES, type TripTotals } from './taskRules.ts';
-
-const { searchText, ...TASK_COLUMNS } = getTableColumns(tasks);
 
 const IS_PRODUCED = isOneOf(trips.status, listStagesFrom('loaded'));
 const HAS_ARRIVED = isOneOf(trips.status, listStagesFrom('arrived'));

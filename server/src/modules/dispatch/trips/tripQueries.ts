@@ -4,6 +4,7 @@ import type { ServerContext } from '../../../context.ts';
 import type { Queryable } from '../../../db/client.ts';
 import {
   IS_OPEN_TRIP,
+  TASK_COLUMNS,
   tasks,
   TRIP_STATUSES,
   trips,
@@ -75,7 +76,7 @@ export async function findTrips(
   const rows = await db
     .select({
       trip: trips,
-      task: tasks,
+      task: TASK_COLUMNS,
       site: { ...SITE_COLUMNS, id: projects.id, name: projects.name, customer: projects.customer },
       plant: plants,
       vehicle: { plate: vehicles.plate, capacityM3: vehicles.capacityM3 },

@@ -2,10 +2,9 @@ import { max } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { getSingleRow, type Transaction } from '../../../db/client.ts';
 import { trips, type StageAuthor, type TripRow } from '../../../db/schema/dispatch.ts';
-import { users } from '../../../db/schema/users.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
 import type { CompanyActor } from '../../auth/sessionService.ts';
-import { notifyUsers } from '../../notifications/notificationService.ts';
+import { notifyUsers } from '../../notifications/notificationStore.ts';
 import { publishTripEvents } from '../events.ts';
 import type { Trip } from './schemas.ts';
 import { getLatestStageTime, getStageChanges, type StageTransition } from './stageRules.ts';
@@ -63,13 +62,17 @@ async function notifyDriver(
   { type, title, describeTrip }: DriverNotice,
 ): Promise<void> {
   const trip = await getTrip(tx, actor, now, tripId);
-  await notifyUsers(tx, [eq(users.id, trip.driverId)], {
-    type,
-    title,
-    body: describeTrip(trip),
-    subjectId: tripId,
-    createdAt: now,
-  });
+  await notifyUsers(
+    tx,
+    { group: 'user', userId: trip.driverId },
+    {
+      type,
+      title,
+      body: describeTrip(trip),
+      subjectId: tripId,
+      createdAt: now,
+    },
+  );
 }
 
 export function notifyOfAssignment(
