@@ -1,4 +1,4 @@
-import type { FastifySerializerCompiler } from 'fastify';
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -29,15 +29,26 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   }
 }
 
+/** Compiles on first use, since compiling every route's schemas would delay the start. */
+function compileLazily(schema: z.ZodType): () => z.ZodType {
+  let compiledSchema: z.ZodType | undefined;
+  return () => (compiledSchema ??= z.compile(schema));
+}
+
+const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
+  const getSchema = compileLazily(route.schema);
+  return (input) => validatorCompiler({ ...route, schema: getSchema() })(input);
+};
+
 /** Checks a response and drops its undeclared fields. The type provider's serializer cannot use `z.compile`. */
 const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
-  let compiledSchema: z.ZodType | undefined;
-  return (body) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(body));
+  const getSchema = compileLazily(schema);
+  return (body) => JSON.stringify(getSchema().parse(body));
 };
 
 export const validationPlugin = fastifyPlugin(async (app) => {
   z.config({ customError: describeIssue });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
 
   // Many clients send a content type with every request. Fastify would parse the empty body and fail.

@@ -102,6 +102,11 @@ const getInsertStatement = cachePreparedStatement<{ insertedKeys: string[] | nul
     ) end as "insertedKeys"`,
 );
 
+/** An array literal of values that need no escaping, which the driver would apply to each of them. */
+function formatArray(values: (number | boolean | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /**
  * Inserts `rows`, moves each vehicle's live position to its newest fix, and returns the indexes of
  * the rows that repeat a stored or an earlier row.
@@ -110,13 +115,13 @@ export async function insertPositions(tx: Transaction, rows: PositionRow[]): Pro
   const result = await getInsertStatement(tx).execute({
     rowCount: rows.length,
     vehicleId: rows.map((row) => row.vehicleId),
-    epochMs: rows.map((row) => row.at.getTime()),
-    lat: rows.map((row) => row.lat),
-    lng: rows.map((row) => row.lng),
-    accuracyM: rows.map((row) => row.accuracyM),
-    speedKmh: rows.map((row) => row.speedKmh),
-    headingDeg: rows.map((row) => row.headingDeg),
-    ignition: rows.map((row) => row.ignition),
+    epochMs: formatArray(rows.map((row) => row.at.getTime())),
+    lat: formatArray(rows.map((row) => row.lat)),
+    lng: formatArray(rows.map((row) => row.lng)),
+    accuracyM: formatArray(rows.map((row) => row.accuracyM)),
+    speedKmh: formatArray(rows.map((row) => row.speedKmh)),
+    headingDeg: formatArray(rows.map((row) => row.headingDeg)),
+    ignition: formatArray(rows.map((row) => row.ignition)),
     source: rows.map((row) => row.source),
     trackerId: rows.map((row) => row.trackerId),
   });
