@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { mergeSearchIndexes } from '../../src/modules/chat/searchIndexService.ts';
 import { createChat, getTexts } from '../support/chat.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -19,12 +20,26 @@ describe('message search', () => {
     ['PU', 'The pump', 'Top up'],
     ['ж', 'Уже', 'Уехал'],
     ['👍', 'Thanks 👍', 'Thanks'],
+    ['b/2', 'Gate B/2', 'Gate B/1 or A/2'],
+    ['???', 'Where is it???', 'Where is it??'],
   ])('finds %s in "%s" and not in "%s"', async (query, matchingText, otherText) => {
     const { manager } = await createChat(server);
     await manager.sendMessage(matchingText);
     await manager.sendMessage(otherText);
 
     expect(getTexts(await manager.searchMessages(query))).toEqual([matchingText]);
+  });
+
+  it('empties the pending lists of its indexes when they are merged', async () => {
+    const { manager } = await createChat(server);
+    await manager.sendMessage('The pump is late');
+
+    await mergeSearchIndexes(server);
+
+    const { rows } = await server.db.execute(`
+      select gin_clean_pending_list(indexname::regclass)::int as "pageCount" from pg_indexes
+      where tablename = 'service_messages' and indexdef like '%USING gin%'`);
+    expect(rows).toEqual([{ pageCount: 0 }, { pageCount: 0 }]);
   });
 
   it('pages through matches, newest first', async () => {

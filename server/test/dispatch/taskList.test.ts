@@ -67,6 +67,16 @@ describe('the task list', () => {
       orderedM3: 20,
     });
   });
+
+  it.each([
+    [6, { taskCount: 6, orderedM3: 100 }],
+    [5, { taskCount: 5, orderedM3: null }],
+  ])('totals six tasks with maxCount=%i', async (maxCount, expectedTotals) => {
+    const { dispatcher } = await createCompanyWithTasks();
+    expect((await dispatcher.get(`/tasks/totals?maxCount=${maxCount}`)).body).toEqual(
+      expectedTotals,
+    );
+  });
 });
 
 it('offers the standard grades and those that the company has used', async () => {

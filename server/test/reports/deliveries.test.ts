@@ -52,6 +52,15 @@ describe('delivery reports', () => {
     ]);
   });
 
+  it.each(['grade', 'project'])('groups by %s whenever the task was required', async (groupBy) => {
+    const { createDelivery, getReport } = await createFixture();
+    for (const requiredDate of ['2026-11-02', '2027-03-15', '2027-08-20']) {
+      await createDelivery({ loadM3: 6 }, { requiredAt: new Date(requiredDate) });
+    }
+
+    expect((await getReport(groupBy)).items).toMatchObject([{ deliveredM3: 18, tripCount: 3 }]);
+  });
+
   it('totals decimals exactly', async () => {
     const { createDelivery, getReport } = await createFixture();
     await createDelivery({ loadM3: 0.1 }, { grade: 'C20' });

@@ -11,6 +11,16 @@ it('shows the delivered and the ordered volume of a task', async () => {
   expect(await screen.findByText('12 of 20 m³')).toBeVisible();
 });
 
+it.each([
+  [{ taskCount: 3, orderedM3: 60 }, '3 tasks · 60 m³ ordered'],
+  [{ taskCount: 25_000, orderedM3: null }, 'Over 25,000 tasks'],
+])('shows the totals %j as "%s"', async (totals, expectedText) => {
+  const api = createTaskApi([buildTask()]);
+  api.on('GET', '/tasks/totals', () => totals);
+  await renderScreen(TasksScreen, { api });
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
 it('offers New task in the empty state', async () => {
   const { navigations } = await renderScreen(TasksScreen, { api: createTaskApi() });
   await screen.findByText('No tasks today');

@@ -24,7 +24,9 @@ const STATUS_OPTIONS: Option<TaskStatus | ''>[] = [
 ];
 
 function describeTotals({ taskCount, orderedM3 }: TaskTotals): string {
-  return `${formatCount(taskCount, 'task')} · ${formatVolume(orderedM3)} ordered`;
+  const countText = formatCount(taskCount, 'task');
+  if (orderedM3 === null) return `Over ${countText}`;
+  return `${countText} · ${formatVolume(orderedM3)} ordered`;
 }
 
 export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement {

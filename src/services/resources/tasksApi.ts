@@ -10,7 +10,11 @@ import type {
 } from '../../types/api';
 import type { ApiClient } from '../api/apiClient';
 
-export type TaskFilter = NonNullable<GetTaskTotalsData['query']>;
+export type TaskFilter = Omit<NonNullable<GetTaskTotalsData['query']>, 'maxCount'>;
+
+/** Totals are refetched on every trip event, and for a search on every change of its term. */
+const MAX_TOTALLED_TASK_COUNT = 25_000;
+const MAX_TOTALLED_MATCH_COUNT = 5_000;
 
 export function fetchTasks(
   client: ApiClient,
@@ -21,7 +25,8 @@ export function fetchTasks(
 }
 
 export function fetchTaskTotals(client: ApiClient, filter: TaskFilter): Promise<TaskTotals> {
-  return client.get('/tasks/totals', filter);
+  const maxCount = filter.search ? MAX_TOTALLED_MATCH_COUNT : MAX_TOTALLED_TASK_COUNT;
+  return client.get('/tasks/totals', { ...filter, maxCount });
 }
 
 export function fetchGrades(client: ApiClient): Promise<GradeList> {
