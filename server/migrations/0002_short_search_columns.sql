@@ -1,11 +1,11 @@
--- Locked first: a request could otherwise hold one table while it waits for the other.
-LOCK TABLE "projects", "tasks";--> statement-breakpoint
+-- Locked first, so that a lock timeout does not discard a rewritten table.
+LOCK TABLE "tasks", "projects";--> statement-breakpoint
 DROP INDEX "projects_name_search_index";--> statement-breakpoint
 DROP INDEX "projects_customer_search_index";--> statement-breakpoint
 DROP INDEX "tasks_required_at_index";--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "short_substrings" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(list_short_substrings(lower(code || chr(10) || grade || chr(10) || pour_part)))) STORED NOT NULL;--> statement-breakpoint
-ALTER TABLE "projects" ADD COLUMN "search_text" text GENERATED ALWAYS AS (lower(name || chr(10) || customer)) STORED NOT NULL;--> statement-breakpoint
-ALTER TABLE "projects" ADD COLUMN "short_substrings" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(list_short_substrings(lower(name || chr(10) || customer)))) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "projects" ADD COLUMN "search_text" text GENERATED ALWAYS AS (lower(name || chr(10) || customer)) STORED NOT NULL,
+	ADD COLUMN "short_substrings" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(list_short_substrings(lower(name || chr(10) || customer)))) STORED NOT NULL;--> statement-breakpoint
 CREATE INDEX "tasks_short_search_index" ON "tasks" USING gin ("short_substrings") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "projects_search_index" ON "projects" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "projects_short_search_index" ON "projects" USING gin ("short_substrings") WITH (fastupdate=false);--> statement-breakpoint

@@ -27,7 +27,7 @@ const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 const PLANNER_OPTIONS = [
   // Compiling a query takes PostgreSQL longer than running any of these.
   '-c jit=off',
-  // The default assumes a spinning disk, and scans a whole table for a fortieth of its rows.
+  // The default of 4 suits a hard disk, and prefers a sequential scan for 2% of a table's rows.
   '-c random_page_cost=1.1',
 ].join(' ');
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;

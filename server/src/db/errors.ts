@@ -9,6 +9,7 @@ const UNAVAILABLE_SQLSTATE_PREFIXES = [
   '55000', // object_not_in_prerequisite_state: the database accepts no connections
   '57', // operator_intervention, which includes statement_timeout
 ];
+const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
 const SOCKET_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // node-postgres gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
@@ -22,6 +23,11 @@ export function unwrapQueryError(error: unknown): unknown {
 export function getViolatedConstraint(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
   return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code === LOCK_NOT_AVAILABLE_SQLSTATE;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
@@ -6,8 +7,29 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Queryable } from './client.ts';
 import { CONNECTION_TIMEOUT_MS } from './connection.ts';
+import { isLockTimeout } from './errors.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Far below `deadlock_timeout`: requests queue behind a waiting migration, and may hold its next lock. */
+const LOCK_TIMEOUT_MS = 250;
+const RETRY_DELAY_MS = 500;
+const MAX_ATTEMPT_COUNT = 80;
+
+async function applyMigrations(client: pg.Client): Promise<void> {
+  await client.query(`set lock_timeout = ${LOCK_TIMEOUT_MS}`);
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    try {
+      return await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    } catch (error) {
+      if (!isLockTimeout(error)) throw error;
+      await sleep(RETRY_DELAY_MS);
+    }
+  }
+  throw new Error(
+    `A table stayed locked for attemptCount=${MAX_ATTEMPT_COUNT}, and nothing was migrated. Repeat when no backup or long transaction runs.`,
+  );
+}
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new pg.Client({
@@ -18,7 +40,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   try {
     // Serializes processes that migrate at the same time. Closing the connection releases it.
     await client.query(`select pg_advisory_lock(hashtext('drumway_migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await applyMigrations(client);
   } finally {
     await client.end();
   }

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from './client.ts';
 import { companies } from './schema/companies.ts';
@@ -20,6 +20,11 @@ export async function lockCompany(tx: Transaction, companyId: string): Promise<v
 /** Drizzle rejects an empty SET list, which a PATCH without fields would produce. */
 export function buildUpdate<Changes>(id: string, changes: Changes): Changes & { id: string } {
   return { ...changes, id };
+}
+
+/** Like `inArray` with a single parameter, which is faster to build for hundreds of values. */
+export function matchAny(column: Column, values: string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
 }
 
 export function countWhere(condition: SQL | undefined): SQL<number> {

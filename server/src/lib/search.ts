@@ -1,15 +1,16 @@
 import { and, ilike, like, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SearchColumnName } from '../db/columns.ts';
+import { matchAny } from '../db/statements.ts';
 
 type SearchColumns = Record<SearchColumnName, Column>;
 
-/** A trigram index ignores punctuation, and needs a letter or digit between two other characters. */
+/** Whether a trigram index is selective for `term`. Its trigrams hold no punctuation. */
 export function hasTrigram(term: string): boolean {
   return /.[\p{L}\p{N}]./su.test(term);
 }
 
 /** The results of `list_short_substrings` that every text containing `term` has. */
-export function listShortSubstrings(term: string): string[] {
+export function listRequiredSubstrings(term: string): string[] {
   const characters = [...term];
   if (characters.length === 1) return characters;
   return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
@@ -38,9 +39,10 @@ function quoteLexeme(text: string): string {
 
 function matchSearchTerm(term: string, columns: SearchColumns): SQL | undefined {
   const containsTerm = like(columns.searchText, sql`lower(${createContainsPattern(term)})`);
-  if (hasTrigram(term)) return containsTerm;
+  // An ICU locale lowers İ to two characters, so its substrings differ from those listed here.
+  if (hasTrigram(term) || term.includes('İ')) return containsTerm;
 
-  const lexemes = listShortSubstrings(term).map(quoteLexeme);
+  const lexemes = listRequiredSubstrings(term).map(quoteLexeme);
   const hasSubstrings = sql`${columns.shortSubstrings} @@ lower(${lexemes.join(' & ')})::tsquery`;
   // A redundant condition would make the planner underestimate the matches.
   return lexemes.length === 1 ? hasSubstrings : and(hasSubstrings, containsTerm);
@@ -56,6 +58,6 @@ export function matchSearchColumns(text: string, columns: SearchColumns): SQL {
  * combine the indexes of an OR.
  */
 export function matchReferences(column: Column, records: { id: string }[]): SQL | undefined {
-  if (records.length === 0) return undefined;
-  return sql`${column} = any(${sql.param(records.map(({ id }) => id))}::uuid[])`;
+  const ids = records.map(({ id }) => id);
+  return ids.length === 0 ? undefined : matchAny(column, ids);
 }

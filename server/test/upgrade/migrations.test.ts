@@ -1,18 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/databases.ts';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { createSession } from '../../src/modules/auth/sessionService.ts';
 import { TestServer } from '../support/testServer.ts';
 
-/** Each release that changed the schema has a dump of its data in this directory. */
-const RELEASES = [{ version: '1.0.0', migrationCount: 1 }];
+/** A release that stores new columns adds a dump of its data to this directory. */
+const RELEASES = [
+  { version: '1.0.0', migrationCount: 1, dumpFile: 'release-1.0.0.sql' },
+  { version: '1.1.0', migrationCount: 2, dumpFile: 'release-1.0.0.sql' },
+];
 
 async function applyFirstMigrations(db, migrationCount: number) {
   const migrationsFolder = await mkdtemp(join(tmpdir(), 'drumway-migrations-'));
@@ -42,9 +46,7 @@ describe.each(RELEASES)('a migrated database of release $version', (release) => 
     await createDatabase(server.databaseUrl);
     const db = drizzle(server.databaseUrl);
     await applyFirstMigrations(db, release.migrationCount);
-    await db.execute(
-      await readFile(new URL(`release-${release.version}.sql`, import.meta.url), 'utf8'),
-    );
+    await db.execute(await readFile(new URL(release.dumpFile, import.meta.url), 'utf8'));
     releasedRows = await readAllRows(db);
     await db.$client.end();
 
@@ -71,4 +73,33 @@ describe.each(RELEASES)('a migrated database of release $version', (release) => 
       expect((await client.get(url)).body.items).toHaveLength(2);
     },
   );
+});
+
+it('migrates while a transaction takes its tables in the opposite order', async () => {
+  const databaseUrl = getDatabaseUrl(`drumway_test_${randomUUID().slice(0, 8)}`);
+  await createDatabase(databaseUrl);
+  const db = drizzle(databaseUrl);
+  onTestFinished(async () => {
+    await db.$client.end();
+    await dropDatabase(databaseUrl);
+  });
+  await applyFirstMigrations(db, 2);
+
+  let migration;
+  await db.transaction(async (tx) => {
+    await tx.execute('select from tasks');
+    migration = migrateDatabase(databaseUrl);
+    await vi.waitUntil(
+      async () =>
+        (
+          await tx.execute(
+            `select from pg_locks where relation = 'tasks'::regclass and not granted`,
+          )
+        ).rowCount,
+      { timeout: 10_000, interval: 10 },
+    );
+    await tx.execute('select from projects');
+  });
+
+  await expect(migration).resolves.toBeUndefined();
 });

@@ -83,7 +83,8 @@ export function getSessionExpiry({ lastUsedAt }: Session): Date {
   return addDays(lastUsedAt, SESSION_IDLE_DAYS);
 }
 
-// The request does not wait for the disk: if a crash loses the time, the next request records it.
+// Turns off `synchronous_commit` for its own transaction, so it must run on the pool. A request then
+// waits for no fsync, and if a crash loses the time, the next request records it.
 const getActivityUpdate = cachePreparedQuery((db) =>
   db
     .update(sessions)

@@ -17,9 +17,24 @@ import {
 import { getNextSequence, type ConversationChanges } from './conversationRules.ts';
 import { foldSearchText } from './searchRules.ts';
 
-export type NewEntry = Omit<
+/** A field that is added here must also be added to `getAppendStatement`. */
+export type NewEntry = Pick<
   typeof serviceMessages.$inferInsert,
-  'companyId' | 'sequence' | 'searchText' | 'isRemoved'
+  | 'id'
+  | 'kind'
+  | 'userId'
+  | 'fromDesk'
+  | 'isPrivate'
+  | 'text'
+  | 'photoId'
+  | 'replyToId'
+  | 'referenceType'
+  | 'referenceId'
+  | 'targetId'
+  | 'assigneeId'
+  | 'rating'
+  | 'replyDelaySeconds'
+  | 'at'
 >;
 
 export function getConversationAudiences(companyId: string, isPrivate = false): Audience[] {

@@ -147,7 +147,7 @@ export async function findMessagesByIds(
 ): Promise<ServiceMessage[]> {
   const findRows = prepareMessageQuery(
     [...getVisibilityConditions(scope), inArray(serviceMessages.id, ids)],
-    [desc(insertionOrder)],
+    [desc(serviceMessages.insertionOrder)],
   );
   return toMessages(db, await findRows(db), now);
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { createContainsPattern, hasTrigram, listShortSubstrings } from '../../lib/search.ts';
+import { createContainsPattern, hasTrigram, listRequiredSubstrings } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
@@ -16,7 +16,7 @@ function matchTerm(term: string): SQL {
   const { searchText } = serviceMessages;
   if (hasTrigram(term)) return like(searchText, createContainsPattern(term));
   // An index serves the second condition, and the first spares a scan its cost.
-  const substrings = sql.param(listShortSubstrings(term));
+  const substrings = sql.param(listRequiredSubstrings(term));
   return sql`strpos(${searchText}, ${term}) > 0 and list_short_substrings(${searchText}) @> ${substrings}`;
 }
 

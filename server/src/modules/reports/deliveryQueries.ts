@@ -26,7 +26,7 @@ function selectTotals(companyId: string, { start, end }: Interval, field: 'proje
   const lookup = sql`select ${tasks[field]} from ${tasks} where ${tasks.id} = ${trips.taskId}`;
   return queryBuilder
     .select({
-      key: sql<string>`coalesce(${periodTasks[field]}, (${lookup}))`.as('key'),
+      groupKey: sql<string>`coalesce(${periodTasks[field]}, (${lookup}))`.as('group_key'),
       deliveredM3: sum(trips.loadM3).mapWith(Number).as('delivered_m3'),
       tripCount: count().as('trip_count'),
     })
@@ -50,7 +50,7 @@ function selectTotals(companyId: string, { start, end }: Interval, field: 'proje
         lt(trips.deliveredAt, end),
       ),
     )
-    .groupBy(({ key }) => key)
+    .groupBy(({ groupKey }) => groupKey)
     .as('totals');
 }
 
@@ -61,13 +61,13 @@ export function findProjectTotals(
 ): Promise<ProjectReport['items']> {
   // Grouped before the join, so that a project is looked up once and not for each of its trips.
   const totals = selectTotals(companyId, interval, 'projectId');
-  const { key, deliveredM3, tripCount } = totals;
+  const { groupKey, deliveredM3, tripCount } = totals;
   const { id: projectId, name, customer } = projects;
   return selectRows(db, { projectId, name, customer, deliveredM3, tripCount }, (selection) =>
     db
       .select(selection)
       .from(totals)
-      .innerJoin(projects, eq(projectId, key))
+      .innerJoin(projects, eq(projectId, groupKey))
       .orderBy(desc(deliveredM3), name),
   );
 }
@@ -78,7 +78,7 @@ export function findGradeTotals(
   interval: Interval,
 ): Promise<GradeReport['items']> {
   const totals = selectTotals(companyId, interval, 'grade');
-  const { key: grade, deliveredM3, tripCount } = totals;
+  const { groupKey: grade, deliveredM3, tripCount } = totals;
   return db
     .select({ grade, deliveredM3, tripCount })
     .from(totals)

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction, type Queryable } from '../../db/client.ts';
 import { tanks, type TankRow } from '../../db/schema/tanks.ts';
+import { matchAny } from '../../db/statements.ts';
 import { applyAlarm } from './alarmService.ts';
 import { toKilograms, toTonnes } from './levelRules.ts';
 import { getDiscardReason, mergeByTime } from './readingRules.ts';
@@ -43,11 +44,7 @@ export function ingestReadings(
 ): Promise<ReadingBatchResult> {
   return runTransaction(db, async (tx) => {
     const sensorIds = [...new Set(readings.map(({ sensorId }) => sensorId))];
-    const lockedTanks = await lockTanks(
-      tx,
-      companyId,
-      sql`${tanks.sensorId} = any(${sql.param(sensorIds)})`,
-    );
+    const lockedTanks = await lockTanks(tx, companyId, matchAny(tanks.sensorId, sensorIds));
     const batchesBySensorId = new Map<string | null, TankBatch>(
       lockedTanks.map((tank) => [tank.sensorId, { tank, readings: [] }]),
     );

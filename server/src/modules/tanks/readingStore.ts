@@ -9,8 +9,8 @@ import {
   type TankRow,
 } from '../../db/schema/tanks.ts';
 import { selectRows } from '../../db/selectRows.ts';
+import { matchAny } from '../../db/statements.ts';
 import { groupBy } from '../../lib/groupBy.ts';
-import { matchReferences } from '../../lib/search.ts';
 import { accumulateConsumption, hasJump, SENSOR_ERROR_WINDOW_MS } from './consumptionRules.ts';
 import { getRemainingT } from './levelRules.ts';
 import { mergeByTime, type SensorReading } from './readingRules.ts';
@@ -23,15 +23,15 @@ export interface TankBatch {
 
 type OffsetChange = Pick<typeof tankCalibrations.$inferSelect, 'tankId' | 'at' | 'newOffsetT'>;
 
-interface AffectedBatch extends TankBatch {
+interface BatchWithRange extends TankBatch {
   /** The stored readings up to this time keep their consumption. */
   lastUnaffectedTime: Date;
-  /** The stored readings from this time on decide the consumption of the others. */
+  /** The start of the stored readings that sensor error detection needs. */
   windowStart: Date;
 }
 
 /** A late reading or a jump can turn the readings of one window before it into sensor errors, or back. */
-function addAffectedRange(batch: TankBatch): AffectedBatch {
+function addRecomputationRange(batch: TankBatch): BatchWithRange {
   const { lastReadingAt, lastRawT, capacityT } = batch.tank;
   const firstTimeMs = Math.min(...batch.readings.map(({ at }) => at.getTime()));
   const isNewest = lastReadingAt !== null && firstTimeMs > lastReadingAt.getTime();
@@ -44,7 +44,7 @@ function addAffectedRange(batch: TankBatch): AffectedBatch {
 }
 
 /** Reads each tank from its last reading at or before `windowStart`. */
-function findStoredReadings(tx: Queryable, batches: AffectedBatch[]): Promise<TankReadingRow[]> {
+function findStoredReadings(tx: Queryable, batches: BatchWithRange[]): Promise<TankReadingRow[]> {
   const tankIds = sql.param(batches.map(({ tank }) => tank.id));
   const windowStarts = sql.param(batches.map(({ windowStart }) => windowStart));
   const storedReadings = tx
@@ -87,16 +87,16 @@ function findOffsetChanges(tx: Queryable, batches: TankBatch[]): Promise<OffsetC
     .from(tankCalibrations)
     .innerJoin(tanks, and(eq(tanks.id, tankId), eq(tanks.sensorRevision, sensorRevision)))
     .where(
-      matchReferences(
+      matchAny(
         tankId,
-        batches.map(({ tank }) => tank),
+        batches.map(({ tank }) => tank.id),
       ),
     )
     .orderBy(desc(at));
 }
 
 function buildChangedRows(
-  batch: AffectedBatch,
+  batch: BatchWithRange,
   storedRows: TankReadingRow[],
   offsetChanges: OffsetChange[],
 ): TankReadingRow[] {
@@ -123,7 +123,7 @@ function buildChangedRows(
 
 /** Stores the readings, and recomputes the consumption of every stored reading that they affect. */
 export async function storeReadings(tx: Queryable, tankBatches: TankBatch[]): Promise<void> {
-  const batches = tankBatches.map(addAffectedRange);
+  const batches = tankBatches.map(addRecomputationRange);
   const storedRows = groupBy(await findStoredReadings(tx, batches), (row) => row.tankId);
   const offsetChanges = groupBy(await findOffsetChanges(tx, batches), (row) => row.tankId);
   const changedRows = batches.flatMap((batch) =>

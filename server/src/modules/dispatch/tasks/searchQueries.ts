@@ -4,7 +4,7 @@ import { tasks } from '../../../db/schema/dispatch.ts';
 import { projects } from '../../../db/schema/sites.ts';
 import { matchSearchColumns } from '../../../lib/search.ts';
 
-/** A term that one task in fifty has fills a page from this many. */
+/** The tasks scanned in list order. They fill a page of 50 for a term that 2% of tasks match. */
 export const SCANNED_TASK_COUNT = 2_500;
 
 export interface TaskSearch {
@@ -33,8 +33,8 @@ export function selectMatches(taskSearch: TaskSearch): SQL {
 }
 
 /**
- * A scan in list order soon finds a page of a frequent term, and the indexes serve any other. Left
- * to choose, PostgreSQL scans every task for a term that is rarer or older than it estimated.
+ * Scans in list order, which serves a frequent term, and uses the search indexes if that leaves the
+ * page short. The planner's own choice scans every task when it overestimates the newest matches.
  */
 export async function findFirstMatchIds(
   db: Queryable,
