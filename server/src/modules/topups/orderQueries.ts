@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, like, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -11,7 +11,7 @@ import { getLocalDate } from '../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
 import { refuseUnknown, requireFound } from '../../lib/refusal.ts';
 import { idSchema, instantSchema } from '../../lib/schemas.ts';
-import { matchReferences, matchText } from '../../lib/search.ts';
+import { createContainsPattern, matchReferences, matchText } from '../../lib/search.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { getPricing } from './pricingService.ts';
 import type { TopUpCounts, TopUpFilter, TopUpOrder, TopUpQuery } from './schemas.ts';
@@ -45,7 +45,8 @@ async function matchSearch(db: Queryable, search: string | undefined): Promise<S
       .where(matchText(search, [companies.name])),
   ]);
   return or(
-    matchText(search, [topUpOrders.reference]),
+    // References are upper-case, and ILIKE would fold every row that it scans.
+    like(topUpOrders.reference, createContainsPattern(search.normalize('NFKC').toUpperCase())),
     matchReferences(topUpOrders.vehicleId, matchingVehicles),
     matchReferences(topUpOrders.companyId, matchingCompanies),
   );

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { getSingleRow, type Database } from '../../../db/client.ts';
 import { conversations, serviceMessages } from '../../../db/schema/chat.ts';
@@ -50,10 +50,10 @@ export async function listInbox(
     )
     .orderBy(desc(serviceMessages.sequence))
     .limit(1);
-  const submittedTopUps = db
-    .select({ id: topUpOrders.id })
+  const orderingCompanyIds = db
+    .select({ id: topUpOrders.companyId })
     .from(topUpOrders)
-    .where(and(eq(topUpOrders.companyId, companyId), IS_SUBMITTED_TOP_UP));
+    .where(IS_SUBMITTED_TOP_UP);
 
   // PostgreSQL evaluates the subqueries of the select list after LIMIT, so only for this page.
   const rows = await db
@@ -67,7 +67,7 @@ export async function listInbox(
       sortTime: SORT_TIME,
       lastMessageId: sql<string | null>`${lastMessage}`,
       unreadCount: selectUnreadCount({ companyId, userId, isDesk: true }),
-      hasSubmittedTopUp: exists(submittedTopUps).mapWith(Boolean),
+      hasSubmittedTopUp: inArray(companyId, orderingCompanyIds).mapWith(Boolean),
     })
     .from(conversations)
     .innerJoin(companies, eq(companies.id, companyId))
