@@ -10,7 +10,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineDecimal, defineInstant, defineSearchIndex, isOneOf } from '../columns.ts';
+import {
+  defineDecimal,
+  defineInstant,
+  defineSearchColumns,
+  defineSearchIndex,
+  defineShortSearchIndex,
+  getDataColumns,
+  isOneOf,
+  type SearchColumnName,
+} from '../columns.ts';
 import { companies } from './companies.ts';
 import { users } from './users.ts';
 import { vehicles } from './vehicles.ts';
@@ -45,12 +54,14 @@ export const topUpOrders = pgTable(
     rejectionReason: text(),
     /** The vehicle's `serviceExpiry` right after this order was applied. */
     appliedExpiry: date(),
+    ...defineSearchColumns('reference'),
   },
   (table) => [
     index('top_up_orders_company_index').on(table.companyId, table.createdAt, table.id),
     index('top_up_orders_vehicle_index').on(table.vehicleId, table.createdAt, table.id),
     index('top_up_orders_status_index').on(table.status, table.createdAt, table.id),
-    defineSearchIndex('top_up_orders_search_index', table.reference),
+    defineSearchIndex('top_up_orders_search_index', table.searchText),
+    defineShortSearchIndex('top_up_orders_short_search_index', table.shortSubstrings),
     uniqueIndex('top_up_orders_submitted_vehicle_key')
       .on(table.vehicleId)
       .where(isOneOf(table.status, ['submitted'])),
@@ -65,6 +76,8 @@ export const topUpOrders = pgTable(
     ),
   ],
 );
+
+export const ORDER_COLUMNS = getDataColumns(topUpOrders);
 
 /** Holds at most one row, which the desk's first save creates. */
 export const pricingSettings = pgTable(
@@ -86,4 +99,4 @@ export const companyPrices = pgTable('company_prices', {
   packagePrice: defineDecimal(10, 2).notNull(),
 });
 
-export type TopUpOrderRow = typeof topUpOrders.$inferSelect;
+export type TopUpOrderRow = Omit<typeof topUpOrders.$inferSelect, SearchColumnName>;

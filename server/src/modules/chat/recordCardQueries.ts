@@ -8,7 +8,7 @@ import {
 import { companies } from '../../db/schema/companies.ts';
 import { tasks } from '../../db/schema/dispatch.ts';
 import { tanks } from '../../db/schema/tanks.ts';
-import { topUpOrders } from '../../db/schema/topups.ts';
+import { ORDER_COLUMNS, topUpOrders } from '../../db/schema/topups.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import { findTasks } from '../dispatch/tasks/taskQueries.ts';
@@ -49,7 +49,7 @@ const CARD_FINDERS: Record<ReferenceType, CardFinder> = {
 
   async topup(db, companyId, ids) {
     const rows = await db
-      .select({ order: topUpOrders, plate: vehicles.plate })
+      .select({ order: ORDER_COLUMNS, plate: vehicles.plate })
       .from(topUpOrders)
       .innerJoin(vehicles, eq(vehicles.id, topUpOrders.vehicleId))
       .where(and(eq(topUpOrders.companyId, companyId), inArray(topUpOrders.id, ids)));

@@ -1,17 +1,17 @@
-import { and, asc, count, desc, eq, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Queryable } from '../../db/client.ts';
 import { companies } from '../../db/schema/companies.ts';
-import { topUpOrders } from '../../db/schema/topups.ts';
+import { ORDER_COLUMNS, topUpOrders } from '../../db/schema/topups.ts';
 import { users } from '../../db/schema/users.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { getLocalDate } from '../../lib/calendar.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
 import { refuseUnknown, requireFound } from '../../lib/refusal.ts';
 import { idSchema, instantSchema } from '../../lib/schemas.ts';
-import { createContainsPattern, matchReferences, matchText } from '../../lib/search.ts';
+import { matchReferences, matchSearchColumns, matchText } from '../../lib/search.ts';
 import type { Actor } from '../auth/sessionService.ts';
 import { getPricing } from './pricingService.ts';
 import type { TopUpCounts, TopUpFilter, TopUpOrder, TopUpQuery } from './schemas.ts';
@@ -45,8 +45,7 @@ async function matchSearch(db: Queryable, search: string | undefined): Promise<S
       .where(matchText(search, [companies.name])),
   ]);
   return or(
-    // References are upper-case, and ILIKE would fold every row that it scans.
-    like(topUpOrders.reference, createContainsPattern(search.normalize('NFKC').toUpperCase())),
+    matchSearchColumns(search, topUpOrders),
     matchReferences(topUpOrders.vehicleId, matchingVehicles),
     matchReferences(topUpOrders.companyId, matchingCompanies),
   );
@@ -73,7 +72,7 @@ async function findOrders(
   const sortBy = isOldestFirst ? asc : desc;
   const rows = await db
     .select({
-      order: topUpOrders,
+      order: ORDER_COLUMNS,
       companyName: companies.name,
       timeZone: companies.timeZone,
       plate: vehicles.plate,
