@@ -88,13 +88,16 @@ const getInsertStatement = cachePreparedStatement<{ insertedKeys: string[] | nul
       )
       from newest
       where live.vehicle_id = newest.vehicle_id and newest.at > live.at
+      returning live.vehicle_id
     ),
     located as (
       insert into live_positions (vehicle_id, at, lat, lng, speed_kmh, heading_deg, ignition, source)
       select vehicle_id, at, lat, lng, speed_kmh, heading_deg, ignition, source
       from newest
       join vehicles on vehicles.id = vehicle_id
-      where at >= coalesce(live_position_cleared_at, '-infinity')
+      -- The last condition implies the first, which spares it an index lookup for each vehicle.
+      where vehicle_id not in (select vehicle_id from moved)
+        and at >= coalesce(live_position_cleared_at, '-infinity')
         and not exists (select from live_positions as live where live.vehicle_id = newest.vehicle_id)
     )
     select case when (select count(*) from inserted) < ${placeholder('rowCount')} then array(
