@@ -1,6 +1,6 @@
 import fastifyCompress from '@fastify/compress';
-import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from './config.ts';
 import type { Clock, ServerContext } from './context.ts';
 import { openDatabase } from './db/client.ts';
@@ -60,10 +60,16 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
 
   await registerFirst?.(app);
-  await app.register(fastifyHelmet);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 4_096,
+    // A stream's overhead exceeds the few milliseconds that such a response blocks the process.
+    syncThreshold: 1_048_576,
     // Under half the time of the defaults, for about an eighth more bytes.
     zlibOptions: { level: 1, chunkSize: 65_536 },
     globalDecompression: false,

@@ -18,25 +18,26 @@ export type RowQuery<Row> = (db: Queryable, placeholderValues?: Values) => Promi
 
 const JSON_TIMESTAMP = /^\d{4}-\d\d-\d\dT[\d:.]+[+-]\d\d:\d\d$/;
 
-/** Adds each field of `group` to `aliasedFields`, and returns the reader that rebuilds the group. */
-function flattenGroup(group: object, aliasedFields: SelectedFields): Reader {
+/** Adds each field of `group` to `selectedFields`, and returns the reader that rebuilds the group. */
+function flattenGroup(group: object, selectedFields: SQLWrapper[]): Reader {
   const entries = Object.entries(is(group, Table) ? getTableColumns(group) : group);
   const members = entries.map(([name, field]: [string, object]) => ({
     name,
     readValue:
       isSQLWrapper(field) && !is(field, Table)
-        ? addField(field, aliasedFields)
-        : flattenGroup(field, aliasedFields),
+        ? addField(field, selectedFields)
+        : flattenGroup(field, selectedFields),
   }));
-  const template = Object.fromEntries(members.map(({ name }) => [name, null]));
 
   return (cells) => {
-    let values: Values | null = null;
+    const values: Values = {};
+    let hasValue = false;
     for (const { name, readValue } of members) {
       const value = readValue(cells);
-      if (value !== null) (values ??= { ...template })[name] = value;
+      values[name] = value;
+      hasValue ||= value !== null;
     }
-    return values;
+    return hasValue ? values : null;
   };
 }
 
@@ -44,13 +45,10 @@ function decodeJsonValue(value: unknown): unknown {
   return typeof value === 'string' && JSON_TIMESTAMP.test(value) ? new Date(value) : value;
 }
 
-/** A column has a decoder. An expression travels as JSON, which keeps its type. */
-function addField(field: SQLWrapper, aliasedFields: SelectedFields): Reader {
-  const index = Object.keys(aliasedFields).length;
-  const isColumn = is(field, Column);
-  const decode = isColumn ? field.mapFromDriverValue.bind(field) : decodeJsonValue;
-  const expression = isColumn ? sql`${field}` : sql`to_json(${field})`;
-  aliasedFields[`column_${index}`] = expression.as(`column_${index}`);
+/** A column has a decoder. An expression has the type that JSON gives it. */
+function addField(field: SQLWrapper, selectedFields: SQLWrapper[]): Reader {
+  const index = selectedFields.push(field) - 1;
+  const decode = is(field, Column) ? field.mapFromDriverValue.bind(field) : decodeJsonValue;
   return (cells) => (cells[index] === null ? null : decode(cells[index]));
 }
 
@@ -65,16 +63,17 @@ export function prepareRowQuery<Fields extends SelectedFields, Row>(
   buildQuery: SelectBuilder<Fields, Row>,
   name = '',
 ): RowQuery<Row> {
-  const aliasedFields: SelectedFields = {};
-  const readRow = flattenGroup(fields, aliasedFields);
-  const query = dialect.sqlToQuery(buildQuery(aliasedFields as Fields).getSQL());
+  const selectedFields: SQLWrapper[] = [];
+  const readRow = flattenGroup(fields, selectedFields);
+  const selection: SelectedFields = { cells: sql`json_build_array${selectedFields}`.as('cells') };
+  const query = dialect.sqlToQuery(buildQuery(selection as Fields).getSQL());
   const getQuery = cachePreparedQuery((db) =>
     db._.session.prepareQuery<PreparedQueryConfig & { execute: Row[] }>(
       query,
       undefined,
       name,
       true,
-      (rows) => rows.map(readRow) as Row[],
+      (rows) => rows.map(([cells]) => readRow(cells as unknown[])) as Row[],
     ),
   );
   return (db, placeholderValues) => getQuery(db).execute(placeholderValues);

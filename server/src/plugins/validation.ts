@@ -1,3 +1,4 @@
+import buildStringify, { type AnySchema } from 'fast-json-stringify';
 import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -30,20 +31,48 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
 }
 
 /** Compiles on first use, since compiling every route's schemas would delay the start. */
-function compileLazily(schema: z.ZodType): () => z.ZodType {
-  let compiledSchema: z.ZodType | undefined;
-  return () => (compiledSchema ??= z.compile(schema));
+function compileLazily<Result>(
+  schema: z.ZodType,
+  compile: (schema: z.ZodType) => Result,
+): () => Result {
+  let result: Result | undefined;
+  return () => (result ??= compile(schema));
 }
 
 const compileValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
-  const getSchema = compileLazily(route.schema);
+  const getSchema = compileLazily(route.schema, z.compile);
   return (input) => validatorCompiler({ ...route, schema: getSchema() })(input);
 };
 
 /** Checks a response and drops its undeclared fields. The type provider's serializer cannot use `z.compile`. */
 const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
-  const getSchema = compileLazily(schema);
+  const getSchema = compileLazily(schema, z.compile);
   return (body) => JSON.stringify(getSchema().parse(body));
+};
+
+function compileStringify(schema: z.ZodType): (body: unknown) => string {
+  const jsonSchema = z.toJSONSchema(schema, {
+    // This target marks a type as nullable, where the others need a union.
+    target: 'openapi-3.0',
+    // Without the schemas' ids, so that they are inlined.
+    metadata: z.registry(),
+    unrepresentable: 'any',
+    override: ({ zodSchema, jsonSchema }) => {
+      if (zodSchema instanceof z.ZodDate) {
+        Object.assign(jsonSchema, { type: 'string', format: 'date-time' });
+      }
+    },
+  });
+  return buildStringify(jsonSchema as AnySchema);
+}
+
+/** For a response with thousands of dates, in about half the time. A union would be slower. */
+export const compileBulkSerializer: FastifySerializerCompiler<unknown> = (route) => {
+  // Fastify types a route's own compiler as if it received the route's whole schema.
+  const schema = route.schema as z.ZodType;
+  const getSchema = compileLazily(schema, z.compile);
+  const getStringify = compileLazily(schema, compileStringify);
+  return (body) => getStringify()(getSchema().parse(body));
 };
 
 export const validationPlugin = fastifyPlugin(async (app) => {

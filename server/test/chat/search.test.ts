@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { mergeSearchIndexes } from '../../src/modules/chat/searchIndexService.ts';
+import { foldSearchText } from '../../src/modules/chat/searchRules.ts';
 import { createChat, getTexts } from '../support/chat.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -22,12 +24,44 @@ describe('message search', () => {
     ['👍', 'Thanks 👍', 'Thanks'],
     ['b/2', 'Gate B/2', 'Gate B/1 or A/2'],
     ['???', 'Where is it???', 'Where is it??'],
+    ['pump is late', 'The pump is later today', 'The pump is not late'],
+    ['ump is lat', 'The pump is later today', 'The pump is lost'],
+    ['concrete pumping', 'Concrete pumping starts', 'Complete pumps'],
   ])('finds %s in "%s" and not in "%s"', async (query, matchingText, otherText) => {
     const { manager } = await createChat(server);
     await manager.sendMessage(matchingText);
     await manager.sendMessage(otherText);
 
     expect(getTexts(await manager.searchMessages(query))).toEqual([matchingText]);
+  });
+
+  it('finds exactly the messages that contain any part of a phrase', async () => {
+    const words = fc.constantFrom(
+      'a',
+      'is',
+      'pump',
+      'pumping',
+      'dumping',
+      '😀😀😀😀😀',
+      '工地',
+      '',
+    );
+    const phrases = fc.array(words, { minLength: 6, maxLength: 10 }).map((list) => list.join(' '));
+    const texts = fc.sample(phrases, { numRuns: 30, seed: 6 }).map((phrase) => `<${phrase}>`);
+    const { manager } = await createChat(server);
+    for (const text of texts) await manager.sendMessage(text);
+
+    const queries = fc
+      .tuple(fc.constantFrom(...texts), fc.nat(12), fc.integer({ min: 4, max: 24 }))
+      .map(([text, start, length]) => [...text].splice(start, length).join('').trim())
+      .filter((query) => query !== '');
+    const property = fc.asyncProperty(queries, async (query) => {
+      const expectedTexts = texts.filter((text) =>
+        foldSearchText(text).includes(foldSearchText(query)),
+      );
+      expect(getTexts(await manager.searchMessages(query))).toEqual(expectedTexts.toReversed());
+    });
+    await fc.assert(property, { numRuns: 150, seed: 6 });
   });
 
   it('empties the pending lists of its indexes when they are merged', async () => {
@@ -39,7 +73,7 @@ describe('message search', () => {
     const { rows } = await server.db.execute(`
       select gin_clean_pending_list(indexname::regclass)::int as "pageCount" from pg_indexes
       where tablename = 'service_messages' and indexdef like '%USING gin%'`);
-    expect(rows).toEqual([{ pageCount: 0 }, { pageCount: 0 }]);
+    expect(rows).toEqual([{ pageCount: 0 }, { pageCount: 0 }, { pageCount: 0 }]);
   });
 
   it('pages through matches, newest first', async () => {

@@ -41,6 +41,12 @@ describe.each(CREATES)('POST $pathTemplate', (operation) => {
     expect(repeat.body).toMatchObject(entity);
   });
 
+  it('answers a later repeat with 200 and the same entity', async () => {
+    const { request, sendRequest } = await prepareCreate();
+    const { ingestKey, ...entity } = (await sendRequest(request)).body;
+    expect(await sendRequest(request)).toMatchObject({ status: 200, body: entity });
+  });
+
   it('generates the id when the client sends none', async () => {
     const { request, sendRequest } = await prepareCreate();
     expect(await sendRequest(replaceField(request, 'body.id', undefined))).toMatchObject({

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { SCANNED_TASK_COUNT } from '../../src/modules/dispatch/tasks/searchQueries.ts';
+import { MAX_SCANNED_ROW_COUNT, SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
 import { createCompany } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -51,7 +51,10 @@ describe('task search', () => {
     });
   });
 
-  it('fills a page with matches from beyond the scanned tasks', async () => {
+  it.each([
+    ['a longer scan', SCANNED_ROW_COUNT],
+    ['the indexes', MAX_SCANNED_ROW_COUNT],
+  ])('fills a page with old matches through %s', async (_method, otherTaskCount) => {
     const company = await createCompany(server);
     const { id: projectId } = await company.createProject({ name: 'Wall Street' });
     const createTaskAt = (minute: number, values) =>
@@ -65,7 +68,7 @@ describe('task search', () => {
         slump_mm, required_at, created_at)
       select ${company.id}, 'T-' || number, ${company.project.id}, ${company.plant.id}, 'C30', '',
         6, 120, ${server.now}, ${server.now}
-      from generate_series(1, ${SCANNED_TASK_COUNT}::int) as number`);
+      from generate_series(1, ${otherTaskCount}::int) as number`);
 
     expect(await searchTasks(company, 'wall', 3)).toEqual({
       pourParts: ['New wall', 'Old slab', 'Old wall'],

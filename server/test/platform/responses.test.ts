@@ -1,5 +1,7 @@
 import { gunzipSync } from 'node:zlib';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { z } from 'zod';
+import { compileBulkSerializer } from '../../src/plugins/validation.ts';
 import { createCompany } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -23,4 +25,40 @@ it('compresses a large response', async () => {
 it('carries the server’s time, also on a refusal', async () => {
   const { headers } = await server.createClient().get('/plants');
   expect(Number(headers['x-server-time'])).toBe(server.now.getTime());
+});
+
+it('carries security headers, also on a refusal', async () => {
+  expect((await server.createClient().get('/plants')).headers).toMatchObject({
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+  });
+});
+
+describe('the bulk serializer', () => {
+  const itemSchema = z
+    .object({
+      name: z.string().nullable(),
+      at: z.date().nullable(),
+      loadM3: z.number().nullable(),
+      status: z.enum(['idle', 'loading']).nullable(),
+      times: z.partialRecord(z.enum(['loaded', 'arrived']), z.date().optional()),
+    })
+    .meta({ id: 'BulkItem' });
+  const serialize = compileBulkSerializer({ schema: z.array(itemSchema.nullable()) });
+  const at = new Date('2027-01-10T08:00:00.120Z');
+  const item = { name: '"\\\n\ud83d 😀', at, loadM3: 7.5, status: 'idle', times: { loaded: at } };
+
+  it('writes what JSON.stringify writes', () => {
+    const times = { arrived: undefined };
+    const items = [item, null, { name: null, at: null, loadM3: null, status: null, times }];
+    expect(serialize(items)).toBe(JSON.stringify(items));
+  });
+
+  it('drops an undeclared field', () => {
+    expect(serialize([{ ...item, passwordHash: 'secret' }])).toBe(JSON.stringify([item]));
+  });
+
+  it('refuses a value of the wrong type', () => {
+    expect(() => serialize([{ ...item, loadM3: '7.5' }])).toThrow(z.ZodError);
+  });
 });

@@ -16,6 +16,7 @@ import { TestServer } from '../support/testServer.ts';
 const RELEASES = [
   { version: '1.0.0', migrationCount: 1, dumpFile: 'release-1.0.0.sql' },
   { version: '1.1.0', migrationCount: 2, dumpFile: 'release-1.0.0.sql' },
+  { version: '1.2.0', migrationCount: 3, dumpFile: 'release-1.0.0.sql' },
 ];
 
 async function applyFirstMigrations(db, migrationCount: number) {

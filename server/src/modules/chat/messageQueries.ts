@@ -6,6 +6,7 @@ import { readCursors, serviceMessages, type ServiceMessageRow } from '../../db/s
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
 import { prepareRowQuery, type RowQuery } from '../../db/selectRows.ts';
+import { matchAny } from '../../db/statements.ts';
 import { requireFound } from '../../lib/refusal.ts';
 import { getVisibilityConditions, type Participant, type ReadScope } from './participant.ts';
 import { findRecordCards } from './recordCardQueries.ts';
@@ -146,7 +147,7 @@ export async function findMessagesByIds(
   now: Date,
 ): Promise<ServiceMessage[]> {
   const findRows = prepareMessageQuery(
-    [...getVisibilityConditions(scope), inArray(serviceMessages.id, ids)],
+    [...getVisibilityConditions(scope), matchAny(serviceMessages.id, ids)],
     [desc(serviceMessages.insertionOrder)],
   );
   return toMessages(db, await findRows(db), now);

@@ -10,5 +10,6 @@ export const SEARCH_INDEX_MERGE_INTERVAL_MS = 5_000;
 export async function mergeSearchIndexes({ db }: Pick<ServerContext, 'db'>): Promise<void> {
   await db.execute(sql`
     select gin_clean_pending_list('service_messages_search_index'),
-      gin_clean_pending_list('service_messages_short_search_index')`);
+      gin_clean_pending_list('service_messages_short_search_index'),
+      gin_clean_pending_list('service_messages_phrase_search_index')`);
 }

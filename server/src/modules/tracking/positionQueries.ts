@@ -106,7 +106,7 @@ const getInsertStatement = cachePreparedStatement<{ insertedKeys: string[] | nul
 );
 
 /** An array literal of values that need no escaping, which the driver would apply to each of them. */
-function formatArray(values: (number | boolean | null)[]): string {
+function formatArray(values: (string | number | boolean | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
@@ -117,7 +117,7 @@ function formatArray(values: (number | boolean | null)[]): string {
 export async function insertPositions(tx: Transaction, rows: PositionRow[]): Promise<number[]> {
   const result = await getInsertStatement(tx).execute({
     rowCount: rows.length,
-    vehicleId: rows.map((row) => row.vehicleId),
+    vehicleId: formatArray(rows.map((row) => row.vehicleId)),
     epochMs: formatArray(rows.map((row) => row.at.getTime())),
     lat: formatArray(rows.map((row) => row.lat)),
     lng: formatArray(rows.map((row) => row.lng)),
@@ -125,7 +125,7 @@ export async function insertPositions(tx: Transaction, rows: PositionRow[]): Pro
     speedKmh: formatArray(rows.map((row) => row.speedKmh)),
     headingDeg: formatArray(rows.map((row) => row.headingDeg)),
     ignition: formatArray(rows.map((row) => row.ignition)),
-    source: rows.map((row) => row.source),
+    source: formatArray(rows.map((row) => row.source)),
     trackerId: rows.map((row) => row.trackerId),
   });
   const { insertedKeys } = getSingleRow(result.rows);

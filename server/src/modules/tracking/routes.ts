@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
 import { getCompanyActor } from '../../plugins/authentication.ts';
+import { compileBulkSerializer } from '../../plugins/validation.ts';
 import { scheduleMaintenance } from '../../plugins/maintenance.ts';
 import { createIngestLoader } from './ingestLoader.ts';
 import { ingestRoutes } from './ingestRoutes.ts';
@@ -70,6 +71,7 @@ export const trackingRoutes: FastifyPluginAsyncZod = async (app) => {
         querystring: trackQuerySchema,
         response: { 200: trackSchema },
       },
+      serializerCompiler: compileBulkSerializer,
     },
     (request) =>
       getTrack(
@@ -85,6 +87,7 @@ export const trackingRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: 'dispatch' },
       schema: { operationId: 'getLiveMap', response: { 200: liveMapSchema } },
+      serializerCompiler: compileBulkSerializer,
     },
     (request) => getLiveMap(app.context, getCompanyActor(request).company),
   );

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParamsSchema } from '../../../lib/schemas.ts';
 import { getCompanyActor } from '../../../plugins/authentication.ts';
+import { compileBulkSerializer } from '../../../plugins/validation.ts';
 import { getBoard, suggestVehicles } from './boardService.ts';
 import { boardSchema, suggestionQuerySchema, suggestionsSchema } from './schemas.ts';
 
@@ -10,6 +11,7 @@ export const boardRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: 'dispatch' },
       schema: { operationId: 'getBoard', response: { 200: boardSchema } },
+      serializerCompiler: compileBulkSerializer,
     },
     (request) => getBoard(app.context, getCompanyActor(request)),
   );

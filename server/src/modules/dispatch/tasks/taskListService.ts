@@ -9,7 +9,7 @@ import { idSchema, instantSchema } from '../../../lib/schemas.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import type { Task, TaskFilter, TaskListQuery, TaskTotals, TaskTotalsQuery } from './schemas.ts';
-import { findFirstMatchIds, selectMatches } from './searchQueries.ts';
+import { findFirstTaskIds, selectMatches } from './searchQueries.ts';
 import { findTasks } from './taskQueries.ts';
 import { mergeGrades } from './taskRules.ts';
 import { matchToday } from './workloadService.ts';
@@ -61,7 +61,7 @@ export async function listTasks(
   const isListed = and(await matchFilter(context, company, query), afterCursor);
   // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
   const pageIds = search
-    ? await findFirstMatchIds(db, { companyId: company.id, search, isListed }, orderBy, limit + 1)
+    ? await findFirstTaskIds(db, { companyId: company.id, search, isListed }, orderBy, limit + 1)
     : db
         .select({ id: tasks.id })
         .from(tasks)

@@ -96,5 +96,10 @@ export function deriveTaskFields(
 export function sortByUrgency(openTasks: Task[], now: Date): Task[] {
   const getDueMs = (task: Task): number =>
     task.nextLoadDueAt?.getTime() ?? Math.max(task.requiredAt.getTime(), now.getTime());
-  return openTasks.toSorted((first, second) => getDueMs(first) - getDueMs(second));
+  return openTasks.toSorted(
+    (first, second) =>
+      getDueMs(first) - getDueMs(second) ||
+      first.requiredAt.getTime() - second.requiredAt.getTime() ||
+      first.code.localeCompare(second.code),
+  );
 }

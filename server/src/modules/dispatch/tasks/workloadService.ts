@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, inArray, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/client.ts';
 import { tasks, type TaskStatus } from '../../../db/schema/dispatch.ts';
 import {
@@ -73,11 +73,9 @@ export async function countTasksNeedingVehicle(
   return countTasks(await sumTaskVolumes(db, company.id, where));
 }
 
+// Unordered, so that PostgreSQL sends the first rows while it computes the others' travel times.
 const findBoardTasks = prepareTaskQuery(
-  {
-    where: matchNeedingVehicle(sql.placeholder('horizon')),
-    orderBy: [asc(tasks.requiredAt), asc(tasks.code)],
-  },
+  { where: matchNeedingVehicle(sql.placeholder('horizon')) },
   'find_board_tasks',
 );
 
