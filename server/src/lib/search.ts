@@ -5,19 +5,19 @@ import { matchAny } from '../db/statements.ts';
 type SearchColumns = Record<SearchColumnName, Column>;
 
 /** Whether a trigram index is selective for `term`. Its trigrams hold no punctuation. */
-export function hasTrigram(term: string): boolean {
+function hasTrigram(term: string): boolean {
   return /.[\p{L}\p{N}]./su.test(term);
 }
 
 /** The results of `list_short_substrings` that every text containing `term` has. */
-export function listRequiredSubstrings(term: string): string[] {
+function listRequiredSubstrings(term: string): string[] {
   const characters = [...term];
   if (characters.length === 1) return characters;
   return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
 }
 
 /** A LIKE pattern in which the wildcards of `text` are literal. */
-export function createContainsPattern(text: string): string {
+function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
@@ -33,7 +33,7 @@ export function matchText(text: string | undefined, columns: Column[]): SQL | un
   return or(...columns.flatMap((column) => patterns.map((pattern) => ilike(column, pattern))));
 }
 
-function quoteLexeme(text: string): string {
+export function quoteLexeme(text: string): string {
   return `'${text.replace(/['\\]/g, '$&$&')}'`;
 }
 

@@ -93,18 +93,8 @@ export const serviceMessages = pgTable(
   (table) => [
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
-    // The three keep a pending list, which `mergeSearchIndexes` empties.
-    index('service_messages_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
-    // For terms that are too short for a trigram. A migration defines the function.
-    index('service_messages_short_search_index').using(
-      'gin',
-      sql`list_short_substrings(${table.searchText})`,
-    ),
-    // For phrases, whose words' trigrams may all be frequent. A migration defines the function.
-    index('service_messages_phrase_search_index').using(
-      'gin',
-      sql`list_word_pairs(${table.searchText})`,
-    ),
+    // Keeps a pending list, which `mergeSearchIndex` empties. A migration defines the function.
+    index('service_messages_search_index').using('gin', sql`list_ngrams(${table.searchText})`),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

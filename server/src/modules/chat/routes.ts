@@ -6,10 +6,10 @@ import { customerRoutes } from './desk/customerRoutes.ts';
 import { inboxRoutes } from './desk/inboxRoutes.ts';
 import { deskSettingsRoutes } from './desk/settingsRoutes.ts';
 import { messageRoutes } from './messageRoutes.ts';
-import { mergeSearchIndexes, SEARCH_INDEX_MERGE_INTERVAL_MS } from './searchIndexService.ts';
+import { mergeSearchIndex, SEARCH_INDEX_MERGE_INTERVAL_MS } from './searchIndexService.ts';
 
 export const chatRoutes: FastifyPluginAsyncZod = async (app) => {
-  repeatWhileListening(app, SEARCH_INDEX_MERGE_INTERVAL_MS, mergeSearchIndexes);
+  repeatWhileListening(app, SEARCH_INDEX_MERGE_INTERVAL_MS, mergeSearchIndex);
 
   await app.register(messageRoutes);
   await app.register(conversationRoutes);

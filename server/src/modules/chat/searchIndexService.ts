@@ -4,12 +4,9 @@ import type { ServerContext } from '../../context.ts';
 export const SEARCH_INDEX_MERGE_INTERVAL_MS = 5_000;
 
 /**
- * A message has about a hundred index keys, which its insert only appends to pending lists. Searches
- * read those lists too, and a send that finds one full would have to merge it.
+ * A message has an index key per character, which its insert only appends to a pending list. Searches
+ * read that list too, and a send that finds it full would have to merge it.
  */
-export async function mergeSearchIndexes({ db }: Pick<ServerContext, 'db'>): Promise<void> {
-  await db.execute(sql`
-    select gin_clean_pending_list('service_messages_search_index'),
-      gin_clean_pending_list('service_messages_short_search_index'),
-      gin_clean_pending_list('service_messages_phrase_search_index')`);
+export async function mergeSearchIndex({ db }: Pick<ServerContext, 'db'>): Promise<void> {
+  await db.execute(sql`select gin_clean_pending_list('service_messages_search_index')`);
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, like, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import { findFirstMatchIds } from '../../db/firstMatches.ts';
@@ -6,31 +6,12 @@ import { serviceMessages } from '../../db/schema/chat.ts';
 import { companies } from '../../db/schema/companies.ts';
 import { matchAny } from '../../db/statements.ts';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.ts';
-import { createContainsPattern, hasTrigram, listRequiredSubstrings } from '../../lib/search.ts';
 import { findMessagesByIds } from './messageQueries.ts';
 import { getVisibilityConditions, type ReadScope } from './participant.ts';
 import type { MessageSearchResult, SearchQuery } from './schemas.ts';
-import { foldSearchText, listRequiredWordPairs } from './searchRules.ts';
+import { buildNgramQuery, foldSearchText } from './searchRules.ts';
 
 const sortKeySchema = z.tuple([z.int()]);
-
-const { searchText } = serviceMessages;
-
-/** No index serves this condition. */
-function containsTerm(term: string): SQL {
-  return sql`strpos(${searchText}, ${term}) > 0`;
-}
-
-/** Uses the most selective index for `term`. `containsTerm` spares other plans the functions' cost. */
-function matchIndexedTerm(term: string): SQL {
-  const wordPairs = listRequiredWordPairs(term);
-  if (wordPairs.length > 0) {
-    return sql`${containsTerm(term)} and list_word_pairs(${searchText}) @> ${sql.param(wordPairs)}`;
-  }
-  if (hasTrigram(term)) return like(searchText, createContainsPattern(term));
-  const substrings = sql.param(listRequiredSubstrings(term));
-  return sql`${containsTerm(term)} and list_short_substrings(${searchText}) @> ${substrings}`;
-}
 
 /** Finds literal substrings, newest first, in one conversation or, for the desk, in all. */
 export async function searchMessages(
@@ -46,12 +27,14 @@ export async function searchMessages(
     ...getVisibilityConditions(scope),
     lastSortValue === undefined ? undefined : lt(sortColumn, sql`${lastSortValue}::bigint`),
   );
+  const isMatch = sql`strpos(${serviceMessages.searchText}, ${term}) > 0`;
+  const hasNgrams = sql`list_ngrams(${serviceMessages.searchText}) @@ ${buildNgramQuery(term)}::tsquery`;
   const ids = await findFirstMatchIds(db, {
     table: serviceMessages,
     isListed,
     orderBy: [desc(sortColumn)],
-    isMatch: containsTerm(term),
-    allMatches: sql`select * from ${serviceMessages} where ${and(isListed, matchIndexedTerm(term))}`,
+    isMatch,
+    allMatches: sql`select * from ${serviceMessages} where ${and(isListed, isMatch, hasNgrams)}`,
     limit: limit + 1,
   });
 

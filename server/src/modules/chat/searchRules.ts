@@ -1,4 +1,10 @@
+import { quoteLexeme } from '../../lib/search.ts';
+
 const CJK_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
+/** `list_ngrams` returns this many characters from each position of a text, or as many as remain. */
+const NGRAM_LENGTH = 5;
+/** The n-grams of a query overlap by two characters, so that one spans each space between words. */
+const NGRAM_STRIDE = 3;
 
 /** Folds case and character width in JavaScript, so that search does not depend on the database's locale. */
 export function foldSearchText(text: string): string {
@@ -9,22 +15,20 @@ export function foldSearchText(text: string): string {
       // toLowerCase() yields a second form of two letters: the final sigma, and Turkish İ.
       .replaceAll('ς', 'σ')
       .replaceAll('i\u0307', 'i')
-      // CJK words are often too short for a trigram. A character between spaces has its own.
+      // The stored `search_text` has a space on each side of these characters.
       .replace(CJK_CHARACTER, ' $& ')
   );
 }
 
-/** How much of each word `list_word_pairs` keeps. */
-const PAIRED_CHARACTER_COUNT = 4;
-
-/** The results of `list_word_pairs` that every text containing `term` has. */
-export function listRequiredWordPairs(term: string): string[] {
-  const pieces = term.split(' ').map((piece) => [...piece]);
-  // The first and the last piece may be parts of longer words.
-  const words = pieces.filter(({ length }, index) =>
-    index === 0 || index === pieces.length - 1 ? length >= PAIRED_CHARACTER_COUNT : length > 0,
-  );
-  const endings = words.map((word) => word.slice(-PAIRED_CHARACTER_COUNT).join(''));
-  const beginnings = words.map((word) => word.slice(0, PAIRED_CHARACTER_COUNT).join(''));
-  return beginnings.slice(1).map((beginning, index) => `${endings[index]} ${beginning}`);
+/** A tsquery that `list_ngrams` of every text containing `term` satisfies. */
+export function buildNgramQuery(term: string): string {
+  const characters = [...term];
+  const lastIndex = characters.length - NGRAM_LENGTH;
+  if (lastIndex < 0) return `${quoteLexeme(term)}:*`;
+  return characters
+    .slice(0, lastIndex + 1)
+    .map((_character, index) => characters.slice(index, index + NGRAM_LENGTH).join(''))
+    .filter((_ngram, index) => index % NGRAM_STRIDE === 0 || index === lastIndex)
+    .map(quoteLexeme)
+    .join(' & ');
 }
