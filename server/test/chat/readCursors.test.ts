@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createChat } from '../support/chat.ts';
+import { createSession } from '../../src/modules/auth/sessionService.ts';
+import { createChat, createChatClient } from '../support/chat.ts';
 import { subscribeToEvents } from '../support/eventSocket.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -71,5 +73,57 @@ describe('read cursors', () => {
     await desk.markRead(message);
 
     expect(await socket.drainEvents()).toEqual([{ topic: 'chat', id: company.id }]);
+  });
+});
+
+describe('a new reader', () => {
+  const buildAccount = () => ({
+    name: 'New Colleague',
+    username: `new-${randomUUID().slice(0, 8)}`,
+    password: 'a long password',
+  });
+
+  /** The recipient reads the first of two messages. */
+  async function sendHalfReadHistory(sender, recipient) {
+    await recipient.markRead(await sender.sendMessage('Read by a colleague'));
+    await sender.sendMessage('Read by nobody');
+  }
+
+  async function getUnreadCount(userId: string, companyId: string) {
+    const client = server.createClient(await createSession(server.db, userId, server.now));
+    return (await createChatClient(client, companyId).getConversation()).unreadCount;
+  }
+
+  it('in a company has as unread only what no colleague has read', async () => {
+    const { company, manager, desk } = await createChat(server);
+    await sendHalfReadHistory(desk, manager);
+    const { body: user } = await manager.post('/users', { ...buildAccount(), role: 'dispatcher' });
+
+    expect(await getUnreadCount(user.id, company.id)).toBe(1);
+  });
+
+  it('at the desk has as unread only what no colleague has read', async () => {
+    const { company, manager, desk } = await createChat(server);
+    await sendHalfReadHistory(manager, desk);
+    const { body: user } = await desk.post('/desk/accounts', buildAccount());
+
+    expect(await getUnreadCount(user.id, company.id)).toBe(1);
+  });
+
+  it('who was a driver has as unread only what no colleague has read', async () => {
+    const { company, manager, desk } = await createChat(server);
+    const driver = await company.createDriver();
+    await sendHalfReadHistory(desk, manager);
+    await manager.patch(`/users/${driver.id}`, { role: 'dispatcher' });
+
+    expect(await getUnreadCount(driver.id, company.id)).toBe(1);
+  });
+
+  it('ignores what the other side has read', async () => {
+    const { company, manager, desk } = await createChat(server);
+    await desk.markRead(await desk.sendMessage('Read only by its author'));
+    const { body: user } = await manager.post('/users', { ...buildAccount(), role: 'dispatcher' });
+
+    expect(await getUnreadCount(user.id, company.id)).toBe(1);
   });
 });

@@ -4,6 +4,7 @@ import { users, type UserRow } from '../../db/schema/users.ts';
 import { refuseByRule } from '../../lib/refusal.ts';
 import { extractDigits } from '../auth/identifierRules.ts';
 import { hashPassword } from '../auth/passwords.ts';
+import { initializeReadCursors } from '../chat/readCursorService.ts';
 import type { NewAccount } from './schemas.ts';
 
 export type AccountGrants = Pick<UserRow, 'companyId' | 'role' | 'tankPermission'>;
@@ -45,5 +46,7 @@ export async function insertAccount(
     })
     .returning()
     .catch(translateUserConflicts);
-  return getSingleRow(rows);
+  const user = getSingleRow(rows);
+  await initializeReadCursors(db, user);
+  return user;
 }

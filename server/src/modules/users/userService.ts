@@ -7,6 +7,7 @@ import { getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import { createOnce, type Creation } from '../../lib/idempotency.ts';
 import { refuseByRule } from '../../lib/refusal.ts';
 import { publishAccountChange, revokeSessions } from '../auth/sessionService.ts';
+import { initializeReadCursors } from '../chat/readCursorService.ts';
 import { getPhoneDigits, insertAccount, translateUserConflicts } from './accountService.ts';
 import { checkForOpenTrip, unassignDriver } from './driverService.ts';
 import type { CompanyUser, NewUser, UserChanges } from './schemas.ts';
@@ -44,7 +45,7 @@ export function updateUser(
   changes: UserChanges,
 ): Promise<CompanyUser> {
   return runTransaction(db, async (tx) => {
-    const { companyId } = await requireUser(tx, scope, userId);
+    const { companyId, role } = await requireUser(tx, scope, userId);
     if (companyId !== null) {
       await lockCompany(tx, companyId);
       await leaveRoleIfChanged(tx, companyId, userId, changes, getNow());
@@ -57,7 +58,9 @@ export function updateUser(
       .catch(translateUserConflicts);
     if (changes.active === false) await revokeSessions(tx, userId);
     else await publishAccountChange(tx, userId);
-    return requireUser(tx, undefined, userId);
+    const user = await requireUser(tx, undefined, userId);
+    if (role === 'driver') await initializeReadCursors(tx, user);
+    return user;
   });
 }
 
