@@ -6,9 +6,9 @@ DECLARE
 	characters text[] := string_to_array(content, NULL);
 BEGIN
 	RETURN array_to_tsvector(ARRAY(
-		SELECT concat(first, second, third, fourth, fifth)
+		SELECT concat(character_1, character_2, character_3, character_4, character_5)
 		FROM unnest(characters, characters[2:], characters[3:], characters[4:], characters[5:])
-			AS ngram (first, second, third, fourth, fifth)
+			AS ngram (character_1, character_2, character_3, character_4, character_5)
 	));
 END
 $$;--> statement-breakpoint

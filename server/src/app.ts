@@ -68,7 +68,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 4_096,
-    // A stream's overhead exceeds the few milliseconds that such a response blocks the process.
+    // Up to 1 MiB, one call takes a few milliseconds, and a stream about twice as long.
     syncThreshold: 1_048_576,
     // Under half the time of the defaults, for about an eighth more bytes.
     zlibOptions: { level: 1, chunkSize: 65_536 },

@@ -29,7 +29,7 @@ const SESSION_OPTIONS = [
   '-c jit=off',
   // The default of 4 suits a hard disk, and prefers a sequential scan for 2% of a table's rows.
   '-c random_page_cost=1.1',
-  // Pages that ingest leaves in the kernel's cache would stall every commit when they are written at once.
+  // Otherwise ingest's pages pile up in the kernel's cache, and their writeback stalls every commit.
   '-c backend_flush_after=512kB',
 ].join(' ');
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;

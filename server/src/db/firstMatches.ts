@@ -4,7 +4,7 @@ import type { Queryable } from './client.ts';
 
 /** The rows scanned in list order. They fill a page of 50 for a term that 2% of rows match. */
 export const SCANNED_ROW_COUNT = 2_500;
-/** The same for 0.5% of rows. Reading every match of a rarer term through an index is faster. */
+/** A second scan's rows, enough for 0.5%. For a rarer term, reading every match is faster. */
 export const MAX_SCANNED_ROW_COUNT = 10_000;
 
 interface OrderedSearch {
@@ -24,7 +24,7 @@ interface OrderedSearch {
  */
 export async function findFirstMatchIds(
   db: Queryable,
-  { table, isListed, orderBy, isMatch, allMatches, limit }: OrderedSearch,
+  { table, isListed = sql`true`, orderBy, isMatch, allMatches, limit }: OrderedSearch,
 ): Promise<string[]> {
   const order = sql.join(orderBy, sql`, `);
   async function findFirstIds(source: SQL, where?: SQL): Promise<string[]> {
@@ -37,15 +37,24 @@ export async function findFirstMatchIds(
     return rows.map(({ id }) => id);
   }
 
-  function scanRows(rowCount: number): Promise<string[]> {
-    const rows = sql`select * from ${table} where ${isListed} order by ${order} limit ${rowCount}`;
-    return findFirstIds(rows, isMatch);
+  const listedRows = sql`select * from ${table} where ${isListed} order by ${order}`;
+  const scanRows = (rowCount: number): Promise<string[]> =>
+    findFirstIds(sql`${listedRows} limit ${rowCount}`, isMatch);
+  async function isListShorterThan(rowCount: number): Promise<boolean> {
+    const result = await db.execute(
+      sql`select from (${listedRows} offset ${rowCount - 1} limit 1) as last_row`,
+    );
+    return result.rowCount === 0;
   }
 
-  let ids = await scanRows(SCANNED_ROW_COUNT);
+  const ids = await scanRows(SCANNED_ROW_COUNT);
+  if (ids.length === limit || (await isListShorterThan(SCANNED_ROW_COUNT))) return ids;
+
   const projectedCount = (ids.length * MAX_SCANNED_ROW_COUNT) / SCANNED_ROW_COUNT;
-  if (ids.length < limit && projectedCount >= limit) ids = await scanRows(MAX_SCANNED_ROW_COUNT);
-  if (ids.length === limit) return ids;
+  if (projectedCount >= limit) {
+    const rescannedIds = await scanRows(MAX_SCANNED_ROW_COUNT);
+    if (rescannedIds.length === limit) return rescannedIds;
+  }
   // OFFSET keeps the order and the limit out of the subquery's plan.
   return findFirstIds(sql`select * from (${allMatches}) as matches offset 0`);
 }

@@ -66,7 +66,7 @@ function compileStringify(schema: z.ZodType): (body: unknown) => string {
   return buildStringify(jsonSchema as AnySchema);
 }
 
-/** For a response with thousands of dates, in about half the time. A union would be slower. */
+/** Takes half the time of `compileSerializer` for thousands of dates, but longer for a schema with a union. */
 export const compileBulkSerializer: FastifySerializerCompiler<unknown> = (route) => {
   // Fastify types a route's own compiler as if it received the route's whole schema.
   const schema = route.schema as z.ZodType;

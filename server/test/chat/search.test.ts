@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
 import { MAX_MESSAGE_LENGTH } from '../../src/modules/chat/schemas.ts';
 import { mergeSearchIndex } from '../../src/modules/chat/searchIndexService.ts';
 import { foldSearchText } from '../../src/modules/chat/searchRules.ts';
@@ -8,7 +10,19 @@ import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
-describe('message search', () => {
+/** Appends entries without text, which a search scans before it uses the index. */
+async function appendEmptyMessages(author, messageCount: number) {
+  await server.db.execute(sql`
+    insert into service_messages (company_id, sequence, kind, user_id, from_desk, at)
+    select company_id, last_sequence + number, 'message', ${author.id}, false, ${server.now}
+    from conversations, generate_series(1, ${messageCount}::int) as number
+    where company_id = ${author.companyId}`);
+}
+
+describe.each([
+  ['a scan', 0],
+  ['the index', SCANNED_ROW_COUNT],
+])('message search through %s', (_method, newerMessageCount) => {
   it.each([
     ['上海', '我家在上海东边', '海上'],
     ['3号', '3号搅拌车', '3 号搅拌车'],
@@ -32,6 +46,7 @@ describe('message search', () => {
     const { manager } = await createChat(server);
     await manager.sendMessage(matchingText);
     await manager.sendMessage(otherText);
+    await appendEmptyMessages(manager, newerMessageCount);
 
     expect(getTexts(await manager.searchMessages(query))).toEqual([matchingText]);
   });
@@ -52,6 +67,7 @@ describe('message search', () => {
     const texts = fc.sample(phrases, { numRuns: 30, seed: 6 }).map((phrase) => `<${phrase}>`);
     const { manager } = await createChat(server);
     for (const text of texts) await manager.sendMessage(text);
+    await appendEmptyMessages(manager, newerMessageCount);
 
     const queries = fc
       .tuple(fc.constantFrom(...texts), fc.nat(12), fc.integer({ min: 1, max: 24 }))
@@ -66,30 +82,20 @@ describe('message search', () => {
     await fc.assert(property, { numRuns: 150, seed: 6 });
   });
 
-  it('finds the end of the longest message whose characters expand when folded', async () => {
-    const characters = fc.constantFrom(...'㍿㌀㌖㌫ﷺ㍇㌘㌚');
-    const text = `${fc.sample(characters, { numRuns: MAX_MESSAGE_LENGTH - 1, seed: 6 }).join('')}!`;
+  it('finds the end of the longest message, in which no character repeats', async () => {
+    const codePoints = Array.from({ length: MAX_MESSAGE_LENGTH }, (_, index) => 0x4e00 + index);
+    const text = String.fromCodePoint(...codePoints);
     const { manager } = await createChat(server);
     await manager.sendMessage(text);
+    await appendEmptyMessages(manager, newerMessageCount);
 
     expect(getTexts(await manager.searchMessages(text.slice(-3)))).toEqual([text]);
-  });
-
-  it('empties the pending list of its index when it is merged', async () => {
-    const { manager } = await createChat(server);
-    await manager.sendMessage('The pump is late');
-
-    await mergeSearchIndex(server);
-
-    const { rows } = await server.db.execute(`
-      select gin_clean_pending_list(indexname::regclass)::int as "pageCount" from pg_indexes
-      where tablename = 'service_messages' and indexdef like '%USING gin%'`);
-    expect(rows).toEqual([{ pageCount: 0 }]);
   });
 
   it('pages through matches, newest first', async () => {
     const { manager } = await createChat(server);
     for (const text of ['Pump 1', 'Pump 2', 'Pump 3']) await manager.sendMessage(text);
+    await appendEmptyMessages(manager, newerMessageCount);
     const url = manager.getUrl('search', { query: 'pump', limit: 2 });
     const firstPage = (await manager.get(url)).body;
     const secondPage = (await manager.get(`${url}&cursor=${firstPage.nextCursor}`)).body;
@@ -102,11 +108,28 @@ describe('message search', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it('searches only the customer’s own conversation', async () => {
-    const { manager } = await createChat(server);
+  it('finds only the public messages of the customer’s own conversation', async () => {
+    const { manager, desk } = await createChat(server);
     await (await createChat(server)).manager.sendMessage('Foreign secret');
+    await desk.sendMessage({ text: 'Private secret', isPrivate: true });
+    await desk.sendMessage('Public secret');
+    await appendEmptyMessages(manager, newerMessageCount);
 
-    expect(await manager.searchMessages('secret')).toEqual([]);
+    expect(getTexts(await manager.searchMessages('secret'))).toEqual(['Public secret']);
+  });
+});
+
+describe('message search', () => {
+  it('empties the pending list of its index when it is merged', async () => {
+    const { manager } = await createChat(server);
+    await manager.sendMessage('The pump is late');
+
+    await mergeSearchIndex(server);
+
+    const { rows } = await server.db.execute(`
+      select gin_clean_pending_list(indexname::regclass)::int as "pageCount" from pg_indexes
+      where tablename = 'service_messages' and indexdef like '%USING gin%'`);
+    expect(rows).toEqual([{ pageCount: 0 }]);
   });
 
   it('lets the desk search every conversation, notes included', async () => {

@@ -111,6 +111,13 @@ describe('the board’s tasks', () => {
     expect((await getBoard()).tasks.map((task) => task.code)).toEqual(['OVERDUE', 'TOMORROW']);
   });
 
+  it('are ordered by code when they are due together', async () => {
+    const { company, startTrip, getBoard } = await createDispatchFixture(server, { orderedM3: 12 });
+    await startTrip();
+    for (const code of ['T-2', 'T-3', 'T-1']) await company.createTask({ code });
+    expect((await getBoard()).tasks.map((task) => task.code)).toEqual(['T-1', 'T-2', 'T-3']);
+  });
+
   it('are first due at the required time less the travel time', async () => {
     const fixture = await createDispatchFixture(server, { requiredAt: addMinutes(START_TIME, 60) });
     await addTravelHistory(fixture, [20]);

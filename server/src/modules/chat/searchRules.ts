@@ -15,7 +15,7 @@ export function foldSearchText(text: string): string {
       // toLowerCase() yields a second form of two letters: the final sigma, and Turkish İ.
       .replaceAll('ς', 'σ')
       .replaceAll('i\u0307', 'i')
-      // The stored `search_text` has a space on each side of these characters.
+      // Must stay, because the `search_text` of stored messages has these spaces.
       .replace(CJK_CHARACTER, ' $& ')
   );
 }

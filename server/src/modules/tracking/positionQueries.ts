@@ -105,7 +105,7 @@ const getInsertStatement = cachePreparedStatement<{ insertedKeys: string[] | nul
     ) end as "insertedKeys"`,
 );
 
-/** An array literal of values that need no escaping, which the driver would apply to each of them. */
+/** An array literal, without the driver's slow escaping. Never pass free text, which JSON escapes differently. */
 function formatArray(values: (string | number | boolean | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }

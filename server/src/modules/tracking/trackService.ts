@@ -32,35 +32,46 @@ export async function getTrack(
   vehicleId: string,
   hours: number,
 ): Promise<Track> {
-  const isOfVehicle = eq(positions.vehicleId, vehicleId);
-  const isInPeriod = and(isOfVehicle, gte(positions.at, subHours(getNow(), hours)));
+  const isInPeriod = and(
+    eq(positions.vehicleId, vehicleId),
+    gte(positions.at, subHours(getNow(), hours)),
+  );
   const [plate, fixCount] = await Promise.all([
     getPlate(db, company.id, vehicleId),
     db.$count(positions, isInPeriod),
   ]);
   const stride = Math.ceil(fixCount / MAX_TRACK_POINT_COUNT) || 1;
 
-  // Only the times, since a window copies every column of every fix.
-  const times = db
+  const fixes = db
     .select({
-      at: positions.at,
+      ...getTableColumns(positions),
       index: sql<number>`row_number() ${IN_TIME_ORDER} - 1`.as('index'),
       isAfterGap: IS_AFTER_GAP.as('is_after_gap'),
       endsSegment: ENDS_SEGMENT.as('ends_segment'),
     })
     .from(positions)
     .where(isInPeriod)
-    .as('times');
+    .as('fixes');
 
-  const { accuracyM, ...columns } = getTableColumns(positions);
-  const { index, isAfterGap, endsSegment } = times;
-  const items = await selectRows(db, { ...columns, isAfterGap }, (selection) =>
+  const { at, lat, lng, speedKmh, headingDeg, ignition, source, trackerId, isAfterGap } = fixes;
+  const fields = {
+    vehicleId: fixes.vehicleId,
+    at,
+    lat,
+    lng,
+    speedKmh,
+    headingDeg,
+    ignition,
+    source,
+    trackerId,
+    isAfterGap,
+  };
+  const items = await selectRows(db, fields, (selection) =>
     db
       .select(selection)
-      .from(times)
-      .innerJoin(positions, and(isOfVehicle, eq(positions.at, times.at)))
-      .where(sql`${index} % ${stride} = 0 or ${isAfterGap} or ${endsSegment}`)
-      .orderBy(times.at),
+      .from(fixes)
+      .where(sql`${fixes.index} % ${stride} = 0 or ${isAfterGap} or ${fixes.endsSegment}`)
+      .orderBy(at),
   );
   return { plate, items };
 }
