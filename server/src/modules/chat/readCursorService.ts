@@ -3,14 +3,12 @@ import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context.ts';
 import { getSingleRow, runTransaction, type Queryable } from '../../db/client.ts';
 import { readCursors, serviceMessages } from '../../db/schema/chat.ts';
-import type { UserRow } from '../../db/schema/users.ts';
 import {
   DESK_AUDIENCE,
   getCompanyAudience,
   getUserAudience,
   publishEvents,
 } from '../../lib/events.ts';
-import { getPermissions } from '../auth/permissionRules.ts';
 import { getVisibilityConditions, type Participant } from './participant.ts';
 
 /** Counting stops here, so that a reader who is new to a long conversation costs no more than others. */
@@ -86,24 +84,6 @@ async function evaluateNumber(db: Queryable, expression: SQL<number>): Promise<n
 
 export function getUnreadCount(db: Queryable, reader: Reader): Promise<number> {
   return evaluateNumber(db, selectUnreadCount(reader));
-}
-
-/** Starts a new reader at its side's highest cursors, so that the history is not counted as unread. */
-export async function initializeReadCursors(
-  db: Queryable,
-  user: Pick<UserRow, 'id' | 'role' | 'companyId' | 'tankPermission'>,
-): Promise<void> {
-  if (!getPermissions(user).includes('chat')) return;
-  const { companyId, isDesk, sequence } = readCursors;
-  const isOfSide =
-    user.companyId === null
-      ? eq(isDesk, true)
-      : and(eq(isDesk, false), eq(companyId, user.companyId));
-  await db.execute(sql`
-    insert into ${readCursors} (company_id, user_id, is_desk, sequence)
-    select ${companyId}, ${user.id}, ${isDesk}, max(${sequence})
-    from ${readCursors} where ${isOfSide} group by ${companyId}, ${isDesk}
-    on conflict do nothing`);
 }
 
 /** A cursor only moves forward, and never past the newest entry that the reader can see. */

@@ -4,7 +4,7 @@ import { users, type UserRow } from '../../db/schema/users.ts';
 import { refuseByRule } from '../../lib/refusal.ts';
 import { extractDigits } from '../auth/identifierRules.ts';
 import { hashPassword } from '../auth/passwords.ts';
-import { initializeReadCursors } from '../chat/readCursorService.ts';
+import { initializeReadCursors } from './readCursorService.ts';
 import type { NewAccount } from './schemas.ts';
 
 export type AccountGrants = Pick<UserRow, 'companyId' | 'role' | 'tankPermission'>;

@@ -7,9 +7,9 @@ import { getCompanyAudience, publishEvents } from '../../lib/events.ts';
 import { createOnce, type Creation } from '../../lib/idempotency.ts';
 import { refuseByRule } from '../../lib/refusal.ts';
 import { publishAccountChange, revokeSessions } from '../auth/sessionService.ts';
-import { initializeReadCursors } from '../chat/readCursorService.ts';
 import { getPhoneDigits, insertAccount, translateUserConflicts } from './accountService.ts';
 import { checkForOpenTrip, unassignDriver } from './driverService.ts';
+import { initializeReadCursors } from './readCursorService.ts';
 import type { CompanyUser, NewUser, UserChanges } from './schemas.ts';
 import { findUsers, getCompanyScope, requireUser } from './userQueries.ts';
 
