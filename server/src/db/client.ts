@@ -24,13 +24,11 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 /** Outlasts the app's polling intervals: a new connection has no prepared statements and cold caches. */
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
-const SESSION_OPTIONS = [
+const PLANNER_OPTIONS = [
   // Compiling a query takes PostgreSQL longer than running any of these.
   '-c jit=off',
   // The default of 4 suits a hard disk, and prefers a sequential scan for 2% of a table's rows.
   '-c random_page_cost=1.1',
-  // Otherwise ingest's pages pile up in the kernel's cache, and their writeback stalls every commit.
-  '-c backend_flush_after=512kB',
 ].join(' ');
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const dialect = new PgDialect(DRIZZLE_OPTIONS);
@@ -48,7 +46,7 @@ export function openDatabase(
   const pool = new pg.Pool({
     ...getConnectionOptions(config),
     max: config.DATABASE_POOL_SIZE,
-    options: SESSION_OPTIONS,
+    options: PLANNER_OPTIONS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);

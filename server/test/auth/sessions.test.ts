@@ -11,6 +11,18 @@ it('refuses a request without a token', async () => {
   expect((await server.createClient().get('/auth/account')).status).toBe(401);
 });
 
+it('identifies each of several requests that arrive together', async () => {
+  const [first, second] = [await createDeskUser(server), await createDeskUser(server)];
+  const clients = [first, server.createClient('unknown'), second, first];
+  const responses = await Promise.all(clients.map((client) => client.get('/auth/account')));
+  expect(responses.map(({ body }) => body.user?.id)).toEqual([
+    first.id,
+    undefined,
+    second.id,
+    first.id,
+  ]);
+});
+
 it('expires a token after 30 idle days', async () => {
   const user = await createDeskUser(server);
   server.advanceClock({ days: 31 });

@@ -1,5 +1,6 @@
+import DataLoader from 'dataloader';
 import { addDays, subDays, subSeconds } from 'date-fns';
-import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import {
   cachePreparedQuery,
@@ -45,6 +46,7 @@ const { passwordHash, phoneDigits, createdAt, ...ACCOUNT_COLUMNS } = getTableCol
 const findSessionRows = prepareRowQuery(
   {
     sessionId: sessions.id,
+    tokenHash: sessions.tokenHash,
     lastUsedAt: sessions.lastUsedAt,
     user: ACCOUNT_COLUMNS,
     company: companies,
@@ -57,12 +59,35 @@ const findSessionRows = prepareRowQuery(
       .leftJoin(companies, eq(companies.id, users.companyId))
       .where(
         and(
-          eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-          gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
+          // The subquery hides the array's length, so that PostgreSQL reuses one plan.
+          sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
           eq(users.active, true),
         ),
       ),
-  'find_session',
+  'find_sessions',
+);
+
+async function findSessions(
+  db: Queryable,
+  tokenHashes: readonly string[],
+): Promise<(Session | undefined)[]> {
+  const rows = await findSessionRows(db, { tokenHashes });
+  const sessionsByHash = new Map(
+    rows.map(({ tokenHash, lastUsedAt, ...actor }) => [
+      tokenHash,
+      { lastUsedAt, actor: { ...actor, permissions: getPermissions(actor.user) } },
+    ]),
+  );
+  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+}
+
+/** One query serves the requests that arrive together. Uncached, so revocation is immediate. */
+const getSessionLoader = cachePreparedQuery(
+  (db) =>
+    new DataLoader((tokenHashes: readonly string[]) => findSessions(db, tokenHashes), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    }),
 );
 
 /** Looks a token up without counting that as its use. */
@@ -70,13 +95,8 @@ export async function findSession(
   { db, getNow }: ServerContext,
   token: string,
 ): Promise<Session | undefined> {
-  const [row] = await findSessionRows(db, {
-    tokenHash: hashSecret(token),
-    idleCutoff: subDays(getNow(), SESSION_IDLE_DAYS),
-  });
-  if (row === undefined) return undefined;
-  const { lastUsedAt, ...actor } = row;
-  return { lastUsedAt, actor: { ...actor, permissions: getPermissions(actor.user) } };
+  const session = await getSessionLoader(db).load(hashSecret(token));
+  return session && getSessionExpiry(session) > getNow() ? session : undefined;
 }
 
 export function getSessionExpiry({ lastUsedAt }: Session): Date {

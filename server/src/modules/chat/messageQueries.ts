@@ -8,7 +8,12 @@ import { users } from '../../db/schema/users.ts';
 import { prepareRowQuery, type RowQuery } from '../../db/selectRows.ts';
 import { matchAny } from '../../db/statements.ts';
 import { requireFound } from '../../lib/refusal.ts';
-import { getVisibilityConditions, type Participant, type ReadScope } from './participant.ts';
+import {
+  getVisibilityConditions,
+  type ConversationScope,
+  type Participant,
+  type ReadScope,
+} from './participant.ts';
 import { findRecordCards } from './recordCardQueries.ts';
 import {
   MAX_SEQUENCE,
@@ -197,7 +202,7 @@ const findOlderRows = preparePageQuery(
 
 export async function listMessages(
   { db, getNow }: ServerContext,
-  reader: Participant,
+  reader: ConversationScope,
   { since, before = MAX_SEQUENCE, limit }: MessagePageQuery,
 ): Promise<MessagePage> {
   const isAscending = since !== undefined;

@@ -5,7 +5,7 @@ import { idParamsSchema } from '../../lib/schemas.ts';
 import { getActor } from '../../plugins/authentication.ts';
 import { getEntryRow, listMessages } from './messageQueries.ts';
 import { removeMessage, sendMessage } from './messageService.ts';
-import { resolveParticipant, resolveReadScope } from './participant.ts';
+import { getConversationScope, resolveParticipant, resolveReadScope } from './participant.ts';
 import { getRecordCard } from './recordCardQueries.ts';
 import { recordCardSchema, recordReferenceSchema } from './recordSchemas.ts';
 import {
@@ -32,7 +32,12 @@ export const messageRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: messagePageSchema },
       },
     },
-    async (request) => listMessages(context, await resolveParticipant(request), request.query),
+    async (request) => {
+      const page = await listMessages(context, getConversationScope(request), request.query);
+      // Saves the most frequent request a query: only an empty page can be of an unknown company.
+      if (page.items.length === 0) await resolveParticipant(request);
+      return page;
+    },
   );
 
   app.post(

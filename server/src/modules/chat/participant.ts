@@ -15,9 +15,10 @@ export interface Participant {
   isDesk: boolean;
 }
 
+export type ConversationScope = Pick<Participant, 'isDesk' | 'companyId'>;
+
 /** `companyId` is undefined when the desk reads across all conversations. */
-export type ReadScope =
-  { isDesk: true; companyId?: string } | Pick<Participant, 'isDesk' | 'companyId'>;
+export type ReadScope = { isDesk: true; companyId?: string } | ConversationScope;
 
 type ChatRequest = FastifyRequest<{ Querystring: { companyId?: string } }>;
 
@@ -30,17 +31,23 @@ const getCompanyQuery = cachePreparedQuery((db) =>
 );
 
 /** A customer's conversation comes from the token, and the desk's from the query's `companyId`. */
-export async function resolveParticipant(request: ChatRequest): Promise<Participant> {
-  const { db } = request.server.context;
-  const { user, company: ownCompany } = getActor(request);
-  const companyId = request.query.companyId ?? ownCompany?.id;
+export function getConversationScope(request: ChatRequest): ConversationScope {
+  const { user, company } = getActor(request);
+  const companyId = request.query.companyId ?? company?.id;
   if (companyId === undefined) throw refuseInput('companyId', 'Choose a customer.');
 
   const isDesk = user.role === 'desk';
-  const company = isDesk
-    ? requireFound(await getCompanyQuery(db).execute({ companyId }), 'customer')
-    : ownCompany;
-  if (company?.id !== companyId) throw refuseUnknown('conversation');
+  if (!isDesk && company?.id !== companyId) throw refuseUnknown('conversation');
+  return { companyId, isDesk };
+}
+
+/** Also refuses the desk a company that does not exist. */
+export async function resolveParticipant(request: ChatRequest): Promise<Participant> {
+  const { db } = request.server.context;
+  const { companyId, isDesk } = getConversationScope(request);
+  const { user, company: ownCompany } = getActor(request);
+  const company =
+    ownCompany ?? requireFound(await getCompanyQuery(db).execute({ companyId }), 'customer');
   return { companyId, companyName: company.name, userId: user.id, userName: user.name, isDesk };
 }
 
