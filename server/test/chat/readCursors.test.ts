@@ -119,6 +119,16 @@ describe('a new reader', () => {
     expect(await getUnreadCount(driver.id, company.id)).toBe(1);
   });
 
+  it('who returns to the office skips what colleagues read meanwhile', async () => {
+    const { company, manager, dispatcher, desk } = await createChat(server);
+    await dispatcher.markRead(await desk.sendMessage('Read before the change of role'));
+    await manager.patch(`/users/${dispatcher.id}`, { role: 'driver' });
+    await sendHalfReadHistory(desk, manager);
+    await manager.patch(`/users/${dispatcher.id}`, { role: 'dispatcher' });
+
+    expect(await getUnreadCount(dispatcher.id, company.id)).toBe(1);
+  });
+
   it('ignores what the other side has read', async () => {
     const { company, manager, desk } = await createChat(server);
     await desk.markRead(await desk.sendMessage('Read only by its author'));

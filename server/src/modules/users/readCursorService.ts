@@ -19,5 +19,5 @@ export async function initializeReadCursors(
     insert into ${readCursors} (company_id, user_id, is_desk, sequence)
     select ${companyId}, ${user.id}, ${isDesk}, max(${sequence})
     from ${readCursors} where ${isOfSide} group by ${companyId}, ${isDesk}
-    on conflict do nothing`);
+    on conflict (company_id, user_id) do update set sequence = greatest(${sequence}, excluded.sequence)`);
 }
