@@ -18,6 +18,12 @@ describe('GET /vehicles/:id/positions', () => {
     expect(await getTrack()).toMatchObject([{ at: getTimeAt(-720) }]);
   });
 
+  it('is empty for a vehicle without fixes', async () => {
+    const { getTrack } = await createTrackedVehicle(server);
+
+    expect(await getTrack()).toEqual([]);
+  });
+
   it('marks the fix after more than five silent minutes', async () => {
     const { sendFixes, getTrack } = await createTrackedVehicle(server);
 
