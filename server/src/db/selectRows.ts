@@ -65,6 +65,7 @@ export function prepareRowQuery<Fields extends SelectedFields, Row>(
 ): RowQuery<Row> {
   const selectedFields: SQLWrapper[] = [];
   const readRow = flattenGroup(fields, selectedFields);
+  // One cell per row, since the driver has a cost per column. PostgreSQL allows 100 arguments.
   const selection: SelectedFields = { cells: sql`json_build_array${selectedFields}`.as('cells') };
   const query = dialect.sqlToQuery(buildQuery(selection as Fields).getSQL());
   const getQuery = cachePreparedQuery((db) =>

@@ -33,6 +33,7 @@ export function matchText(text: string | undefined, columns: Column[]): SQL | un
   return or(...columns.flatMap((column) => patterns.map((pattern) => ilike(column, pattern))));
 }
 
+/** Makes `text` one literal lexeme of a tsquery. */
 export function quoteLexeme(text: string): string {
   return `'${text.replace(/['\\]/g, '$&$&')}'`;
 }

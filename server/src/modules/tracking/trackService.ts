@@ -15,7 +15,8 @@ export const MAX_TRACK_POINT_COUNT = 1_500;
 
 const IS_OF_VEHICLE = eq(positions.vehicleId, sql.placeholder('vehicleId'));
 
-// The index alone gives every time. A vehicle's rows lie on a page each, so only kept ones are read.
+// An index-only scan gives the times. Each fix is on another heap page, so only kept ones are read.
+// OFFSET keeps PostgreSQL from inlining the array into each expression that uses it.
 const TRACK_INDEXES = sql`(
   select array(
     select ${positions.at} from ${positions}
