@@ -2,21 +2,21 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
+import { SEARCH_SEGMENT_SIZE } from '../../src/db/schema/chat.ts';
 import { MAX_MESSAGE_LENGTH } from '../../src/modules/chat/schemas.ts';
 import { mergeSearchIndex } from '../../src/modules/chat/searchIndexService.ts';
 import { foldSearchText } from '../../src/modules/chat/searchRules.ts';
-import { createChat, getTexts } from '../support/chat.ts';
+import { appendEmptyMessages, createChat, getTexts } from '../support/chat.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
-/** Appends entries without text, which a search scans before it uses the index. */
-async function appendEmptyMessages(author, messageCount: number) {
+/** Makes the next entry the first of the segment that comes `segmentCount` after the current one. */
+async function advanceSegment(segmentCount = 1) {
+  const sequenceName = sql`pg_get_serial_sequence('service_messages', 'insertion_order')`;
   await server.db.execute(sql`
-    insert into service_messages (company_id, sequence, kind, user_id, from_desk, at)
-    select company_id, last_sequence + number, 'message', ${author.id}, false, ${server.now}
-    from conversations, generate_series(1, ${messageCount}::int) as number
-    where company_id = ${author.companyId}`);
+    select setval(${sequenceName},
+      (nextval(${sequenceName}) / ${SEARCH_SEGMENT_SIZE} + ${segmentCount}) * ${SEARCH_SEGMENT_SIZE}, false)`);
 }
 
 describe.each([
@@ -28,6 +28,7 @@ describe.each([
     ['3号', '3号搅拌车', '3 号搅拌车'],
     ['トラック', 'ﾄﾗｯｸが遅い', 'トランク'],
     ['100%', 'Tank is 100% full', '1000 kg'],
+    ['%1$s %s', 'Template %1$s %s', 'Template 0 0'],
     ['a_b', 'Sensor a_b', 'Sensor axb'],
     ['\\', 'C:\\logs', 'C:/logs'],
     ['ТРЕКЕР', 'Трекер не работает', 'Трактор'],
@@ -46,7 +47,7 @@ describe.each([
     const { manager } = await createChat(server);
     await manager.sendMessage(matchingText);
     await manager.sendMessage(otherText);
-    await appendEmptyMessages(manager, newerMessageCount);
+    await appendEmptyMessages(server, manager, newerMessageCount);
 
     expect(getTexts(await manager.searchMessages(query))).toEqual([matchingText]);
   });
@@ -67,7 +68,7 @@ describe.each([
     const texts = fc.sample(phrases, { numRuns: 30, seed: 6 }).map((phrase) => `<${phrase}>`);
     const { manager } = await createChat(server);
     for (const text of texts) await manager.sendMessage(text);
-    await appendEmptyMessages(manager, newerMessageCount);
+    await appendEmptyMessages(server, manager, newerMessageCount);
 
     const queries = fc
       .tuple(fc.constantFrom(...texts), fc.nat(12), fc.integer({ min: 1, max: 24 }))
@@ -87,7 +88,7 @@ describe.each([
     const text = String.fromCodePoint(...codePoints);
     const { manager } = await createChat(server);
     await manager.sendMessage(text);
-    await appendEmptyMessages(manager, newerMessageCount);
+    await appendEmptyMessages(server, manager, newerMessageCount);
 
     expect(getTexts(await manager.searchMessages(text.slice(-3)))).toEqual([text]);
   });
@@ -95,7 +96,7 @@ describe.each([
   it('pages through matches, newest first', async () => {
     const { manager } = await createChat(server);
     for (const text of ['Pump 1', 'Pump 2', 'Pump 3']) await manager.sendMessage(text);
-    await appendEmptyMessages(manager, newerMessageCount);
+    await appendEmptyMessages(server, manager, newerMessageCount);
     const url = manager.getUrl('search', { query: 'pump', limit: 2 });
     const firstPage = (await manager.get(url)).body;
     const secondPage = (await manager.get(`${url}&cursor=${firstPage.nextCursor}`)).body;
@@ -113,9 +114,61 @@ describe.each([
     await (await createChat(server)).manager.sendMessage('Foreign secret');
     await desk.sendMessage({ text: 'Private secret', isPrivate: true });
     await desk.sendMessage('Public secret');
-    await appendEmptyMessages(manager, newerMessageCount);
+    await appendEmptyMessages(server, manager, newerMessageCount);
 
     expect(getTexts(await manager.searchMessages('secret'))).toEqual(['Public secret']);
+  });
+});
+
+describe('message search across index segments', () => {
+  /** Two messages in each of three segments. Segments without a match lie between and after them. */
+  async function sendInSegments(manager, word: string) {
+    for (const numbers of [
+      [1, 2],
+      [3, 4],
+      [5, 6],
+    ]) {
+      for (const number of numbers) await manager.sendMessage(`${word} ${number}`);
+      await advanceSegment(4);
+    }
+    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+  }
+
+  async function readPages(client, url: string) {
+    const firstPage = (await client.get(url)).body;
+    const secondPage = (await client.get(`${url}&cursor=${firstPage.nextCursor}`)).body;
+    return [firstPage, secondPage].map(({ items }) => getTexts(items));
+  }
+
+  it('pages through one conversation, newest first', async () => {
+    const { manager } = await createChat(server);
+    await sendInSegments(manager, 'Chute');
+
+    expect(await readPages(manager, '/service/search?query=chute&limit=3')).toEqual([
+      ['Chute 6', 'Chute 5', 'Chute 4'],
+      ['Chute 3', 'Chute 2', 'Chute 1'],
+    ]);
+  });
+
+  it('pages through all conversations, newest first', async () => {
+    const { manager, desk } = await createChat(server);
+    await sendInSegments(manager, 'Hose');
+
+    expect(await readPages(desk, '/service/search?query=hose&limit=3')).toEqual([
+      ['Hose 6', 'Hose 5', 'Hose 4'],
+      ['Hose 3', 'Hose 2', 'Hose 1'],
+    ]);
+  });
+
+  it('does not find a removed message', async () => {
+    const { manager } = await createChat(server);
+    await manager.sendMessage('Valve kept');
+    const message = await manager.sendMessage('Valve removed');
+    await advanceSegment();
+    await manager.removeMessage(message);
+    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+
+    expect(getTexts(await manager.searchMessages('valve'))).toEqual(['Valve kept']);
   });
 });
 

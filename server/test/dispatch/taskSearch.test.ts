@@ -2,7 +2,8 @@ import { addMinutes } from 'date-fns';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { MAX_SCANNED_ROW_COUNT, SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
+import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
+import { MAX_SCANNED_ROW_COUNT } from '../../src/modules/dispatch/tasks/searchQueries.ts';
 import { createCompany } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { createCompany, createDeskUser } from './factories.ts';
 import type { TestServer } from './testServer.ts';
@@ -43,6 +44,15 @@ export async function createChat(server: TestServer, companyValues = {}) {
     desk: createChatClient(await createDeskUser(server, { name: 'First Agent' }), company.id),
     otherDesk: createChatClient(await createDeskUser(server, { name: 'Second Agent' }), company.id),
   };
+}
+
+/** Appends entries without text, which a search scans before it uses the index. */
+export async function appendEmptyMessages(server: TestServer, author, messageCount: number) {
+  await server.db.execute(sql`
+    insert into service_messages (company_id, sequence, kind, user_id, from_desk, at)
+    select company_id, last_sequence + number, 'message', ${author.id}, false, ${server.now}
+    from conversations, generate_series(1, ${messageCount}::int) as number
+    where company_id = ${author.companyId}`);
 }
 
 export function getTexts(messages) {

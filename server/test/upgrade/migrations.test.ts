@@ -7,9 +7,11 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
+import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { createSession } from '../../src/modules/auth/sessionService.ts';
+import { appendEmptyMessages } from '../support/chat.ts';
 import { TestServer } from '../support/testServer.ts';
 
 /** A release that stores new columns adds a dump of its data to this directory. */
@@ -17,6 +19,7 @@ const RELEASES = [
   { version: '1.0.0', migrationCount: 1, dumpFile: 'release-1.0.0.sql' },
   { version: '1.1.0', migrationCount: 2, dumpFile: 'release-1.0.0.sql' },
   { version: '1.2.0', migrationCount: 3, dumpFile: 'release-1.0.0.sql' },
+  { version: '1.3.0', migrationCount: 4, dumpFile: 'release-1.0.0.sql' },
 ];
 
 async function applyFirstMigrations(db, migrationCount: number) {
@@ -65,15 +68,27 @@ describe.each(RELEASES)('a migrated database of release $version', (release) => 
     expect(await readAllRows(server.db)).toMatchObject(releasedRows);
   });
 
+  async function signInManager() {
+    const [manager] = await server.db.select().from(users).where(eq(users.name, 'Test Manager'));
+    const token = await createSession(server.db, manager.id, server.now);
+    return { ...manager, ...server.createClient(token) };
+  }
+
   it.each(['/service/search?query=M-', '/tasks?search=sl'])(
     'finds its records with %s',
     async (url) => {
-      const [manager] = await server.db.select().from(users).where(eq(users.name, 'Test Manager'));
-      const client = server.createClient(await createSession(server.db, manager.id, server.now));
+      const manager = await signInManager();
 
-      expect((await client.get(url)).body.items).toHaveLength(2);
+      expect((await manager.get(url)).body.items).toHaveLength(2);
     },
   );
+
+  it('finds its messages through the search index', async () => {
+    const manager = await signInManager();
+    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+
+    expect((await manager.get('/service/search?query=M-')).body.items).toHaveLength(2);
+  });
 });
 
 it('migrates while a transaction takes its tables in the opposite order', async () => {

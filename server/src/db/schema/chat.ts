@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -53,6 +53,24 @@ export const conversations = pgTable(
   (table) => [check('conversations_status_check', isOneOf(table.status, CONVERSATION_STATUSES))],
 );
 
+/**
+ * GIN returns matches in no order, so the search index has separate keys for each run of this many
+ * entries. A search reads the newest segments until its page is full.
+ */
+export const SEARCH_SEGMENT_SIZE = 16_384;
+
+export function getSearchSegment(insertionOrder: AnyPgColumn): SQL {
+  return sql`${insertionOrder} / ${sql.raw(String(SEARCH_SEGMENT_SIZE))}`;
+}
+
+/** The expression of the search index. A migration defines the function. */
+export function listSearchKeys(
+  entry: Record<'searchText' | 'companyId' | 'insertionOrder', AnyPgColumn>,
+): SQL {
+  const segment = getSearchSegment(entry.insertionOrder);
+  return sql`list_search_keys(${segment}, ${entry.companyId}, ${entry.searchText})`;
+}
+
 /** The log of each conversation. Rows are only appended, except that a removal erases its target's content. */
 export const serviceMessages = pgTable(
   'service_messages',
@@ -93,8 +111,8 @@ export const serviceMessages = pgTable(
   (table) => [
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
-    // Keeps a pending list, which `mergeSearchIndex` empties. A migration defines the function.
-    index('service_messages_search_index').using('gin', sql`list_ngrams(${table.searchText})`),
+    // Keeps a pending list, which `mergeSearchIndex` empties.
+    index('service_messages_search_index').using('gin', listSearchKeys(table)),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

@@ -20,15 +20,30 @@ export function foldSearchText(text: string): string {
   );
 }
 
-/** A tsquery that `list_ngrams` of every text containing `term` satisfies. */
-export function buildNgramQuery(term: string): string {
+/** N-grams that every text containing `term` has. */
+function listRequiredNgrams(term: string): string[] {
   const characters = [...term];
   const lastIndex = characters.length - NGRAM_LENGTH;
-  if (lastIndex < 0) return `${quoteLexeme(term)}:*`;
   return characters
     .slice(0, lastIndex + 1)
     .map((_character, index) => characters.slice(index, index + NGRAM_LENGTH).join(''))
-    .filter((_ngram, index) => index % NGRAM_STRIDE === 0 || index === lastIndex)
-    .map(quoteLexeme)
-    .join(' & ');
+    .filter((_ngram, index) => index % NGRAM_STRIDE === 0 || index === lastIndex);
+}
+
+/** A lexeme that starts with the placeholder for the segment. */
+function formatKey(text: string): string {
+  return quoteLexeme(`%1$s${text.replaceAll('%', '%%')}`);
+}
+
+/**
+ * A template for PostgreSQL's `format`. With a segment as its argument, it gives a tsquery that
+ * `list_search_keys` satisfies for each of that segment's messages that contain `term`.
+ */
+export function buildKeyQueryTemplate(term: string, companyId: string | undefined): string {
+  const textKeys =
+    [...term].length < NGRAM_LENGTH
+      ? [`${formatKey(` ${term}`)}:*`]
+      : listRequiredNgrams(term).map((ngram) => formatKey(` ${ngram}`));
+  const companyKeys = companyId === undefined ? [] : [formatKey(`@${companyId}`)];
+  return [...textKeys, ...companyKeys].join(' & ');
 }
