@@ -59,6 +59,18 @@ export function defineShortSearchIndex(name: string, column: ExtraConfigColumn):
   return index(name).using('gin', column).with({ fastupdate: false });
 }
 
+/**
+ * The expression of a segmented search index. GIN returns matches in no order, so each run of a list
+ * has keys of its own, and a search reads segments until its page is full. A migration defines the
+ * function.
+ */
+export function listSearchKeys(
+  segment: SQL,
+  { companyId, searchText }: Record<'companyId' | 'searchText', AnyPgColumn>,
+): SQL {
+  return sql`list_search_keys(${segment}, ${companyId}, ${searchText})`;
+}
+
 /** A CHECK expression. Text with a CHECK can gain values inside a migration, unlike an enum type. */
 export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
   return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;

@@ -1,12 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Queryable } from './client.ts';
-
-/** The rows scanned in list order. They fill a page of 50 for a term that 2% of rows match. */
-export const SCANNED_ROW_COUNT = 2_500;
+import { getSingleRow, type Queryable } from './client.ts';
 
 export interface OrderedSearch {
-  table: PgTable;
+  table: PgTable & { searchText: Column };
   /** The list's conditions apart from the search. */
   isListed: SQL | undefined;
   orderBy: SQL[];
@@ -14,23 +11,26 @@ export interface OrderedSearch {
   limit: number;
 }
 
-function selectListedRows({ table, isListed = sql`true`, orderBy }: OrderedSearch): SQL {
+export function selectListedRows({ table, isListed, orderBy }: OrderedSearch): SQL {
   return sql`select * from ${table} where ${isListed} order by ${sql.join(orderBy, sql`, `)}`;
+}
+
+function selectFirstIds(
+  { table, orderBy, limit }: OrderedSearch,
+  source: SQL,
+  where: SQL = sql`true`,
+): SQL {
+  return sql`select id from (${source}) as ${table} where ${where} order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
 }
 
 /** Returns the first matches among the rows of `source`, which have the columns of the table. */
 export async function findFirstIds(
   db: Queryable,
-  { table, orderBy, limit }: OrderedSearch,
+  search: OrderedSearch,
   source: SQL,
   where?: SQL,
 ): Promise<string[]> {
-  const rows = await db
-    .select({ id: sql<string>`id` })
-    .from(sql`(${source}) as ${table}`)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
+  const { rows } = await db.execute<{ id: string }>(selectFirstIds(search, source, where));
   return rows.map(({ id }) => id);
 }
 
@@ -41,14 +41,14 @@ export async function findFirstIds(
 export async function scanFirstRows(
   db: Queryable,
   search: OrderedSearch,
-  rowCount = SCANNED_ROW_COUNT,
+  rowCount: number,
 ): Promise<{ ids: string[]; isComplete: boolean }> {
   const listedRows = selectListedRows(search);
-  const ids = await findFirstIds(db, search, sql`${listedRows} limit ${rowCount}`, search.isMatch);
-  if (ids.length === search.limit) return { ids, isComplete: true };
-
-  const unscannedRows = await db.execute(
-    sql`select from (${listedRows} offset ${rowCount - 1} limit 1) as last_row`,
-  );
-  return { ids, isComplete: unscannedRows.rowCount === 0 };
+  const matches = selectFirstIds(search, sql`${listedRows} limit ${rowCount}`, search.isMatch);
+  // OFFSET keeps PostgreSQL from running the scan once for each use of `ids`.
+  const { rows } = await db.execute<{ ids: string[]; isComplete: boolean }>(sql`
+    select ids,
+      cardinality(ids) = ${search.limit} or not exists (${listedRows} offset ${rowCount}) as "isComplete"
+    from (select array(${matches}) as ids offset 0) as scan`);
+  return getSingleRow(rows);
 }

@@ -1,4 +1,5 @@
 import { and, ilike, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/client.ts';
 import type { SearchColumnName } from '../db/columns.ts';
 import { matchAny } from '../db/statements.ts';
 
@@ -24,6 +25,14 @@ function createContainsPattern(text: string): string {
 /** Codes are stored with full-width characters folded, and names as they were typed. */
 function listWidthVariants(text: string): string[] {
   return [...new Set([text, text.normalize('NFKC')])];
+}
+
+/** The variants of `text` as a `searchText` of `defineSearchColumns` holds them, by the database's locale. */
+export async function foldSearchTerms(db: Queryable, text: string): Promise<string[]> {
+  const { rows } = await db.execute<{ term: string }>(
+    sql`select lower(unnest(${sql.param(listWidthVariants(text))}::text[])) as term`,
+  );
+  return rows.map(({ term }) => term);
 }
 
 /** Matches rows in which any column contains `text` literally, ignoring case. */

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
-import { SEARCH_SEGMENT_SIZE } from '../../src/db/schema/chat.ts';
+import { MESSAGE_SEGMENT_SIZE } from '../../src/db/schema/chat.ts';
 import { MAX_MESSAGE_LENGTH } from '../../src/modules/chat/schemas.ts';
+import { SCANNED_MESSAGE_COUNT } from '../../src/modules/chat/searchQueries.ts';
 import { mergeSearchIndex } from '../../src/modules/chat/searchIndexService.ts';
 import { foldSearchText } from '../../src/modules/chat/searchRules.ts';
 import { appendEmptyMessages, createChat, getTexts } from '../support/chat.ts';
@@ -16,12 +16,12 @@ async function advanceSegment(segmentCount = 1) {
   const sequenceName = sql`pg_get_serial_sequence('service_messages', 'insertion_order')`;
   await server.db.execute(sql`
     select setval(${sequenceName},
-      (nextval(${sequenceName}) / ${SEARCH_SEGMENT_SIZE} + ${segmentCount}) * ${SEARCH_SEGMENT_SIZE}, false)`);
+      (nextval(${sequenceName}) / ${MESSAGE_SEGMENT_SIZE} + ${segmentCount}) * ${MESSAGE_SEGMENT_SIZE}, false)`);
 }
 
 describe.each([
   ['a scan', 0],
-  ['the index', SCANNED_ROW_COUNT],
+  ['the index', SCANNED_MESSAGE_COUNT],
 ])('message search through %s', (_method, newerMessageCount) => {
   it.each([
     ['上海', '我家在上海东边', '海上'],
@@ -131,7 +131,7 @@ describe('message search across index segments', () => {
       for (const number of numbers) await manager.sendMessage(`${word} ${number}`);
       await advanceSegment(4);
     }
-    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+    await appendEmptyMessages(server, manager, SCANNED_MESSAGE_COUNT);
   }
 
   async function readPages(client, url: string) {
@@ -166,7 +166,7 @@ describe('message search across index segments', () => {
     const message = await manager.sendMessage('Valve removed');
     await advanceSegment();
     await manager.removeMessage(message);
-    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+    await appendEmptyMessages(server, manager, SCANNED_MESSAGE_COUNT);
 
     expect(getTexts(await manager.searchMessages('valve'))).toEqual(['Valve kept']);
   });

@@ -7,10 +7,10 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
-import { SCANNED_ROW_COUNT } from '../../src/db/firstMatches.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { createSession } from '../../src/modules/auth/sessionService.ts';
+import { SCANNED_MESSAGE_COUNT } from '../../src/modules/chat/searchQueries.ts';
 import { appendEmptyMessages } from '../support/chat.ts';
 import { TestServer } from '../support/testServer.ts';
 
@@ -85,7 +85,7 @@ describe.each(RELEASES)('a migrated database of release $version', (release) => 
 
   it('finds its messages through the search index', async () => {
     const manager = await signInManager();
-    await appendEmptyMessages(server, manager, SCANNED_ROW_COUNT);
+    await appendEmptyMessages(server, manager, SCANNED_MESSAGE_COUNT);
 
     expect((await manager.get('/service/search?query=M-')).body.items).toHaveLength(2);
   });

@@ -14,7 +14,7 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { defineInstant, isOneOf } from '../columns.ts';
+import { defineInstant, isOneOf, listSearchKeys } from '../columns.ts';
 import { companies } from './companies.ts';
 import { photos } from './photos.ts';
 import { users } from './users.ts';
@@ -53,22 +53,11 @@ export const conversations = pgTable(
   (table) => [check('conversations_status_check', isOneOf(table.status, CONVERSATION_STATUSES))],
 );
 
-/**
- * GIN returns matches in no order, so the search index has separate keys for each run of this many
- * entries. A search reads the newest segments until its page is full.
- */
-export const SEARCH_SEGMENT_SIZE = 16_384;
+/** The entries in a segment of the search index. */
+export const MESSAGE_SEGMENT_SIZE = 4_096;
 
-export function getSearchSegment(insertionOrder: AnyPgColumn): SQL {
-  return sql`${insertionOrder} / ${sql.raw(String(SEARCH_SEGMENT_SIZE))}`;
-}
-
-/** The expression of the search index. A migration defines the function. */
-export function listSearchKeys(
-  entry: Record<'searchText' | 'companyId' | 'insertionOrder', AnyPgColumn>,
-): SQL {
-  const segment = getSearchSegment(entry.insertionOrder);
-  return sql`list_search_keys(${segment}, ${entry.companyId}, ${entry.searchText})`;
+export function getMessageSegment({ insertionOrder }: { insertionOrder: AnyPgColumn }): SQL {
+  return sql`${insertionOrder} / ${sql.raw(String(MESSAGE_SEGMENT_SIZE))}`;
 }
 
 /** The log of each conversation. Rows are only appended, except that a removal erases its target's content. */
@@ -112,7 +101,10 @@ export const serviceMessages = pgTable(
     unique('service_messages_sequence_key').on(table.companyId, table.sequence),
     index('service_messages_insertion_index').on(table.insertionOrder),
     // Keeps a pending list, which `mergeSearchIndex` empties.
-    index('service_messages_search_index').using('gin', listSearchKeys(table)),
+    index('service_messages_search_index').using(
+      'gin',
+      listSearchKeys(getMessageSegment(table), table),
+    ),
     index('service_messages_countable_index')
       .on(table.companyId, table.fromDesk, table.sequence)
       .where(sql`${table.isCountable}`),

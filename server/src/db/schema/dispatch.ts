@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -11,6 +11,7 @@ import {
   unique,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import {
   defineInstant,
@@ -20,6 +21,7 @@ import {
   defineVolume,
   getDataColumns,
   isOneOf,
+  listSearchKeys,
   type SearchColumnName,
 } from '../columns.ts';
 import { companies } from './companies.ts';
@@ -48,6 +50,15 @@ export type TripStatus = (typeof TRIP_STATUSES)[number];
 export interface StageAuthor {
   source: (typeof STAGE_SOURCES)[number];
   userName: string | null;
+}
+
+/** A segment of the list's search index holds the tasks required in one week. */
+export const TASK_SEGMENT_SECONDS = 7 * 24 * 3_600;
+
+export function getTaskSegment({ requiredAt }: { requiredAt: AnyPgColumn }): SQL {
+  // An index needs the subtraction, because PostgreSQL's `date_part` of an instant is not immutable.
+  const epochSeconds = sql`date_part('epoch', ${requiredAt} - timestamptz 'epoch')`;
+  return sql`floor(${epochSeconds} / ${sql.raw(String(TASK_SEGMENT_SECONDS))})::bigint`;
 }
 
 export const tasks = pgTable(
@@ -88,6 +99,10 @@ export const tasks = pgTable(
     index('tasks_status_index').on(table.companyId, table.status, table.requiredAt, table.id),
     index('tasks_project_index').on(table.projectId, table.requiredAt, table.id),
     index('tasks_grade_index').on(table.companyId, table.grade),
+    index('tasks_list_search_index')
+      .using('gin', listSearchKeys(getTaskSegment(table), table))
+      .with({ fastupdate: false }),
+    // These two serve totals, which read matches in any order.
     defineSearchIndex('tasks_search_index', table.searchText),
     defineShortSearchIndex('tasks_short_search_index', table.shortSubstrings),
     check('tasks_ordered_check', sql`${table.orderedM3} > 0`),

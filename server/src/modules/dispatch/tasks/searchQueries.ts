@@ -1,18 +1,27 @@
-import { and, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { queryBuilder, type Queryable } from '../../../db/client.ts';
-import { findFirstIds, SCANNED_ROW_COUNT, scanFirstRows } from '../../../db/firstMatches.ts';
-import { tasks } from '../../../db/schema/dispatch.ts';
+import { findFirstIds, scanFirstRows, type OrderedSearch } from '../../../db/firstMatches.ts';
+import { listSearchKeys } from '../../../db/columns.ts';
+import { getTaskSegment, TASK_SEGMENT_SECONDS, tasks } from '../../../db/schema/dispatch.ts';
 import { projects } from '../../../db/schema/sites.ts';
-import { matchSearchColumns } from '../../../lib/search.ts';
+import { findFirstIdsBySegment } from '../../../db/searchSegments.ts';
+import { foldSearchTerms, matchSearchColumns } from '../../../lib/search.ts';
 
-/** A second scan's rows, enough for 0.5%. For a rarer term, reading every match is faster. */
-export const MAX_SCANNED_ROW_COUNT = 10_000;
+/** Scanned before an index is used. They fill a page of 50 for a term that 5% of them match. */
+export const SCANNED_TASK_COUNT = 1_000;
+/** A second scan's tasks, enough for 0.5%. It spares reading every task of the matching projects. */
+export const MAX_SCANNED_TASK_COUNT = 10_000;
 
 export interface TaskSearch {
   companyId: string;
   search: string;
   /** The list's other conditions, its company included. */
   isListed: SQL | undefined;
+}
+
+export interface TaskOrder {
+  type: 'status' | 'earliest' | 'latest';
+  orderBy: SQL[];
 }
 
 function matchProject({ companyId, search }: TaskSearch): SQL {
@@ -33,31 +42,68 @@ export function selectMatches(taskSearch: TaskSearch): SQL {
     select * from ${tasks} where ${and(isListed, matchProject(taskSearch), not(matchesOwnText))}`;
 }
 
+/** OFFSET keeps the order, the limit and the conditions of the outer query out of the plan. */
+function selectAllTasks(condition: SQL | undefined): SQL {
+  return sql`select * from ${tasks} where ${condition} offset 0`;
+}
+
+/** Steps from each segment to the next that has a listed task, since a mistyped year leaves thousands empty. */
+function listSegments(isListed: SQL | undefined, isAscending: boolean): SQL {
+  const { requiredAt } = tasks;
+  const selectFirstSegment = (condition?: SQL): SQL => sql`(
+    select ${getTaskSegment(tasks)} from ${tasks} where ${and(isListed, condition)}
+    order by ${isAscending ? asc(requiredAt) : desc(requiredAt)} limit 1)`;
+  const isPastSegment = isAscending
+    ? gte(requiredAt, sql`to_timestamp((segment + 1) * ${TASK_SEGMENT_SECONDS})`)
+    : lt(requiredAt, sql`to_timestamp(segment * ${TASK_SEGMENT_SECONDS})`);
+  return sql`unnest(array(
+    with recursive listed (segment) as (
+      select ${selectFirstSegment()}
+      union all
+      select ${selectFirstSegment(isPastSegment)} from listed where segment is not null
+    )
+    select segment from listed where segment is not null))`;
+}
+
+async function findOwnTextMatchIds(
+  db: Queryable,
+  { companyId, search, isListed }: TaskSearch,
+  orderedSearch: OrderedSearch,
+  isAscending: boolean,
+): Promise<string[]> {
+  return findFirstIdsBySegment(db, orderedSearch, {
+    searchKeys: listSearchKeys(getTaskSegment(tasks), tasks),
+    segments: listSegments(isListed, isAscending),
+    terms: await foldSearchTerms(db, search),
+    companyId,
+  });
+}
+
+/** Returns, in no order, the first `limit` matches and possibly some later ones. */
 export async function findFirstTaskIds(
   db: Queryable,
   taskSearch: TaskSearch,
-  orderBy: SQL[],
+  order: TaskOrder,
   limit: number,
 ): Promise<string[]> {
-  const search = {
-    table: tasks,
-    isListed: taskSearch.isListed,
-    orderBy,
-    isMatch: or(matchSearchColumns(taskSearch.search, tasks), matchProject(taskSearch)),
-    limit,
-  };
-  const scan = await scanFirstRows(db, search);
+  const { isListed } = taskSearch;
+  const isMatch = or(matchSearchColumns(taskSearch.search, tasks), matchProject(taskSearch));
+  const search = { table: tasks, isListed, orderBy: order.orderBy, isMatch, limit };
+  // Sorting by status reads every listed task anyway.
+  if (order.type === 'status') return findFirstIds(db, search, selectAllTasks(isListed), isMatch);
+
+  const scan = await scanFirstRows(db, search, SCANNED_TASK_COUNT);
   if (scan.isComplete) return scan.ids;
 
-  const projectedCount = (scan.ids.length * MAX_SCANNED_ROW_COUNT) / SCANNED_ROW_COUNT;
+  const projectedCount = (scan.ids.length * MAX_SCANNED_TASK_COUNT) / SCANNED_TASK_COUNT;
   if (projectedCount >= limit) {
-    const longerScan = await scanFirstRows(db, search, MAX_SCANNED_ROW_COUNT);
+    const longerScan = await scanFirstRows(db, search, MAX_SCANNED_TASK_COUNT);
     if (longerScan.isComplete) return longerScan.ids;
   }
-  // OFFSET keeps the order and the limit out of the subquery's plan.
-  return findFirstIds(
-    db,
-    search,
-    sql`select * from (${selectMatches(taskSearch)}) as matches offset 0`,
-  );
+
+  const idLists = await Promise.all([
+    findOwnTextMatchIds(db, taskSearch, search, order.type === 'earliest'),
+    findFirstIds(db, search, selectAllTasks(and(isListed, matchProject(taskSearch)))),
+  ]);
+  return idLists.flat();
 }

@@ -9,7 +9,7 @@ import { idSchema, instantSchema } from '../../../lib/schemas.ts';
 import type { Company } from '../../auth/schemas.ts';
 import { requireProject } from '../../sites/projectService.ts';
 import type { Task, TaskFilter, TaskListQuery, TaskTotals, TaskTotalsQuery } from './schemas.ts';
-import { findFirstTaskIds, selectMatches } from './searchQueries.ts';
+import { findFirstTaskIds, selectMatches, type TaskOrder } from './searchQueries.ts';
 import { findTasks } from './taskQueries.ts';
 import { mergeGrades } from './taskRules.ts';
 import { matchToday } from './workloadService.ts';
@@ -36,15 +36,19 @@ async function matchFilter(
 }
 
 /** Today's tasks come active first; upcoming ones (`from` alone) earliest first; others latest first. */
-function getListOrder({ today, from, to, cursor }: TaskListQuery): {
-  orderBy: SQL[];
-  afterCursor: SQL | undefined;
-} {
-  const isAscending = today || (from !== undefined && to === undefined);
-  const firstKeyIndex = today ? 0 : 1;
+function getOrderType({ today, from, to }: TaskListQuery): TaskOrder['type'] {
+  if (today) return 'status';
+  return from !== undefined && to === undefined ? 'earliest' : 'latest';
+}
+
+function getListOrder(query: TaskListQuery): TaskOrder & { afterCursor: SQL | undefined } {
+  const type = getOrderType(query);
+  const isAscending = type !== 'latest';
+  const firstKeyIndex = type === 'status' ? 0 : 1;
   const columns = [STATUS_RANK, tasks.requiredAt, tasks.id].slice(firstKeyIndex);
-  const sortKey = decodeCursor(cursor, sortKeySchema)?.slice(firstKeyIndex);
+  const sortKey = decodeCursor(query.cursor, sortKeySchema)?.slice(firstKeyIndex);
   return {
+    type,
     orderBy: columns.map((column) => (isAscending ? asc(column) : desc(column))),
     afterCursor: sortKey && sql`${columns} ${sql.raw(isAscending ? '>' : '<')} ${sortKey}`,
   };
@@ -57,11 +61,12 @@ export async function listTasks(
 ): Promise<Page<Task>> {
   const { db } = context;
   const { search, limit } = query;
-  const { orderBy, afterCursor } = getListOrder(query);
+  const order = getListOrder(query);
+  const { orderBy, afterCursor } = order;
   const isListed = and(await matchFilter(context, company, query), afterCursor);
   // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
   const pageIds = search
-    ? await findFirstTaskIds(db, { companyId: company.id, search, isListed }, orderBy, limit + 1)
+    ? await findFirstTaskIds(db, { companyId: company.id, search, isListed }, order, limit + 1)
     : db
         .select({ id: tasks.id })
         .from(tasks)

@@ -9,8 +9,10 @@ BEGIN
 	));
 END
 $$;--> statement-breakpoint
--- Dropped first, so that a lock timeout does not discard the new index.
+-- Both tables are locked before either build, so that a lock timeout discards no work.
 DROP INDEX "service_messages_search_index";--> statement-breakpoint
-CREATE INDEX "service_messages_search_index" ON "service_messages" USING gin (list_search_keys("insertion_order" / 16384, "company_id", "search_text"));--> statement-breakpoint
+CREATE INDEX "tasks_list_search_index" ON "tasks" USING gin (list_search_keys(floor(date_part('epoch', "required_at" - timestamptz 'epoch') / 604800)::bigint, "company_id", "search_text")) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "service_messages_search_index" ON "service_messages" USING gin (list_search_keys("insertion_order" / 4096, "company_id", "search_text"));--> statement-breakpoint
 -- The planner never sees a search's keys, so computing them for a sample would only slow ANALYZE.
+ALTER INDEX "tasks_list_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
 ALTER INDEX "service_messages_search_index" ALTER COLUMN 1 SET STATISTICS 0;
