@@ -2,53 +2,58 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getSingleRow, type Queryable } from './client.ts';
 
-export interface OrderedSearch {
+export interface PageOrder {
   table: PgTable & { searchText: Column };
-  /** The list's conditions apart from the search. */
-  isListed: SQL | undefined;
   orderBy: SQL[];
-  isMatch: SQL | undefined;
   limit: number;
 }
 
-export function selectListedRows({ table, isListed, orderBy }: OrderedSearch): SQL {
+export interface ListPage extends PageOrder {
+  /** The list's conditions apart from the search, its cursor included. */
+  isListed: SQL | undefined;
+}
+
+export function selectListedRows({ table, isListed = sql`true`, orderBy }: ListPage): SQL {
   return sql`select * from ${table} where ${isListed} order by ${sql.join(orderBy, sql`, `)}`;
 }
 
 function selectFirstIds(
-  { table, orderBy, limit }: OrderedSearch,
+  { table, orderBy, limit }: PageOrder,
   source: SQL,
   where: SQL = sql`true`,
 ): SQL {
-  return sql`select id from (${source}) as ${table} where ${where} order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
+  return sql`
+    select id from (${source}) as ${table} where ${where}
+    order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
 }
 
-/** Returns the first matches among the rows of `source`, which have the columns of the table. */
+/** Sorts the rows of `source`, which has the table's columns and must apply the list's conditions. */
 export async function findFirstIds(
   db: Queryable,
-  search: OrderedSearch,
+  page: PageOrder,
   source: SQL,
   where?: SQL,
 ): Promise<string[]> {
-  const { rows } = await db.execute<{ id: string }>(selectFirstIds(search, source, where));
+  const { rows } = await db.execute<{ id: string }>(selectFirstIds(page, source, where));
   return rows.map(({ id }) => id);
 }
 
 /**
- * Scans the start of the list, which serves a frequent term. An incomplete result calls for a search
+ * Scans the start of the list, which serves a frequent term. After an incomplete result, use a search
  * index. The planner's own choice scans every row when it overestimates the newest matches.
  */
 export async function scanFirstRows(
   db: Queryable,
-  search: OrderedSearch,
+  page: ListPage,
+  isMatch: SQL | undefined,
   rowCount: number,
 ): Promise<{ ids: string[]; isComplete: boolean }> {
-  const listedRows = selectListedRows(search);
-  const matches = selectFirstIds(search, sql`${listedRows} limit ${rowCount}`, search.isMatch);
+  const listedRows = selectListedRows(page);
+  const matches = selectFirstIds(page, sql`${listedRows} limit ${rowCount}`, isMatch);
+  const hasMoreRows = sql`exists (${listedRows} offset ${rowCount})`;
   // OFFSET keeps PostgreSQL from running the scan once for each use of `ids`.
   const { rows } = await db.execute<{ ids: string[]; isComplete: boolean }>(sql`
-    select ids,
-      cardinality(ids) = ${search.limit} or not exists (${listedRows} offset ${rowCount}) as "isComplete"
+    select ids, cardinality(ids) = ${page.limit} or not ${hasMoreRows} as "isComplete"
     from (select array(${matches}) as ids offset 0) as scan`);
   return getSingleRow(rows);
 }

@@ -6,7 +6,7 @@ import {
   selectRarestNgrams,
 } from '../lib/searchKeys.ts';
 import { getSingleRow, type Queryable } from './client.ts';
-import { selectListedRows, type OrderedSearch } from './firstMatches.ts';
+import { selectListedRows, type ListPage } from './firstMatches.ts';
 
 const SAMPLED_ROW_COUNT = 200;
 const SAMPLED_TEXT_LENGTH = 200;
@@ -27,28 +27,24 @@ export function matchAnyTerm(searchText: Column, terms: string[]): SQL | undefin
 }
 
 /** The start of the list shows which parts of a long term are frequent. */
-async function chooseNgrams(
-  db: Queryable,
-  search: OrderedSearch,
-  terms: string[],
-): Promise<string[][]> {
+async function chooseNgrams(db: Queryable, page: ListPage, terms: string[]): Promise<string[][]> {
   const ngramLists = terms.map(listRequiredNgrams);
   if (ngramLists.every(({ length }) => length <= MAX_QUERY_NGRAM_COUNT)) return ngramLists;
 
   const { rows } = await db.execute<{ text: string }>(sql`
     select concat(string_agg(left(search_text, ${SAMPLED_TEXT_LENGTH}), chr(10))) as text
-    from (${selectListedRows(search)} limit ${SAMPLED_ROW_COUNT}) as sample`);
+    from (${selectListedRows(page)} limit ${SAMPLED_ROW_COUNT}) as sample`);
   return ngramLists.map((ngrams) => selectRarestNgrams(ngrams, getSingleRow(rows).text));
 }
 
 /** Reads one segment of the index after another, until it has a page of matches. */
 export async function findFirstIdsBySegment(
   db: Queryable,
-  search: OrderedSearch,
+  page: ListPage,
   { searchKeys, segments, terms, companyId }: SegmentQuery,
 ): Promise<string[]> {
-  const { table, isListed, orderBy, limit } = search;
-  const template = buildKeyQueryTemplate(await chooseNgrams(db, search, terms), companyId);
+  const { table, isListed = sql`true`, orderBy, limit } = page;
+  const template = buildKeyQueryTemplate(await chooseNgrams(db, page, terms), companyId);
   // The ordinality tells the planner that segments arrive sorted, so that it stops at the limit.
   // OFFSET keeps the indexes of `isListed` out of each segment's plan.
   const { rows } = await db.execute<{ id: string }>(sql`

@@ -7,6 +7,7 @@ import { SCANNED_MESSAGE_COUNT } from '../../src/modules/chat/searchQueries.ts';
 import { mergeSearchIndex } from '../../src/modules/chat/searchIndexService.ts';
 import { foldSearchText } from '../../src/modules/chat/searchRules.ts';
 import { appendEmptyMessages, createChat, getTexts } from '../support/chat.ts';
+import { readAllPages } from '../support/pages.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -121,43 +122,34 @@ describe.each([
 });
 
 describe('message search across index segments', () => {
-  /** Two messages in each of three segments. Segments without a match lie between and after them. */
+  /** Returns the texts of three messages in each of three segments, newest first. */
   async function sendInSegments(manager, word: string) {
-    for (const numbers of [
-      [1, 2],
-      [3, 4],
-      [5, 6],
-    ]) {
-      for (const number of numbers) await manager.sendMessage(`${word} ${number}`);
-      await advanceSegment(4);
+    const texts = Array.from({ length: 9 }, (_, index) => `${word} ${index}`);
+    for (const [index, text] of texts.entries()) {
+      if (index % 3 === 0) await advanceSegment(4);
+      await manager.sendMessage(text);
+      // Keeps a scan from filling a page.
+      await appendEmptyMessages(server, manager, SCANNED_MESSAGE_COUNT / 2);
     }
-    await appendEmptyMessages(server, manager, SCANNED_MESSAGE_COUNT);
-  }
-
-  async function readPages(client, url: string) {
-    const firstPage = (await client.get(url)).body;
-    const secondPage = (await client.get(`${url}&cursor=${firstPage.nextCursor}`)).body;
-    return [firstPage, secondPage].map(({ items }) => getTexts(items));
+    return texts.toReversed();
   }
 
   it('pages through one conversation, newest first', async () => {
     const { manager } = await createChat(server);
-    await sendInSegments(manager, 'Chute');
+    const expectedTexts = await sendInSegments(manager, 'Chute');
 
-    expect(await readPages(manager, '/service/search?query=chute&limit=3')).toEqual([
-      ['Chute 6', 'Chute 5', 'Chute 4'],
-      ['Chute 3', 'Chute 2', 'Chute 1'],
-    ]);
+    const items = await readAllPages(manager, '/service/search?query=chute&limit=4');
+
+    expect(getTexts(items)).toEqual(expectedTexts);
   });
 
   it('pages through all conversations, newest first', async () => {
     const { manager, desk } = await createChat(server);
-    await sendInSegments(manager, 'Hose');
+    const expectedTexts = await sendInSegments(manager, 'Hose');
 
-    expect(await readPages(desk, '/service/search?query=hose&limit=3')).toEqual([
-      ['Hose 6', 'Hose 5', 'Hose 4'],
-      ['Hose 3', 'Hose 2', 'Hose 1'],
-    ]);
+    const items = await readAllPages(desk, '/service/search?query=hose&limit=4');
+
+    expect(getTexts(items)).toEqual(expectedTexts);
   });
 
   it('does not find a removed message', async () => {

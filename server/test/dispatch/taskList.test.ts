@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createCompany } from '../support/factories.ts';
+import { readAllPages } from '../support/pages.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -23,14 +24,8 @@ async function createCompanyWithTasks() {
 }
 
 async function listCodes(company, query: string) {
-  const codes = [];
-  let cursorQuery = '';
-  do {
-    const { body } = await company.dispatcher.get(`/tasks?limit=2&${query}${cursorQuery}`);
-    codes.push(...body.items.map((task) => task.code));
-    cursorQuery = body.nextCursor && `&cursor=${body.nextCursor}`;
-  } while (cursorQuery);
-  return codes;
+  const tasks = await readAllPages(company.dispatcher, `/tasks?limit=2&${query}`);
+  return tasks.map((task) => task.code);
 }
 
 describe('the task list', () => {

@@ -1,4 +1,4 @@
-import { addDays, addMinutes, addYears } from 'date-fns';
+import { addDays, addMilliseconds, addMinutes } from 'date-fns';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -7,6 +7,7 @@ import {
   SCANNED_TASK_COUNT,
 } from '../../src/modules/dispatch/tasks/searchQueries.ts';
 import { createCompany } from '../support/factories.ts';
+import { readAllPages } from '../support/pages.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -23,7 +24,7 @@ async function insertBlankTasks(company, taskCount: number, requiredAt: Date) {
   await server.db.execute(sql`
     insert into tasks (company_id, code, project_id, plant_id, grade, pour_part, ordered_m3,
       slump_mm, required_at, created_at)
-    select ${company.id}, 'T-' || number, ${company.project.id}, ${company.plant.id}, 'C30', '',
+    select ${company.id}, 'T-' || ${requiredAt.getTime()} || '-' || number, ${company.project.id}, ${company.plant.id}, 'C30', '',
       6, 120, ${requiredAt}, ${server.now}
     from generate_series(1, ${taskCount}::int) as number`);
 }
@@ -139,45 +140,39 @@ describe('task search in a long list', () => {
 
   /** Around the start of a segment, which is a Thursday at midnight UTC, and far from it. */
   const REQUIRED_TIMES = [
-    '2001-05-10T08:00:00.000Z',
-    '2025-12-31T23:59:59.999Z',
+    '2005-05-10T08:00:00.000Z',
+    '2025-12-29T08:00:00.000Z',
+    '2025-12-31T23:59:59.000Z',
     '2026-01-01T00:00:00.000Z',
-    '2026-01-07T23:59:59.999Z',
+    '2026-01-03T08:00:00.000Z',
+    '2026-01-05T08:00:00.000Z',
+    '2026-01-07T23:59:59.000Z',
     '2026-01-08T00:00:00.000Z',
     '2062-01-08T08:00:00.000Z',
   ];
 
-  async function createWalls(company) {
-    for (const time of REQUIRED_TIMES) {
-      await company.createTask({ pourPart: 'Wall', requiredAt: new Date(time) });
-    }
-  }
+  it.each([
+    ['latest', '', REQUIRED_TIMES.toReversed(), 1],
+    ['earliest', '&from=2001-01-01', REQUIRED_TIMES, -1],
+  ])(
+    'pages through the weeks, %s first',
+    async (_order, filter, expectedTimes, precedingOffsetMs) => {
+      const company = await createCompany(server);
+      for (const time of expectedTimes.toReversed()) {
+        await company.createTask({ pourPart: 'Wall', requiredAt: new Date(time) });
+        // Keeps the scan of every page from finding the next match.
+        await insertBlankTasks(
+          company,
+          SCANNED_TASK_COUNT,
+          addMilliseconds(time, precedingOffsetMs),
+        );
+      }
 
-  async function readRequiredTimes({ dispatcher }, url: string) {
-    const firstPage = (await dispatcher.get(url)).body;
-    const secondPage = (await dispatcher.get(`${url}&cursor=${firstPage.nextCursor}`)).body;
-    return [...firstPage.items, ...secondPage.items].map(({ requiredAt }) => requiredAt);
-  }
+      const items = await readAllPages(company.dispatcher, `/tasks?search=wall&limit=2${filter}`);
 
-  it('pages through the weeks, latest first', async () => {
-    const company = await createCompany(server);
-    await createWalls(company);
-    await insertBlankTasks(company, MAX_SCANNED_TASK_COUNT, addYears(server.now, 50));
-
-    expect(await readRequiredTimes(company, '/tasks?search=wall&limit=5')).toEqual(
-      REQUIRED_TIMES.toReversed(),
-    );
-  });
-
-  it('pages through the weeks after a date, earliest first', async () => {
-    const company = await createCompany(server);
-    await createWalls(company);
-    await insertBlankTasks(company, MAX_SCANNED_TASK_COUNT, new Date('2010-06-01'));
-
-    expect(await readRequiredTimes(company, '/tasks?search=wall&limit=4&from=2010-01-01')).toEqual(
-      REQUIRED_TIMES.slice(1),
-    );
-  });
+      expect(items.map(({ requiredAt }) => requiredAt)).toEqual(expectedTimes);
+    },
+  );
 
   it('puts today’s active matches first, whichever week they were required in', async () => {
     const company = await createCompany(server);

@@ -49,10 +49,13 @@ export async function createChat(server: TestServer, companyValues = {}) {
 /** Appends entries without text, which a search scans before it uses the index. */
 export async function appendEmptyMessages(server: TestServer, author, messageCount: number) {
   await server.db.execute(sql`
+    with conversation as (
+      update conversations set last_sequence = last_sequence + ${messageCount}
+      where company_id = ${author.companyId} returning *
+    )
     insert into service_messages (company_id, sequence, kind, user_id, from_desk, at)
-    select company_id, last_sequence + number, 'message', ${author.id}, false, ${server.now}
-    from conversations, generate_series(1, ${messageCount}::int) as number
-    where company_id = ${author.companyId}`);
+    select company_id, last_sequence - ${messageCount} + number, 'message', ${author.id}, false, ${server.now}
+    from conversation, generate_series(1, ${messageCount}::int) as number`);
 }
 
 export function getTexts(messages) {

@@ -38,22 +38,17 @@ async function findMatchIds(
     lastSortValue === undefined ? undefined : lt(sortColumn, sql`${lastSortValue}::bigint`),
   );
   const terms = [foldSearchText(query)];
-  const search = {
-    table: serviceMessages,
-    isListed,
-    orderBy: [desc(sortColumn)],
-    isMatch: matchAnyTerm(serviceMessages.searchText, terms),
-    limit: limit + 1,
-  };
-  const scan = await scanFirstRows(db, search, SCANNED_MESSAGE_COUNT);
+  const page = { table: serviceMessages, isListed, orderBy: [desc(sortColumn)], limit: limit + 1 };
+  const isMatch = matchAnyTerm(serviceMessages.searchText, terms);
+  const scan = await scanFirstRows(db, page, isMatch, SCANNED_MESSAGE_COUNT);
   if (scan.isComplete) return scan.ids;
 
   const segment = getMessageSegment(serviceMessages);
-  const selectFirstSegment = (order: SQL): SQL =>
+  const selectBoundarySegment = (order: SQL): SQL =>
     sql`(select ${segment} from ${serviceMessages} where ${isListed} order by ${order} limit 1)`;
-  const newestSegment = selectFirstSegment(desc(sortColumn));
-  const oldestSegment = selectFirstSegment(asc(sortColumn));
-  return findFirstIdsBySegment(db, search, {
+  const newestSegment = selectBoundarySegment(desc(sortColumn));
+  const oldestSegment = selectBoundarySegment(asc(sortColumn));
+  return findFirstIdsBySegment(db, page, {
     searchKeys: listSearchKeys(segment, serviceMessages),
     segments: sql`generate_series(${newestSegment}, ${oldestSegment}, -1)`,
     terms,

@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, gte, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { queryBuilder, type Queryable } from '../../../db/client.ts';
-import { findFirstIds, scanFirstRows, type OrderedSearch } from '../../../db/firstMatches.ts';
+import { findFirstIds, scanFirstRows, type ListPage } from '../../../db/firstMatches.ts';
 import { listSearchKeys } from '../../../db/columns.ts';
 import { getTaskSegment, TASK_SEGMENT_SECONDS, tasks } from '../../../db/schema/dispatch.ts';
 import { projects } from '../../../db/schema/sites.ts';
@@ -9,19 +9,20 @@ import { foldSearchTerms, matchSearchColumns } from '../../../lib/search.ts';
 
 /** Scanned before an index is used. They fill a page of 50 for a term that 5% of them match. */
 export const SCANNED_TASK_COUNT = 1_000;
-/** A second scan's tasks, enough for 0.5%. It spares reading every task of the matching projects. */
+/** A second scan, for a term that at least 1% match, avoids reading every task of the matching projects. */
 export const MAX_SCANNED_TASK_COUNT = 10_000;
 
 export interface TaskSearch {
   companyId: string;
   search: string;
-  /** The list's other conditions, its company included. */
+  /** The list's other conditions, its company included and its cursor not. */
   isListed: SQL | undefined;
 }
 
 export interface TaskOrder {
   type: 'status' | 'earliest' | 'latest';
   orderBy: SQL[];
+  afterCursor: SQL | undefined;
 }
 
 function matchProject({ companyId, search }: TaskSearch): SQL {
@@ -48,34 +49,36 @@ function selectAllTasks(condition: SQL | undefined): SQL {
 }
 
 /** Steps from each segment to the next that has a listed task, since a mistyped year leaves thousands empty. */
-function listSegments(isListed: SQL | undefined, isAscending: boolean): SQL {
+function listSegments({ isListed }: TaskSearch, { type, afterCursor }: TaskOrder): SQL {
   const { requiredAt } = tasks;
-  const selectFirstSegment = (condition?: SQL): SQL => sql`(
-    select ${getTaskSegment(tasks)} from ${tasks} where ${and(isListed, condition)}
+  const isAscending = type === 'earliest';
+  const selectNextSegment = (isAfterStart: SQL | undefined): SQL => sql`(
+    select ${getTaskSegment(tasks)} from ${tasks} where ${and(isListed, isAfterStart)}
     order by ${isAscending ? asc(requiredAt) : desc(requiredAt)} limit 1)`;
-  const isPastSegment = isAscending
+  const isAfterSegment = isAscending
     ? gte(requiredAt, sql`to_timestamp((segment + 1) * ${TASK_SEGMENT_SECONDS})`)
     : lt(requiredAt, sql`to_timestamp(segment * ${TASK_SEGMENT_SECONDS})`);
+  // Only the first step has the cursor, from which PostgreSQL would start every index scan.
   return sql`unnest(array(
     with recursive listed (segment) as (
-      select ${selectFirstSegment()}
+      select ${selectNextSegment(afterCursor)}
       union all
-      select ${selectFirstSegment(isPastSegment)} from listed where segment is not null
+      select ${selectNextSegment(isAfterSegment)} from listed where segment is not null
     )
     select segment from listed where segment is not null))`;
 }
 
 async function findOwnTextMatchIds(
   db: Queryable,
-  { companyId, search, isListed }: TaskSearch,
-  orderedSearch: OrderedSearch,
-  isAscending: boolean,
+  page: ListPage,
+  taskSearch: TaskSearch,
+  order: TaskOrder,
 ): Promise<string[]> {
-  return findFirstIdsBySegment(db, orderedSearch, {
+  return findFirstIdsBySegment(db, page, {
     searchKeys: listSearchKeys(getTaskSegment(tasks), tasks),
-    segments: listSegments(isListed, isAscending),
-    terms: await foldSearchTerms(db, search),
-    companyId,
+    segments: listSegments(taskSearch, order),
+    terms: await foldSearchTerms(db, taskSearch.search),
+    companyId: taskSearch.companyId,
   });
 }
 
@@ -86,24 +89,25 @@ export async function findFirstTaskIds(
   order: TaskOrder,
   limit: number,
 ): Promise<string[]> {
-  const { isListed } = taskSearch;
+  const isListed = and(taskSearch.isListed, order.afterCursor);
+  const page = { table: tasks, isListed, orderBy: order.orderBy, limit };
   const isMatch = or(matchSearchColumns(taskSearch.search, tasks), matchProject(taskSearch));
-  const search = { table: tasks, isListed, orderBy: order.orderBy, isMatch, limit };
   // Sorting by status reads every listed task anyway.
-  if (order.type === 'status') return findFirstIds(db, search, selectAllTasks(isListed), isMatch);
+  if (order.type === 'status') return findFirstIds(db, page, selectAllTasks(isListed), isMatch);
 
-  const scan = await scanFirstRows(db, search, SCANNED_TASK_COUNT);
+  const scan = await scanFirstRows(db, page, isMatch, SCANNED_TASK_COUNT);
   if (scan.isComplete) return scan.ids;
 
   const projectedCount = (scan.ids.length * MAX_SCANNED_TASK_COUNT) / SCANNED_TASK_COUNT;
-  if (projectedCount >= limit) {
-    const longerScan = await scanFirstRows(db, search, MAX_SCANNED_TASK_COUNT);
+  // With a margin, since a scan that leaves the page short is wasted.
+  if (projectedCount >= 2 * limit) {
+    const longerScan = await scanFirstRows(db, page, isMatch, MAX_SCANNED_TASK_COUNT);
     if (longerScan.isComplete) return longerScan.ids;
   }
 
   const idLists = await Promise.all([
-    findOwnTextMatchIds(db, taskSearch, search, order.type === 'earliest'),
-    findFirstIds(db, search, selectAllTasks(and(isListed, matchProject(taskSearch)))),
+    findOwnTextMatchIds(db, page, taskSearch, order),
+    findFirstIds(db, page, selectAllTasks(and(isListed, matchProject(taskSearch)))),
   ]);
   return idLists.flat();
 }

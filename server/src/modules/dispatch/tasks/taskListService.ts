@@ -41,7 +41,7 @@ function getOrderType({ today, from, to }: TaskListQuery): TaskOrder['type'] {
   return from !== undefined && to === undefined ? 'earliest' : 'latest';
 }
 
-function getListOrder(query: TaskListQuery): TaskOrder & { afterCursor: SQL | undefined } {
+function getListOrder(query: TaskListQuery): TaskOrder {
   const type = getOrderType(query);
   const isAscending = type !== 'latest';
   const firstKeyIndex = type === 'status' ? 0 : 1;
@@ -63,14 +63,14 @@ export async function listTasks(
   const { search, limit } = query;
   const order = getListOrder(query);
   const { orderBy, afterCursor } = order;
-  const isListed = and(await matchFilter(context, company, query), afterCursor);
+  const isListed = await matchFilter(context, company, query);
   // The page is chosen first: with the joins in the same query, PostgreSQL scans every task.
   const pageIds = search
     ? await findFirstTaskIds(db, { companyId: company.id, search, isListed }, order, limit + 1)
     : db
         .select({ id: tasks.id })
         .from(tasks)
-        .where(isListed)
+        .where(and(isListed, afterCursor))
         .orderBy(...orderBy)
         .limit(limit + 1);
   const rows = await findTasks(db, company.id, { where: inArray(tasks.id, pageIds), orderBy });
