@@ -13,7 +13,7 @@ export const openApiPlugin = fastifyPlugin(async (app) => {
   await app.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Drumway API', version: '1.3.0' },
+      info: { title: 'Drumway API', version: '1.4.0' },
       components: {
         securitySchemes: {
           sessionToken: { type: 'http', scheme: 'bearer' },
