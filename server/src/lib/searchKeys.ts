@@ -4,7 +4,7 @@ import { quoteLexeme } from './search.ts';
 const NGRAM_LENGTH = 5;
 /** The n-grams of a query overlap by two characters, so that one spans each space between words. */
 const NGRAM_STRIDE = 3;
-/** The index reads every entry of each n-gram, which for a frequent one costs more than it saves. */
+const MIN_QUERY_NGRAM_COUNT = 2;
 export const MAX_QUERY_NGRAM_COUNT = 3;
 
 /** N-grams that every text containing `term` has. A shorter term stands for itself. */
@@ -17,10 +17,12 @@ export function listRequiredNgrams(term: string): string[] {
     .filter((_ngram, index) => index % NGRAM_STRIDE === 0 || index === lastIndex);
 }
 
+/** The index reads every entry of each n-gram, which for a frequent one costs more than it saves. */
 export function selectRarestNgrams(ngrams: string[], sampleText: string): string[] {
   return ngrams
-    .map((ngram) => ({ ngram, frequency: sampleText.split(ngram).length }))
+    .map((ngram) => ({ ngram, frequency: sampleText.split(ngram).length - 1 }))
     .sort((first, second) => first.frequency - second.frequency)
+    .filter(({ frequency }, index) => frequency === 0 || index < MIN_QUERY_NGRAM_COUNT)
     .slice(0, MAX_QUERY_NGRAM_COUNT)
     .map(({ ngram }) => ngram);
 }
