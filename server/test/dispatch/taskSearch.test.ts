@@ -2,10 +2,7 @@ import { addDays, addMilliseconds, addMinutes } from 'date-fns';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  MAX_SCANNED_TASK_COUNT,
-  SCANNED_TASK_COUNT,
-} from '../../src/modules/dispatch/tasks/searchQueries.ts';
+import { SCANNED_TASK_COUNT } from '../../src/modules/dispatch/tasks/searchQueries.ts';
 import { createCompany } from '../support/factories.ts';
 import { readAllPages } from '../support/pages.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -118,10 +115,7 @@ describe.each([
 });
 
 describe('task search in a long list', () => {
-  it.each([
-    ['a longer scan', SCANNED_TASK_COUNT],
-    ['the indexes', MAX_SCANNED_TASK_COUNT],
-  ])('fills a page with old matches through %s', async (_method, otherTaskCount) => {
+  it('fills a page with old matches of its own text and of projects', async () => {
     const company = await createCompany(server);
     const { id: projectId } = await company.createProject({ name: 'Wall Street' });
     const createTaskAt = (minute: number, values) =>
@@ -130,7 +124,7 @@ describe('task search in a long list', () => {
     await createTaskAt(-2, { pourPart: 'Old wall' });
     await createTaskAt(-1, { pourPart: 'Old slab', projectId });
     await createTaskAt(1, { pourPart: 'New wall' });
-    await insertBlankTasks(company, otherTaskCount, server.now);
+    await insertBlankTasks(company, SCANNED_TASK_COUNT, server.now);
 
     expect(await searchTasks(company, 'wall', 3)).toEqual({
       pourParts: ['New wall', 'Old slab', 'Old wall'],
@@ -173,6 +167,28 @@ describe('task search in a long list', () => {
       expect(items.map(({ requiredAt }) => requiredAt)).toEqual(expectedTimes);
     },
   );
+
+  it.each([
+    ['latest', '', -1],
+    ['earliest', '&from=2001-01-01', 1],
+  ])('pages through more projects than a page holds, %s first', async (_order, filter, dayStep) => {
+    const company = await createCompany(server);
+    const quays = [];
+    for (const name of ['Quay 0', 'Quay 1', 'Quay 2', 'Quay 3', 'Quay 4']) {
+      quays.push(await company.createProject({ name }));
+    }
+    const expectedIds = [];
+    for (const [index, quayIndex] of [4, 4, 4, 4, 3, 2, 4, 1, 0, 3].entries()) {
+      const requiredAt = addDays(server.now, index * dayStep);
+      const task = await company.createTask({ projectId: quays[quayIndex].id, requiredAt });
+      await insertBlankTasks(company, SCANNED_TASK_COUNT, addMinutes(requiredAt, -dayStep));
+      expectedIds.push(task.id);
+    }
+
+    const items = await readAllPages(company.dispatcher, `/tasks?search=quay&limit=2${filter}`);
+
+    expect(items.map(({ id }) => id)).toEqual(expectedIds);
+  });
 
   it('puts today’s active matches first, whichever week they were required in', async () => {
     const company = await createCompany(server);

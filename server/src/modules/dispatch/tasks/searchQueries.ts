@@ -1,7 +1,12 @@
 import { and, asc, desc, eq, gte, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
-import { queryBuilder, type Queryable } from '../../../db/client.ts';
-import { findFirstIds, scanFirstRows, type ListPage } from '../../../db/firstMatches.ts';
+import type { Queryable } from '../../../db/client.ts';
 import { listSearchKeys } from '../../../db/columns.ts';
+import {
+  findFirstIds,
+  scanFirstRows,
+  selectListedRows,
+  type ListPage,
+} from '../../../db/firstMatches.ts';
 import { getTaskSegment, TASK_SEGMENT_SECONDS, tasks } from '../../../db/schema/dispatch.ts';
 import { projects } from '../../../db/schema/sites.ts';
 import { findFirstIdsBySegment } from '../../../db/searchSegments.ts';
@@ -9,8 +14,6 @@ import { foldSearchTerms, matchSearchColumns } from '../../../lib/search.ts';
 
 /** Scanned before an index is used. They fill a page of 50 for a term that 5% of them match. */
 export const SCANNED_TASK_COUNT = 1_000;
-/** A second scan, for a term that at least 1% match, avoids reading every task of the matching projects. */
-export const MAX_SCANNED_TASK_COUNT = 10_000;
 
 export interface TaskSearch {
   companyId: string;
@@ -25,12 +28,13 @@ export interface TaskOrder {
   afterCursor: SQL | undefined;
 }
 
-function matchProject({ companyId, search }: TaskSearch): SQL {
-  const projectIds = queryBuilder
-    .select({ id: projects.id })
-    .from(projects)
-    .where(and(eq(projects.companyId, companyId), matchSearchColumns(search, projects)));
-  return inArray(tasks.projectId, projectIds);
+function selectProjectIds({ companyId, search }: TaskSearch): SQL {
+  const isMatch = and(eq(projects.companyId, companyId), matchSearchColumns(search, projects));
+  return sql`(select ${projects.id} from ${projects} where ${isMatch})`;
+}
+
+function matchProject(taskSearch: TaskSearch): SQL {
+  return inArray(tasks.projectId, selectProjectIds(taskSearch));
 }
 
 /** The tasks whose own text or project's text has the term. No index would serve an OR of the two. */
@@ -43,9 +47,24 @@ export function selectMatches(taskSearch: TaskSearch): SQL {
     select * from ${tasks} where ${and(isListed, matchProject(taskSearch), not(matchesOwnText))}`;
 }
 
-/** OFFSET keeps the order, the limit and the conditions of the outer query out of the plan. */
-function selectAllTasks(condition: SQL | undefined): SQL {
-  return sql`select * from ${tasks} where ${condition} offset 0`;
+function selectFirstTasksOfEach(page: ListPage, projectIds: SQL, taskCount: number): SQL {
+  const isListed = and(page.isListed, eq(tasks.projectId, sql`project.id`));
+  return sql`
+    select ${tasks}.* from ${projectIds} as project (id)
+    cross join lateral (${selectListedRows({ ...page, isListed })} limit ${taskCount}) as ${tasks}`;
+}
+
+/** A project can have a task on the page only if its first task is among the first of all projects. */
+function findProjectMatchIds(
+  db: Queryable,
+  page: ListPage,
+  taskSearch: TaskSearch,
+): Promise<string[]> {
+  const firstTasks = selectFirstTasksOfEach(page, selectProjectIds(taskSearch), 1);
+  const firstProjectIds = sql`(
+    select project_id from (${firstTasks}) as ${tasks}
+    order by ${sql.join(page.orderBy, sql`, `)} limit ${page.limit})`;
+  return findFirstIds(db, page, selectFirstTasksOfEach(page, firstProjectIds, page.limit));
 }
 
 /** Steps from each segment to the next that has a listed task, since a mistyped year leaves thousands empty. */
@@ -92,22 +111,17 @@ export async function findFirstTaskIds(
   const isListed = and(taskSearch.isListed, order.afterCursor);
   const page = { table: tasks, isListed, orderBy: order.orderBy, limit };
   const isMatch = or(matchSearchColumns(taskSearch.search, tasks), matchProject(taskSearch));
-  // Sorting by status reads every listed task anyway.
-  if (order.type === 'status') return findFirstIds(db, page, selectAllTasks(isListed), isMatch);
+  // Sorting by status reads every listed task anyway. OFFSET keeps the search indexes out of the plan.
+  if (order.type === 'status') {
+    return findFirstIds(db, page, sql`select * from ${tasks} where ${isListed} offset 0`, isMatch);
+  }
 
   const scan = await scanFirstRows(db, page, isMatch, SCANNED_TASK_COUNT);
   if (scan.isComplete) return scan.ids;
 
-  const projectedCount = (scan.ids.length * MAX_SCANNED_TASK_COUNT) / SCANNED_TASK_COUNT;
-  // With a margin, since a scan that leaves the page short is wasted.
-  if (projectedCount >= 2 * limit) {
-    const longerScan = await scanFirstRows(db, page, isMatch, MAX_SCANNED_TASK_COUNT);
-    if (longerScan.isComplete) return longerScan.ids;
-  }
-
   const idLists = await Promise.all([
     findOwnTextMatchIds(db, page, taskSearch, order),
-    findFirstIds(db, page, selectAllTasks(and(isListed, matchProject(taskSearch)))),
+    findProjectMatchIds(db, page, taskSearch),
   ]);
   return idLists.flat();
 }
