@@ -45,7 +45,7 @@ export async function findFirstIdsBySegment(
 ): Promise<string[]> {
   const { table, isListed = sql`true`, orderBy, limit } = page;
   const template = buildKeyQueryTemplate(await chooseNgrams(db, page, terms), companyId);
-  // The ordinality tells the planner that segments arrive sorted, so that it stops at the limit.
+  // WITH ORDINALITY marks the segments as sorted, so that the plan stops at the limit.
   // OFFSET keeps the indexes of `isListed` out of each segment's plan.
   const { rows } = await db.execute<{ id: string }>(sql`
     select id

@@ -4,10 +4,11 @@ import { quoteLexeme } from './search.ts';
 const NGRAM_LENGTH = 5;
 /** The n-grams of a query overlap by two characters, so that one spans each space between words. */
 const NGRAM_STRIDE = 3;
+/** A long term is looked up by its two rarest n-grams, and by a third if the sample lacks it. */
 const MIN_QUERY_NGRAM_COUNT = 2;
 export const MAX_QUERY_NGRAM_COUNT = 3;
 
-/** N-grams that every text containing `term` has. A shorter term stands for itself. */
+/** N-grams that every text containing `term` has. A shorter term is returned whole, as a prefix. */
 export function listRequiredNgrams(term: string): string[] {
   const characters = [...term];
   const lastIndex = Math.max(characters.length - NGRAM_LENGTH, 0);

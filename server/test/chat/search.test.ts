@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { MESSAGE_SEGMENT_SIZE } from '../../src/db/schema/chat.ts';
 import { MAX_MESSAGE_LENGTH } from '../../src/modules/chat/schemas.ts';
 import { SCANNED_MESSAGE_COUNT } from '../../src/modules/chat/searchQueries.ts';
@@ -175,6 +175,17 @@ describe('message search', () => {
       select gin_clean_pending_list(indexname::regclass)::int as "pageCount" from pg_indexes
       where tablename = 'service_messages' and indexdef like '%USING gin%'`);
     expect(rows).toEqual([{ pageCount: 0 }]);
+  });
+
+  it('repeats the merge by itself, also after a failure', async () => {
+    await server.db.execute('alter index service_messages_search_index rename to renamed_index');
+    onTestFinished(async () => {
+      await server.db.execute('alter index renamed_index rename to service_messages_search_index');
+    });
+    const countFailures = () =>
+      server.logLines.filter((line) => line.includes('job=mergeSearchIndex failed')).length;
+
+    await expect.poll(countFailures, { timeout: 30_000 }).toBeGreaterThanOrEqual(2);
   });
 
   it('lets the desk search every conversation, notes included', async () => {
